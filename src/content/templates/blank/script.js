@@ -1,0 +1,1 @@
+// Your JavaScript goes here.
