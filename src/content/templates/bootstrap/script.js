@@ -2,25 +2,21 @@ const button =
   document.querySelector('#pick');
 const answer =
   document.querySelector('#answer');
+const cards =
+  document.querySelectorAll('.card');
+let taps = 0;
 
+// Each tap picks the next card.
 button.addEventListener('click', () => {
-  // Never pick the same card twice
-  // in a row.
-  const last =
-    document.querySelector('.picked');
-  const all = document.querySelectorAll(
-    '.card:not(.picked)'
-  );
-  const index = Math.floor(
-    Math.random() * all.length
-  );
-  const card = all[index] || last;
-
-  if (last) {
-    last.classList.remove('picked');
+  for (const card of cards) {
+    card.classList.remove('picked');
   }
-  card.classList.add('picked');
 
-  const idea = card.querySelector('h2');
+  const next =
+    cards[taps % cards.length];
+  next.classList.add('picked');
+  taps += 1;
+
+  const idea = next.querySelector('h2');
   answer.textContent = idea.textContent;
 });
