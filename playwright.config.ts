@@ -1,0 +1,23 @@
+import {defineConfig} from '@playwright/test';
+import {chromiumLaunch, phoneScreen} from './scripts/chromium';
+
+const port = Number(process.env.TEST_PORT ?? 4748);
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  testMatch: '**/*.spec.ts',
+  fullyParallel: true,
+  workers: '100%',
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 120_000,
+  expect: {timeout: 15_000},
+  reporter: 'dot',
+  use: {
+    ...phoneScreen,
+    baseURL: `http://127.0.0.1:${port}`,
+    actionTimeout: 20_000,
+    launchOptions: chromiumLaunch,
+    contextOptions: {reducedMotion: 'reduce'},
+  },
+  webServer: {command: `npx vite preview --port ${port}`, port},
+});

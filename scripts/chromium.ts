@@ -1,0 +1,25 @@
+import {existsSync} from 'node:fs';
+import {delimiter, join} from 'node:path';
+
+const commands = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
+
+/** With no path, Playwright uses the Chromium that it installs itself. */
+export const chromiumLaunch = {
+  executablePath:
+    process.env.CHROMIUM_PATH ??
+    (process.env.PATH ?? '')
+      .split(delimiter)
+      .flatMap(folder => commands.map(command => join(folder, command)))
+      .find(existsSync),
+  args: [
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+    '--disable-quic',
+  ],
+};
+
+export const phoneScreen = {
+  viewport: {width: 390, height: 844},
+  hasTouch: true,
+  isMobile: true,
+  colorScheme: 'dark',
+} as const;

@@ -1,0 +1,6 @@
+import {markPath} from '../markPath';
+import {writeDataModule} from '../output';
+
+export function generate() {
+  writeDataModule('mark', 'string', markPath());
+}

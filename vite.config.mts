@@ -1,0 +1,30 @@
+import {defineConfig} from 'vite';
+
+const endings = ['.tsx', '.ts', '.mjs', '.js', '.json'];
+
+export default defineConfig(({mode}) => ({
+  root: 'web',
+  base: './',
+  cacheDir: '../.cache/vite',
+  logLevel: 'warn',
+  define: {__DEV__: mode !== 'production', global: 'globalThis'},
+  resolve: {
+    alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
+    extensions: [...endings.map(ending => `.web${ending}`), ...endings],
+  },
+  worker: {format: 'es'},
+  build: {
+    outDir: '../dist/web',
+    emptyOutDir: true,
+    reportCompressedSize: false,
+    // The pages and Prettier are single strings that load on demand.
+    chunkSizeWarningLimit: 2000,
+    rolldownOptions: {
+      // Some React Native packages ship JSX in .js files.
+      moduleTypes: {'.js': 'jsx'},
+      // Their "use client" lines mean nothing without a server.
+      checks: {moduleLevelDirective: false},
+    },
+  },
+  preview: {host: '127.0.0.1', port: 4747, strictPort: true},
+}));
