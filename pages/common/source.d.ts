@@ -1,0 +1,4 @@
+declare module '*?source' {
+  const bundledScript: string;
+  export default bundledScript;
+}

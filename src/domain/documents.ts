@@ -1,0 +1,9 @@
+export interface DocumentInfo {
+  id: string;
+  title: string;
+  updatedAt: string;
+}
+
+export interface MarkdownDoc extends DocumentInfo {
+  content: string;
+}
