@@ -1,0 +1,81 @@
+import {create} from 'zustand';
+import {loadTemplate} from '../content/templates';
+import {newFile, type NamedContent} from '../domain/files';
+import {timestamp} from '../domain/ids';
+import {freeName} from '../domain/names';
+import {newProject, type Project, type TemplateId} from '../domain/projects';
+import {saveDrafts} from './drafts';
+import {repository} from './repository';
+
+export const useProjects = create<{projects: Project[]}>(() => ({
+  projects: [],
+}));
+
+export const projectNames = (exceptId?: string) =>
+  useProjects
+    .getState()
+    .projects.filter(({id}) => id !== exceptId)
+    .map(({name}) => name);
+
+export async function loadProjects() {
+  useProjects.setState({projects: await repository().projects.list()});
+}
+
+function putFirst(project: Project) {
+  useProjects.setState(({projects}) => ({
+    projects: [project, ...projects.filter(({id}) => id !== project.id)],
+  }));
+}
+
+/** Starts from the template's files unless given others. */
+export async function createProject(
+  name: string,
+  template: TemplateId,
+  files?: NamedContent[],
+): Promise<Project> {
+  const project = newProject(name, template);
+  const contents = files ?? (await loadTemplate(template));
+  await repository().projects.add(
+    project,
+    contents.map(content => newFile(project.id, content)),
+  );
+  putFirst(project);
+  return project;
+}
+
+export async function renameProject(project: Project, name: string) {
+  const updatedAt = timestamp();
+  await repository().projects.rename(project.id, name, updatedAt);
+  putFirst({...project, name, updatedAt});
+}
+
+export async function duplicateProject(source: Project) {
+  // The copy is made from what is stored, so nothing may be waiting in memory.
+  if (!(await saveDrafts())) {
+    throw new Error('The latest changes are not saved yet.');
+  }
+  const name = freeName(source.name, projectNames(), ' copy');
+  const copy = {
+    ...newProject(name, source.template),
+    imported: source.imported,
+  };
+  await repository().projects.duplicate(source.id, copy);
+  putFirst(copy);
+}
+
+export async function deleteProject(project: Project) {
+  await repository().projects.remove(project.id);
+  useProjects.setState(({projects}) => ({
+    projects: projects.filter(({id}) => id !== project.id),
+  }));
+}
+
+/** Mirrors a write to one of the project's files, which moved its `updatedAt`. */
+export function noteProjectChanged(projectId: string, updatedAt: string) {
+  const project = useProjects
+    .getState()
+    .projects.find(({id}) => id === projectId);
+  if (project) {
+    putFirst({...project, updatedAt});
+  }
+}
