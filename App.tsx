@@ -1,0 +1,23 @@
+import {useEffect} from 'react';
+import {AppFrame, StartupGate} from './src/components/layout';
+import {openDatabase} from './src/native/database';
+import {onForegroundChange} from './src/native/lifecycle';
+import {AppNavigator} from './src/navigation';
+import {openRepository} from './src/storage';
+import {saveDrafts} from './src/stores/drafts';
+import {startUp} from './src/stores/startup';
+
+export default function App() {
+  useEffect(() => {
+    startUp(async () => openRepository(await openDatabase()));
+    return onForegroundChange(saveDrafts);
+  }, []);
+
+  return (
+    <AppFrame>
+      <StartupGate>
+        <AppNavigator />
+      </StartupGate>
+    </AppFrame>
+  );
+}

@@ -1,0 +1,64 @@
+import {StyleSheet, View} from 'react-native';
+import {space} from '../../theme';
+import {Icon, type Glyph} from './Icon';
+import {Sheet} from './Sheet';
+import {Tappable} from './Tappable';
+import {Text} from './Text';
+
+export interface SheetAction {
+  label: string;
+  glyph: Glyph;
+  detail?: string;
+  destructive?: boolean;
+  onPress(): void;
+}
+
+interface ActionSheetProps {
+  title: string;
+  actions: SheetAction[];
+  /** Called before the chosen action runs. */
+  onClose(): void;
+}
+
+export function ActionSheet({title, actions, onClose}: ActionSheetProps) {
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <View style={styles.list}>
+        {actions.map(({label, glyph, detail, destructive, onPress}) => (
+          <Tappable
+            key={label}
+            aria-label={label}
+            accessibilityHint={detail}
+            faceStyle={styles.action}
+            onPress={() => {
+              onClose();
+              onPress();
+            }}
+          >
+            <Icon glyph={glyph} tone={destructive ? 'bad' : 'inkSoft'} />
+            <View style={styles.text}>
+              <Text tone={destructive ? 'bad' : 'ink'}>{label}</Text>
+              {detail !== undefined && (
+                <Text variant="small" tone="inkFaint">
+                  {detail}
+                </Text>
+              )}
+            </View>
+          </Tappable>
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {marginHorizontal: -space.s},
+  action: {
+    minHeight: 46,
+    padding: space.s,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+  },
+  text: {flex: 1},
+});

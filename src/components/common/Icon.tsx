@@ -1,0 +1,22 @@
+import type {LucideIcon} from 'lucide-react-native';
+import {View} from 'react-native';
+import type {ColorName} from '../../domain/appearance';
+import {useTheme} from '../../theme';
+
+/** Import each one from `lucide-react-native/icons/`, as Metro drops no unused code. */
+export type Glyph = LucideIcon;
+
+interface IconProps {
+  glyph: Glyph;
+  size?: number;
+  tone?: ColorName;
+}
+
+export function Icon({glyph: Shape, size = 18, tone = 'inkSoft'}: IconProps) {
+  const {colors} = useTheme();
+  return (
+    <View aria-hidden>
+      <Shape size={size} color={colors[tone]} />
+    </View>
+  );
+}

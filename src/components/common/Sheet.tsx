@@ -1,0 +1,105 @@
+import X from 'lucide-react-native/icons/x';
+import type {ReactNode} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useKeyboardUp, useWindowSize} from '../../native/keyboard';
+import {space} from '../../theme';
+import {IconButton} from './IconButton';
+import {Overlay} from './Overlay';
+import {Surface} from './Surface';
+import {Text} from './Text';
+
+interface SheetProps {
+  title: string;
+  /** Tall, unpadded and not scrolling: for a child that is its own list. */
+  holdsList?: boolean;
+  actions?: ReactNode;
+  /** Stays in sight while the rest scrolls. */
+  footer?: ReactNode;
+  onClose(): void;
+  children: ReactNode;
+}
+
+export function Sheet({
+  title,
+  holdsList,
+  actions,
+  footer,
+  onClose,
+  children,
+}: SheetProps) {
+  const insets = useSafeAreaInsets();
+  const paddingBottom = (useKeyboardUp() ? 0 : insets.bottom) + HIDDEN_FOOT;
+  const listHeight = useWindowSize().height * 0.65;
+  return (
+    <Overlay
+      title={title}
+      rise={120}
+      maxWidth={560}
+      placement={styles.placement}
+      onClose={onClose}
+    >
+      <Surface
+        kind="floating"
+        radius="sheet"
+        style={[styles.shrinks, {paddingBottom}]}
+      >
+        <Surface kind="field" radius="full" style={styles.handle} />
+        <View style={styles.header}>
+          <Text
+            role="heading"
+            variant="heading"
+            numberOfLines={1}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          {actions}
+          <IconButton
+            label="Close"
+            glyph={X}
+            variant="plain"
+            onPress={onClose}
+          />
+        </View>
+        {holdsList ? (
+          <View style={[styles.shrinks, {height: listHeight}]}>{children}</View>
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {footer && <View style={styles.content}>{footer}</View>}
+      </Surface>
+    </Overlay>
+  );
+}
+
+// The lower corners sit below the screen's edge.
+const HIDDEN_FOOT = 28;
+
+const styles = StyleSheet.create({
+  placement: {
+    justifyContent: 'flex-end',
+    marginBottom: -HIDDEN_FOOT,
+    paddingTop: space.s,
+  },
+  shrinks: {flexShrink: 1},
+  handle: {width: 38, borderWidth: 2, marginTop: space.s, alignSelf: 'center'},
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.page,
+    paddingRight: space.s,
+  },
+  title: {flex: 1},
+  content: {
+    paddingHorizontal: space.page,
+    paddingTop: space.xs,
+    paddingBottom: space.m,
+    gap: space.s,
+  },
+});

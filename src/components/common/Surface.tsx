@@ -1,0 +1,55 @@
+import {View, type ViewProps} from 'react-native';
+import type {ColorName, RadiusName} from '../../domain/appearance';
+import {CLEAR, useTheme} from '../../theme';
+import {SurfaceFinish} from './looks/SurfaceFinish';
+
+const KINDS = {
+  card: {fill: 'panel', border: 'line'},
+  control: {fill: 'raised', border: 'line'},
+  chip: {fill: 'raised'},
+  selected: {fill: 'tint'},
+  button: {fill: 'button'},
+  field: {border: 'edge'},
+  floating: {fill: 'floating', border: 'edge'},
+  bare: {},
+} as const;
+
+export type SurfaceKind = keyof typeof KINDS;
+
+export interface SurfaceProps extends ViewProps {
+  kind?: SurfaceKind;
+  radius?: RadiusName;
+  /** Overrides the kind's own border colour. */
+  border?: ColorName;
+  pressed?: boolean;
+}
+
+/** Every panel, chip and button is one of these, so a theme restyles them here. */
+export function Surface({
+  kind = 'card',
+  radius = 'large',
+  border,
+  pressed,
+  style,
+  children,
+  ...rest
+}: SurfaceProps) {
+  const theme = useTheme();
+  const {colors} = theme;
+  const paint: {fill?: ColorName; border?: ColorName} = KINDS[kind];
+  const fill = pressed && kind !== 'button' ? 'pressed' : paint.fill;
+  const line = border ?? (theme.look === 'doodle' ? undefined : paint.border);
+  const painted = {
+    backgroundColor: fill ? colors[fill] : CLEAR,
+    borderColor: line ? colors[line] : CLEAR,
+    borderWidth: border || paint.border ? 1 : 0,
+    borderRadius: theme.radius[radius],
+    opacity: pressed && kind === 'button' ? 0.8 : 1,
+  };
+  return (
+    <View {...rest} style={[painted, style]}>
+      <SurfaceFinish kind={kind} radius={painted.borderRadius} />
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,108 @@
+import {useState, type ReactNode, type Ref} from 'react';
+import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
+import {space, TOUCH_TARGET, useTheme} from '../../theme';
+import {Icon, type Glyph} from './Icon';
+import {Surface} from './Surface';
+import {Text, textStyle} from './Text';
+
+export interface TextFieldProps extends TextInputProps {
+  label: string;
+  /** Leaves the label to screen readers, where the placeholder says enough. */
+  hideLabel?: boolean;
+  /** Monospace, with no autocorrect or capitals. */
+  code?: boolean;
+  error?: string | null;
+  glyph?: Glyph;
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export const LITERAL_TYPING = {
+  autoCapitalize: 'none',
+  autoComplete: 'off',
+  autoCorrect: false,
+  spellCheck: false,
+  smartInsertDelete: false,
+} as const;
+
+export function TextField({
+  label,
+  hideLabel,
+  code,
+  error,
+  glyph,
+  trailing,
+  style,
+  onFocus,
+  onBlur,
+  ...rest
+}: TextFieldProps) {
+  const theme = useTheme();
+  const [focused, setFocused] = useState(false);
+  const focusBorder = focused ? 'brand' : undefined;
+  return (
+    <View style={styles.field}>
+      {!hideLabel && (
+        <Text aria-hidden variant="label" tone="inkSoft">
+          {label}
+        </Text>
+      )}
+      <Surface
+        kind="field"
+        radius="small"
+        border={error ? 'bad' : focusBorder}
+        style={styles.box}
+      >
+        {glyph && (
+          <View style={styles.glyph}>
+            <Icon glyph={glyph} tone="inkFaint" />
+          </View>
+        )}
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={theme.colors.inkFaint}
+          cursorColor={theme.colors.brand}
+          keyboardAppearance={theme.dark ? 'dark' : 'light'}
+          disableFullscreenUI
+          {...(code && LITERAL_TYPING)}
+          {...rest}
+          style={[
+            textStyle(theme, code ? 'code' : 'body', 'ink'),
+            styles.input,
+            style,
+          ]}
+          onFocus={event => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+        />
+        {trailing}
+      </Surface>
+      {error ? (
+        <Text role="alert" variant="small" tone="bad">
+          {error}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {gap: 6},
+  box: {flexDirection: 'row', alignItems: 'center'},
+  glyph: {marginLeft: space.m},
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: space.m,
+    paddingVertical: space.s,
+    // The box around it shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

@@ -1,0 +1,64 @@
+import {useEffect, useMemo, useState, type PropsWithChildren} from 'react';
+import {AccessibilityInfo, StatusBar, useColorScheme} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {PaperProvider} from 'react-native-paper';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import {chooseLook} from '../../domain/appearance';
+import {AboveKeyboard} from '../../native/keyboard';
+import {useSettings} from '../../stores/settings';
+import {
+  paperTheme,
+  ReducedMotionContext,
+  ThemeContext,
+  THEMES,
+} from '../../theme';
+import {QuestionDialog, Toasts} from '../common';
+
+function useSystemReducedMotion() {
+  const [reduced, setReduced] = useState(false);
+  useEffect(() => {
+    AccessibilityInfo.isReduceMotionEnabled().then(setReduced);
+    const subscription = AccessibilityInfo.addEventListener(
+      'reduceMotionChanged',
+      setReduced,
+    );
+    return () => subscription.remove();
+  }, []);
+  return reduced;
+}
+
+/** What every screen sits in: theme, safe areas, keyboard room, dialogs, toasts. */
+export function AppFrame({children}: PropsWithChildren) {
+  const systemIsLight = useColorScheme() === 'light';
+  const theme =
+    THEMES[useSettings(settings => chooseLook(settings, systemIsLight))];
+  const reducedMotion = useSystemReducedMotion();
+  const paper = useMemo(
+    () => paperTheme(theme, reducedMotion),
+    [theme, reducedMotion],
+  );
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ThemeContext value={theme}>
+          <ReducedMotionContext value={reducedMotion}>
+            <StatusBar
+              barStyle={theme.dark ? 'light-content' : 'dark-content'}
+            />
+            <AboveKeyboard>
+              <PaperProvider theme={paper}>
+                {children}
+                <QuestionDialog />
+                <Toasts />
+              </PaperProvider>
+            </AboveKeyboard>
+          </ReducedMotionContext>
+        </ThemeContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

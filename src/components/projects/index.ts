@@ -1,0 +1,4 @@
+export * from './NewProjectSheet';
+export * from './ProjectList';
+export * from './ProjectMenu';
+export * from './ProjectPicker';

@@ -1,0 +1,50 @@
+import FolderPlus from 'lucide-react-native/icons/folder-plus';
+import Plus from 'lucide-react-native/icons/plus';
+import {useState} from 'react';
+import {Button, EmptyState, IconButton} from '../components/common';
+import {TopBar} from '../components/layout';
+import {
+  NewProjectSheet,
+  ProjectList,
+  ProjectMenu,
+} from '../components/projects';
+import type {Project} from '../domain/projects';
+import {useProjects} from '../stores/projects';
+import type {TabProps} from './routes';
+
+export default function ProjectsScreen({navigation}: TabProps<'Projects'>) {
+  const projects = useProjects(state => state.projects);
+  const [creating, setCreating] = useState(false);
+  const [menuFor, setMenuFor] = useState<Project | null>(null);
+  const create = () => setCreating(true);
+  const open = ({id}: Project) =>
+    navigation.navigate('Editor', {projectId: id});
+
+  return (
+    <>
+      <TopBar title="Tagwren" detail="Projects">
+        <IconButton
+          label="New project"
+          glyph={Plus}
+          variant="primary"
+          onPress={create}
+        />
+      </TopBar>
+      {projects.length > 0 ? (
+        <ProjectList projects={projects} onOpen={open} onMenu={setMenuFor} />
+      ) : (
+        <EmptyState
+          glyph={FolderPlus}
+          title="No projects yet"
+          message="Start from a template and watch your page change as you type."
+        >
+          <Button label="Create" glyph={Plus} onPress={create} />
+        </EmptyState>
+      )}
+      {creating && (
+        <NewProjectSheet onCreated={open} onClose={() => setCreating(false)} />
+      )}
+      <ProjectMenu project={menuFor} onClose={() => setMenuFor(null)} />
+    </>
+  );
+}

@@ -1,0 +1,5 @@
+export * from './context';
+export * from './navigationTheme';
+export * from './paperTheme';
+export * from './themes';
+export * from './tokens';
