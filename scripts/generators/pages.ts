@@ -1,6 +1,6 @@
 import {readdirSync} from 'node:fs';
 import {join} from 'node:path';
-import {build, type Plugin} from 'esbuild';
+import {build, type BuildOptions, type Plugin} from 'esbuild';
 import {fromRoot, writeDataModule} from '../output';
 
 /** `import code from './x?source'` gives x's own bundle as a string. */
@@ -18,7 +18,7 @@ const sourceImports: Plugin = {
   },
 };
 
-async function bundle(entry: string) {
+export async function bundle(entry: string, options?: BuildOptions) {
   const {outputFiles} = await build({
     entryPoints: [entry],
     outdir: 'out',
@@ -30,6 +30,7 @@ async function bundle(entry: string) {
     legalComments: 'none',
     loader: {'.woff2': 'dataurl'},
     plugins: [sourceImports],
+    ...options,
   });
   const output = (ending: string) =>
     outputFiles.find(file => file.path.endsWith(ending))?.text ?? '';
