@@ -1,5 +1,29 @@
-import {TopBar} from '../components/layout';
+import Info from 'lucide-react-native/icons/info';
+import {ScrollPage, TopBar} from '../components/layout';
+import {
+  ActionRow,
+  AppearanceOptions,
+  EditorOptions,
+  OptionGroup,
+} from '../components/settings';
+import type {TabProps} from './routes';
 
-export default function SettingsScreen() {
-  return <TopBar title="Tagwren" detail="Settings" />;
+export default function SettingsScreen({navigation}: TabProps<'Settings'>) {
+  return (
+    <>
+      <TopBar title="Tagwren" detail="Settings" />
+      <ScrollPage>
+        <AppearanceOptions />
+        <EditorOptions />
+        <OptionGroup title="App">
+          <ActionRow
+            label="About"
+            detail="Version and open-source licences"
+            glyph={Info}
+            onPress={() => navigation.navigate('About')}
+          />
+        </OptionGroup>
+      </ScrollPage>
+    </>
+  );
 }

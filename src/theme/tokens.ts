@@ -33,3 +33,6 @@ export const GLASS_POOLS = [
   {color: '#731c61', x: 105, y: 48, radius: 65},
   {color: '#09445c', x: 5, y: 92, radius: 70},
 ] as const;
+
+/** How strongly a frosted panel shows its sheen and, if opaque, its own pools. */
+export const FROST = {sheen: 0.03, pools: 0.7} as const;

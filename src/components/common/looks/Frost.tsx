@@ -1,5 +1,5 @@
 import {Defs, RadialGradient, Rect, Stop} from 'react-native-svg';
-import {GLASS_POOLS, useTheme} from '../../../theme';
+import {FROST, GLASS_POOLS, useTheme} from '../../../theme';
 import {Layer, usePaintId} from './Layer';
 
 interface PoolProps {
@@ -39,8 +39,8 @@ export function Frost({radius, opaque}: {radius: number; opaque: boolean}) {
   const {colors} = useTheme();
   return (
     <Layer radius={radius}>
-      {opaque && <ColorPools opacity={0.7} />}
-      <Pool color={colors.ink} x={0} y={0} radius={100} opacity={0.04} />
+      {opaque && <ColorPools opacity={FROST.pools} />}
+      <Pool color={colors.ink} x={0} y={0} radius={100} opacity={FROST.sheen} />
     </Layer>
   );
 }

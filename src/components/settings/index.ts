@@ -1,0 +1,6 @@
+export * from './AboutCard';
+export * from './AppearanceOptions';
+export * from './EditorOptions';
+export * from './LicenceList';
+export * from './OptionGroup';
+export * from './OptionRows';
