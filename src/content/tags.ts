@@ -1,0 +1,16 @@
+import type {TagEntry} from '../domain/learning/tags';
+
+/** In alphabetical order. */
+export async function loadTags(): Promise<TagEntry[]> {
+  return (await import('../assets/generated/tags')).default;
+}
+
+export async function loadTagNames(): Promise<string[]> {
+  return (await import('../assets/generated/tagNames')).default;
+}
+
+/** Null for a tag that has no entry. */
+export async function loadTag(name: string): Promise<TagEntry | null> {
+  const wanted = name.toLowerCase();
+  return (await loadTags()).find(({tag}) => tag === wanted) ?? null;
+}
