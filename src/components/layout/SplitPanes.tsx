@@ -1,0 +1,130 @@
+import {useRef, useState, type ReactNode} from 'react';
+import {
+  Platform,
+  StyleSheet,
+  View,
+  type GestureResponderEvent,
+} from 'react-native';
+import {useTheme} from '../../theme';
+import {useLayout} from './useLayout';
+
+const SMALLEST_SHARE = 0.2;
+const SCREEN_READER_STEP = 0.1;
+const ADJUSTMENTS = [{name: 'increment'}, {name: 'decrement'}];
+
+const bounded = (share: number) =>
+  Math.min(1 - SMALLEST_SHARE, Math.max(SMALLEST_SHARE, share));
+
+export type PanesShown = 'first' | 'both' | 'second';
+
+interface SplitPanesProps {
+  show: PanesShown;
+  first: ReactNode;
+  second: ReactNode;
+}
+
+/** Two panes that stay mounted, stacked or side by side, with a divider that drags. */
+export function SplitPanes({show, first, second}: SplitPanesProps) {
+  const {colors, radius} = useTheme();
+  const {landscape, tablet} = useLayout();
+  const across = landscape || tablet;
+  const [share, setShare] = useState(0.5);
+  const [grab, setGrab] = useState<{at: number; share: number} | null>(null);
+  const size = useRef({width: 1, height: 1});
+
+  const positionOf = ({nativeEvent}: GestureResponderEvent) =>
+    across
+      ? nativeEvent.pageX / size.current.width
+      : nativeEvent.pageY / size.current.height;
+
+  const pane = (content: ReactNode, hidden: boolean, part: number) => (
+    <View
+      collapsable={false}
+      aria-hidden={hidden}
+      style={[
+        styles.fill,
+        show === 'both' && {flex: part},
+        hidden && styles.hidden,
+        // A frame under the pointer would swallow the rest of a drag.
+        (hidden || grab) && styles.untouchable,
+      ]}
+    >
+      {content}
+    </View>
+  );
+
+  return (
+    <View
+      style={[styles.fill, across && styles.across]}
+      onLayout={({nativeEvent}) => (size.current = nativeEvent.layout)}
+    >
+      {pane(first, show === 'second', share)}
+      {show === 'both' && (
+        <View
+          accessible
+          role="slider"
+          aria-label="Divider"
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={Math.round(share * 100)}
+          accessibilityActions={ADJUSTMENTS}
+          onAccessibilityAction={({nativeEvent}) => {
+            const sign = nativeEvent.actionName === 'increment' ? 1 : -1;
+            setShare(bounded(share + sign * SCREEN_READER_STEP));
+          }}
+          hitSlop={15}
+          onStartShouldSetResponder={() => true}
+          onResponderTerminationRequest={() => false}
+          onResponderGrant={event => setGrab({at: positionOf(event), share})}
+          onResponderMove={event =>
+            grab && setShare(bounded(grab.share + positionOf(event) - grab.at))
+          }
+          onResponderRelease={() => setGrab(null)}
+          onResponderTerminate={() => setGrab(null)}
+          style={[
+            styles.divider,
+            across ? styles.upright : styles.level,
+            {backgroundColor: colors.panel, borderColor: colors.line},
+          ]}
+        >
+          <View
+            style={[
+              across ? styles.uprightGrip : styles.levelGrip,
+              {
+                backgroundColor: grab ? colors.brand : colors.edge,
+                borderRadius: radius.small,
+              },
+            ]}
+          />
+        </View>
+      )}
+      {pane(second, show === 'first', 1 - share)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: {flex: 1, overflow: 'hidden'},
+  across: {flexDirection: 'row'},
+  // `display: 'none'` would make iOS destroy the native views inside.
+  hidden: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    opacity: 0,
+    ...Platform.select({web: {visibility: 'hidden'}}),
+  },
+  untouchable: {pointerEvents: 'none'},
+  divider: {
+    zIndex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    ...Platform.select({
+      web: {touchAction: 'none', userSelect: 'none' as const},
+    }),
+  },
+  level: {height: 14, borderTopWidth: 1},
+  upright: {width: 14, borderLeftWidth: 1, borderRightWidth: 1},
+  levelGrip: {width: 38, height: 4},
+  uprightGrip: {width: 4, height: 38},
+});

@@ -1,0 +1,33 @@
+import Code from 'lucide-react-native/icons/code';
+import Columns from 'lucide-react-native/icons/columns-2';
+import Eye from 'lucide-react-native/icons/eye';
+import Rows from 'lucide-react-native/icons/rows-2';
+import {chosenProps, IconButton} from '../common';
+import type {PanesShown} from './SplitPanes';
+import {useLayout} from './useLayout';
+
+interface ViewToggleProps {
+  /** Of SplitPanes whose first pane is an editor and whose second is its preview. */
+  view: PanesShown;
+  onChange(view: PanesShown): void;
+}
+
+/** Three buttons for a toolbar. */
+export function ViewToggle({view, onChange}: ViewToggleProps) {
+  const {landscape, tablet} = useLayout();
+  const split = landscape || tablet ? Columns : Rows;
+  const views = [
+    {value: 'first', label: 'Editor view', glyph: Code},
+    {value: 'both', label: 'Split view', glyph: split},
+    {value: 'second', label: 'Preview view', glyph: Eye},
+  ] as const;
+  return views.map(({value, ...button}) => (
+    <IconButton
+      key={value}
+      {...button}
+      {...chosenProps(value === view)}
+      variant={value === view ? 'selected' : 'plain'}
+      onPress={() => onChange(value)}
+    />
+  ));
+}

@@ -1,0 +1,24 @@
+import type {VersionInfo, VersionReason} from './files';
+import {newId, timestamp} from './ids';
+
+const AUTOSAVE_SNAPSHOT_GAP_MS = 5 * 60_000;
+
+export const REASON_TITLES: Record<VersionReason, string> = {
+  autosave: 'Autosave',
+  format: 'Before format',
+  restore: 'Before restore or replace',
+};
+
+export const newSnapshot = (
+  fileId: string,
+  reason: VersionReason,
+): VersionInfo => ({id: newId(), fileId, reason, createdAt: timestamp()});
+
+/** `versions` is newest first. A clock that was set back must not stop snapshots. */
+export function isSnapshotDue(versions: VersionInfo[], now: number): boolean {
+  const last = versions.find(({reason}) => reason === 'autosave');
+  return (
+    !last ||
+    Math.abs(now - Date.parse(last.createdAt)) >= AUTOSAVE_SNAPSHOT_GAP_MS
+  );
+}

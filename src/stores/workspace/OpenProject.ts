@@ -1,0 +1,108 @@
+import {createStore, type StoreApi} from 'zustand';
+import type {FileInfo, VersionReason} from '../../domain/files';
+import {changedTree, type ProjectTree} from '../../domain/fileTree';
+import {timestamp} from '../../domain/ids';
+import {byteLength} from '../../domain/limits';
+import type {TreeChanges} from '../../domain/repository';
+import {newSnapshot} from '../../domain/snapshots';
+import {
+  discardDraft,
+  findDraft,
+  flushEditors,
+  holdDraft,
+  onDraftText,
+  rewriteDraft,
+  type Draft,
+  type DraftHold,
+} from '../drafts';
+import {noteProjectChanged} from '../projects';
+import {repository} from '../repository';
+import {fileHome} from './fileHome';
+import {ProjectSite} from './projectSite';
+
+/** A project in use: its tree, its drafts and its site, kept in step with storage. */
+export class OpenProject {
+  /** Typing never changes it, so a file's size here is from before any typing. */
+  readonly tree: StoreApi<ProjectTree>;
+  readonly site: ProjectSite;
+
+  private readonly holds = new Map<string, Promise<DraftHold>>();
+  private readonly stopListening: () => void;
+
+  constructor(
+    readonly id: string,
+    tree: ProjectTree,
+  ) {
+    this.tree = createStore(() => tree);
+    this.site = new ProjectSite(id, tree.files);
+    this.stopListening = onDraftText((fileId, cause) =>
+      this.site.noteText(fileId, cause === 'typed' ? 'typing' : 'other'),
+    );
+  }
+
+  file(id: string | null) {
+    return this.tree.getState().files.find(file => file.id === id);
+  }
+
+  /** Read on first use and held until the project closes, as its undo history is. */
+  async draftOf(file: FileInfo): Promise<Draft> {
+    const hold = this.holds.get(file.id) ?? holdDraft(file.id, fileHome(file));
+    this.holds.set(file.id, hold);
+    try {
+      return (await hold).draft;
+    } catch (error) {
+      this.holds.delete(file.id);
+      throw error;
+    }
+  }
+
+  async change(changes: TreeChanges) {
+    const at = timestamp();
+    await repository().files.change(this.id, changes, at);
+    for (const id of changes.remove ?? []) {
+      this.holds.delete(id);
+      discardDraft(id);
+    }
+    const tree = changedTree(this.tree.getState(), changes);
+    this.tree.setState(tree);
+    this.site.setFiles(tree.files);
+    noteProjectChanged(this.id, at);
+  }
+
+  async snapshot(file: FileInfo, reason: VersionReason, content: string) {
+    // A waiting save may bring a snapshot of older text, which belongs before this one.
+    await findDraft(file.id)?.save();
+    await repository().versions.add({...newSnapshot(file.id, reason), content});
+  }
+
+  /** Edits a file from outside the editor, as one undo step there. */
+  async rewrite(
+    file: FileInfo,
+    edit: (text: string) => string | Promise<string>,
+  ) {
+    const draft = await this.draftOf(file);
+    await rewriteDraft(draft, edit);
+    const size = byteLength(draft.text);
+    this.tree.setState(({files}) => ({
+      files: files.map(other =>
+        other.id === file.id ? {...other, size} : other,
+      ),
+    }));
+  }
+
+  /** Keeps the present text as a version first, and changes nothing if it cannot. */
+  replaceText(file: FileInfo, text: string) {
+    return this.rewrite(file, async replaced => {
+      await this.snapshot(file, 'restore', replaced);
+      return text;
+    });
+  }
+
+  async close() {
+    this.stopListening();
+    await flushEditors();
+    await Promise.allSettled(
+      Array.from(this.holds.values(), async hold => (await hold).release()),
+    );
+  }
+}

@@ -1,0 +1,126 @@
+import {filePathProblem, freeFileName} from '../../domain/fileNames';
+import {
+  newFile,
+  type FileInfo,
+  type NamedContent,
+  type ProjectFile,
+} from '../../domain/files';
+import {isTextFile} from '../../domain/fileTabs';
+import {
+  allPaths,
+  fileNamed,
+  inKnownFolders,
+  limitProblem,
+  parentProblem,
+  type ProjectTree,
+} from '../../domain/fileTree';
+import {LIMITS} from '../../domain/limits';
+import {countOf, describeSize} from '../../domain/wording';
+import {ask} from '../questions';
+import {repository} from '../repository';
+import type {OpenProject} from './OpenProject';
+import {withProject} from './openProjects';
+
+export function refuse(problem: string | null) {
+  if (problem !== null) {
+    throw new Error(problem);
+  }
+}
+
+/** Rejects if the project has no room. Sizes come from storage, which typing updates. */
+export async function checkRoom(
+  project: OpenProject,
+  coming: FileInfo[],
+  going: FileInfo[] = [],
+) {
+  const stored = await repository().files.list(project.id);
+  const staying = stored.filter(file => !going.some(({id}) => id === file.id));
+  refuse(limitProblem([...staying, ...coming]));
+}
+
+/** Gives each file a name that is free in the tree, and among the others. */
+export function placeFiles(tree: ProjectTree, files: ProjectFile[]) {
+  const taken = allPaths(tree);
+  return files.map(file => {
+    refuse(parentProblem(tree, file.name));
+    const name = freeFileName(inKnownFolders(tree, file.name), taken);
+    taken.push(name);
+    return {...file, name};
+  });
+}
+
+function checkedFile(projectId: string, content: NamedContent): ProjectFile {
+  refuse(filePathProblem(content.name));
+  const file = newFile(projectId, {...content, name: content.name.normalize()});
+  if (file.size > LIMITS.importedFileBytes) {
+    const limit = describeSize(LIMITS.importedFileBytes);
+    refuse(`${file.name} is over the limit of ${limit} for one file.`);
+  }
+  return file;
+}
+
+function askAboutClash(clashing: FileInfo[]) {
+  const subject =
+    clashing.length === 1
+      ? `“${clashing[0]?.name}” is`
+      : `${countOf(clashing.length, 'file')} are`;
+  return ask({
+    title: `${subject} already in this project`,
+    message: clashing.every(isTextFile)
+      ? 'Replace keeps the old text in Versions.'
+      : 'A picture, font, sound or video that is replaced cannot be brought back.',
+    answers: ['Replace', 'Keep both'],
+  });
+}
+
+async function addFiles(project: OpenProject, contents: NamedContent[]) {
+  const files = contents.map(content => checkedFile(project.id, content));
+  const replacing = new Map<FileInfo, ProjectFile>();
+  for (const file of files) {
+    const old = fileNamed(project.tree.getState(), file.name);
+    if (old && !replacing.has(old)) {
+      replacing.set(old, file);
+    }
+  }
+  await checkRoom(project, files, [...replacing.keys()]);
+  if (replacing.size > 0) {
+    const answer = await askAboutClash([...replacing.keys()]);
+    if (answer === null) {
+      return [];
+    }
+    if (answer === 'Keep both') {
+      replacing.clear();
+      await checkRoom(project, files);
+    }
+  }
+
+  const replacements = new Set(replacing.values());
+  const texts = [...replacing].filter(([old]) => isTextFile(old));
+  const assets = [...replacing].filter(([old]) => !isTextFile(old));
+  const add = [
+    ...placeFiles(
+      project.tree.getState(),
+      files.filter(file => !replacements.has(file)),
+    ),
+    ...assets.map(([old, file]) => ({...file, name: old.name})),
+  ];
+  if (add.length > 0) {
+    await project.change({add, remove: assets.map(([old]) => old.id)});
+  }
+  for (const [old, {content}] of texts) {
+    await project.replaceText(old, content);
+  }
+  return [...add, ...texts.map(([old]) => old)].flatMap(
+    ({id}) => project.file(id) ?? [],
+  );
+}
+
+/**
+ * Asks Keep both or Replace where names clash. Gives the files as the project
+ * now has them, or none if the user cancelled. Rejects past a limit.
+ */
+export const addFilesToProject = (
+  projectId: string,
+  files: NamedContent[],
+): Promise<FileInfo[]> =>
+  withProject(projectId, project => addFiles(project, files));

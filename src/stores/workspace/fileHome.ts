@@ -1,0 +1,33 @@
+import type {FileInfo, VersionInfo} from '../../domain/files';
+import {timestamp} from '../../domain/ids';
+import {byteLength} from '../../domain/limits';
+import {isSnapshotDue, newSnapshot} from '../../domain/snapshots';
+import type {DraftHome} from '../drafts';
+import {noteProjectChanged} from '../projects';
+import {repository} from '../repository';
+
+/** Saves a project file's draft, with an autosave snapshot when one is due. */
+export function fileHome({id, projectId, cursorLine}: FileInfo): DraftHome {
+  let versions: VersionInfo[] | undefined;
+  return {
+    load: async () => ({text: await repository().files.read(id), cursorLine}),
+    saveCursor: line => repository().files.saveCursor(id, line),
+    async save(draft) {
+      versions ??= await repository().versions.list(id);
+      const snapshot = isSnapshotDue(versions, Date.now())
+        ? newSnapshot(id, 'autosave')
+        : undefined;
+      const updatedAt = timestamp();
+      await repository().files.save({
+        id,
+        content: draft.text,
+        size: byteLength(draft.text),
+        cursorLine: draft.cursorLine,
+        updatedAt,
+        snapshot,
+      });
+      versions = snapshot ? [snapshot] : versions;
+      noteProjectChanged(projectId, updatedAt);
+    },
+  };
+}

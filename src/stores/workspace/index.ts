@@ -1,0 +1,2 @@
+export {addFilesToProject} from './addFiles';
+export {projectSite} from './projectSite';
