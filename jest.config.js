@@ -23,6 +23,7 @@ const common = {
   transform: {'\\.(m?js|tsx?)$': 'babel-jest'},
   transformIgnorePatterns: [
     `node_modules/(?!(${esModulePackages.join('|')})/)`,
+    'test/support/environment.js',
   ],
 };
 

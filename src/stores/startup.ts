@@ -1,23 +1,31 @@
 import {create} from 'zustand';
 import type {Repository} from '../domain/repository';
+import {toStorageError, type StorageError} from '../domain/storageError';
 import {loadProjects} from './projects';
 import {connectRepository} from './repository';
 import {loadSettings} from './settings';
 
 type Startup =
-  | {phase: 'opening' | 'ready'}
-  | {phase: 'failed'; error: unknown; retry(): void};
+  | {phase: 'opening' | 'waitingForTab' | 'ready'}
+  | {phase: 'failed'; error: StorageError; retry(): void};
 
 export const useStartup = create<Startup>(() => ({phase: 'opening'}));
 
-export async function startUp(open: () => Promise<Repository>) {
-  useStartup.setState({phase: 'opening'}, true);
+const enter = (startup: Startup) => useStartup.setState(startup, true);
+
+export async function startUp(
+  open: (onWait: () => void) => Promise<Repository>,
+) {
+  enter({phase: 'opening'});
   try {
-    connectRepository(await open());
+    connectRepository(await open(() => enter({phase: 'waitingForTab'})));
     await Promise.all([loadSettings(), loadProjects()]);
-    useStartup.setState({phase: 'ready'}, true);
+    enter({phase: 'ready'});
   } catch (error) {
-    const retry = () => startUp(open);
-    useStartup.setState({phase: 'failed', error, retry}, true);
+    enter({
+      phase: 'failed',
+      error: toStorageError(error),
+      retry: () => startUp(open),
+    });
   }
 }

@@ -1,8 +1,16 @@
+import AppWindow from 'lucide-react-native/icons/app-window';
 import type {PropsWithChildren} from 'react';
-import {describeError} from '../../domain/wording';
+import type {StorageFault} from '../../domain/storageError';
 import {useStartup} from '../../stores/startup';
-import {Failure, Loading} from '../common';
+import {EmptyState, Failure, Loading} from '../common';
 import {Screen} from './Screen';
+
+const TITLES: Partial<Record<StorageFault, string>> = {
+  full: 'Storage is full',
+  damaged: 'Your work could not be read',
+  newer: 'Tagwren needs an update',
+  unsupported: 'Tagwren cannot save here',
+};
 
 /** Paints nothing until the stored theme is known, so no other one flashes by. */
 export function StartupGate({children}: PropsWithChildren) {
@@ -12,12 +20,24 @@ export function StartupGate({children}: PropsWithChildren) {
       return children;
     case 'opening':
       return <Loading />;
+    case 'waitingForTab':
+      return (
+        <Screen>
+          <EmptyState
+            glyph={AppWindow}
+            title="Tagwren is open in another tab"
+            message="Close that tab or window, and your work opens here by itself."
+          />
+        </Screen>
+      );
     case 'failed':
       return (
         <Screen>
           <Failure
-            title="Your work could not be opened"
-            message={`Nothing was deleted. ${describeError(startup.error)}`}
+            title={
+              TITLES[startup.error.fault] ?? 'Your work could not be opened'
+            }
+            message={`${startup.error.message} Nothing was deleted.`}
             onRetry={startup.retry}
           />
         </Screen>

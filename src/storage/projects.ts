@@ -1,0 +1,53 @@
+import type {Project} from '../domain/projects';
+import type {Repository} from '../domain/repository';
+import type {Database} from './database';
+import {addFiles, copyTree} from './files';
+import {insert, sql} from './statements';
+
+const COLUMNS = [
+  'id',
+  'name',
+  'template',
+  'imported',
+  'createdAt',
+  'updatedAt',
+] as const;
+
+type ProjectRow = Omit<Project, 'imported'> & {imported: number};
+
+export const addProject = (project: Project, stageId: string | null = null) =>
+  insert(
+    'projects',
+    [...COLUMNS, 'stageId'],
+    [{...project, imported: Number(project.imported), stageId}],
+  );
+
+export const projectsIn = (db: Database): Repository['projects'] => ({
+  async list() {
+    const rows = await db.read<ProjectRow>(
+      sql(
+        `SELECT ${COLUMNS.join()} FROM projects WHERE stageId IS NULL
+         ORDER BY updatedAt DESC, serial DESC`,
+      ),
+    );
+    return rows.map(row => ({...row, imported: row.imported === 1}));
+  },
+
+  add: (project, files) =>
+    db.write([...addProject(project), ...addFiles(files)]),
+
+  rename: (id, name, at) =>
+    db.write([
+      sql(
+        'UPDATE projects SET name = ?, updatedAt = ? WHERE id = ?',
+        name,
+        at,
+        id,
+      ),
+    ]),
+
+  duplicate: (sourceId, copy) =>
+    db.write([...addProject(copy), ...copyTree(sourceId, copy.id)]),
+
+  remove: id => db.write([sql('DELETE FROM projects WHERE id = ?', id)]),
+});
