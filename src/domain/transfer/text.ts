@@ -1,0 +1,89 @@
+import {isomorphicDecode, TextDecoder} from '@exodus/bytes/encoding.js';
+import {utf8fromStringLoose} from '@exodus/bytes/utf8.js';
+import {getEncoding} from 'encoding-sniffer/sniffer';
+import {mediaTypeOf} from '../fileTypes';
+import {Cancelled, inPieces, type Slices} from '../slices';
+import {PIECE_BYTES} from './bytes';
+
+const BYTE_ORDER_MARK = '\ufeff';
+
+/** Browsers look this far for a declared encoding. */
+const HEAD_LENGTH = 1024;
+
+// Each captures what leads up to the encoding's name, then the name.
+const META = /(<meta\s[^<>]*?\bcharset\s*=\s*["']?\s*)([\w:.-]+)/gi;
+const AT_CHARSET = /^(@charset\s+["'])([\w:.-]+)/i;
+const XML = /^(<\?xml\s[^>]*?\bencoding\s*=\s*["'])([\w:.-]+)/;
+
+const DECLARATIONS = new Map([
+  ['text/html', META],
+  ['text/css', AT_CHARSET],
+  ['image/svg+xml', XML],
+  ['application/xml', XML],
+]);
+
+function encodingOf(bytes: Uint8Array, declaration?: RegExp): string {
+  if (declaration === META) {
+    return getEncoding(bytes, {defaultEncoding: 'utf-8'});
+  }
+  const head = isomorphicDecode(bytes.subarray(0, HEAD_LENGTH));
+  // Too few bytes for a <meta>, which outside HTML is only text.
+  return getEncoding(bytes.subarray(0, 6), {
+    defaultEncoding: 'utf-8',
+    transportLayerEncodingLabel: declaration?.exec(head)?.[2],
+  });
+}
+
+function declareUtf8(text: string, declaration: RegExp): string {
+  const headEnd = text.indexOf('>', HEAD_LENGTH) + 1 || text.length;
+  const head = text
+    .slice(0, headEnd)
+    .replace(declaration, (whole, lead: string, encoding: string) =>
+      /^utf-?8$/i.test(encoding) ? whole : `${lead}utf-8`,
+    );
+  return head + text.slice(headEnd);
+}
+
+/** A file's text with no byte order mark, `\n` line ends, and UTF-8 declared. */
+export async function decodeText(
+  name: string,
+  bytes: Uint8Array,
+  slices: Slices,
+): Promise<string> {
+  const declaration = DECLARATIONS.get(mediaTypeOf(name));
+  const encoding = encodingOf(bytes, declaration);
+  let text = '';
+  try {
+    const decoder = new TextDecoder(encoding, {fatal: true});
+    await inPieces(bytes.length, PIECE_BYTES, slices, (start, end) => {
+      const stream = end < bytes.length;
+      text += decoder.decode(bytes.subarray(start, end), {stream});
+    });
+  } catch (error) {
+    throw error instanceof Cancelled ? error : new UnreadableText(encoding);
+  }
+  // UTF-16 with no mark passes for UTF-8, with a NUL beside each letter.
+  if (text.slice(0, 100).includes('\0')) {
+    throw new UnreadableText(encoding);
+  }
+  const clean = text.replace(/^\ufeff+/, '').replace(/\r\n?/g, '\n');
+  return declaration ? declareUtf8(clean, declaration) : clean;
+}
+
+export class UnreadableText extends Error {
+  constructor(encoding: string) {
+    super(
+      `Its text encoding is not valid ${encoding}. Save it as UTF-8 and try again.`,
+    );
+  }
+}
+
+/** UTF-8, marked as such where a browser would otherwise misread a page. */
+export function encodeText(name: string, text: string): Uint8Array {
+  const bytes = utf8fromStringLoose(text);
+  const wouldBeMisread =
+    mediaTypeOf(name) === 'text/html' &&
+    bytes.length !== text.length &&
+    getEncoding(bytes) !== 'UTF-8';
+  return wouldBeMisread ? utf8fromStringLoose(BYTE_ORDER_MARK + text) : bytes;
+}

@@ -1,0 +1,28 @@
+// What screens call. Each reports its own errors, and loads its code on first use.
+import type {NamedContent} from '../../domain/files';
+import {attemptJob, withPickedFiles} from './jobs';
+
+/** Files that a project can hold. None if the user cancels or any is refused. */
+export async function pickContents({multiple = false} = {}): Promise<
+  NamedContent[]
+> {
+  const contents = await attemptJob('Nothing was imported.', () =>
+    withPickedFiles(multiple, async files =>
+      (await import('./picking')).readContents(files),
+    ),
+  );
+  return contents ?? [];
+}
+
+/** One text file, whatever its extension. */
+export const pickText = (maxBytes: number) =>
+  attemptJob('The file could not be opened.', () =>
+    withPickedFiles(false, async ([file]) =>
+      (await import('./picking')).readText(file, maxBytes),
+    ),
+  );
+
+export const exportText = (name: string, text: string) =>
+  attemptJob('Nothing was exported.', async () =>
+    (await import('./sharing')).shareContent({name, content: text}),
+  );

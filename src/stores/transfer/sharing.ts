@@ -1,0 +1,40 @@
+import type {NamedContent} from '../../domain/files';
+import {extensionOf, mediaTypeOf} from '../../domain/fileTypes';
+import {inPieces, type Slices} from '../../domain/slices';
+import {PIECE_BYTES, type ByteSink} from '../../domain/transfer/bytes';
+import {contentToBytes} from '../../domain/transfer/content';
+import {outgoingName} from '../../domain/transfer/outgoingName';
+import {shareFile} from '../../native/share';
+import {withProgress} from './jobs';
+
+/** Writes a file behind the progress dialog, then hands it to the share sheet. */
+export const writeAndShare = (
+  title: string,
+  name: string,
+  write: (sink: ByteSink, slices: Slices) => Promise<void>,
+) =>
+  shareFile({
+    name: outgoingName(name),
+    mediaType:
+      extensionOf(name) === 'zip' ? 'application/zip' : mediaTypeOf(name),
+    write: sink => withProgress(title, slices => write(sink, slices)),
+  });
+
+export async function writeContent(
+  file: NamedContent,
+  sink: ByteSink,
+  slices: Slices,
+) {
+  const bytes = await contentToBytes(file, slices.part(0, 1, 2));
+  await inPieces(
+    bytes.length,
+    PIECE_BYTES,
+    slices.part(1, 1, 2),
+    (start, end) => sink(bytes.subarray(start, end)),
+  );
+}
+
+export const shareContent = (file: NamedContent) =>
+  writeAndShare('Exporting', file.name, (sink, slices) =>
+    writeContent(file, sink, slices),
+  );
