@@ -9,7 +9,7 @@ import {startUp} from './src/stores/startup';
 
 export default function App() {
   useEffect(() => {
-    startUp(async () => openRepository(await openDatabase()));
+    startUp(async onWait => openRepository(await openDatabase(onWait)));
     return onForegroundChange(saveDrafts);
   }, []);
 
