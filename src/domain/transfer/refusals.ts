@@ -1,7 +1,9 @@
-import {extensionOf} from '../fileTypes';
+import {filePathProblem} from '../fileNames';
+import {limitProblem} from '../fileTree';
 import {LIMITS} from '../limits';
 import {Cancelled} from '../slices';
-import {countOf, describeError, describeSize} from '../wording';
+import {describeError, describeSize} from '../wording';
+import type {PickedFile} from './bytes';
 
 export function checkFileSize(size: number, maxBytes: number, subject = 'It') {
   if (size > maxBytes) {
@@ -11,36 +13,27 @@ export function checkFileSize(size: number, maxBytes: number, subject = 'It') {
   }
 }
 
-/** Why these files cannot be one project, or null if they can. */
-export function projectSizeProblem(
-  files: {size: number}[],
-  maxBytes: number = LIMITS.projectBytes,
-): string | null {
-  if (files.length > LIMITS.projectFiles) {
-    return `It holds ${countOf(files.length, 'file')}, over the limit of ${countOf(LIMITS.projectFiles, 'file')} for a project.`;
+export function refuseFor(problem: string | null) {
+  if (problem !== null) {
+    throw new Error(problem);
   }
-  return files.reduce((sum, {size}) => sum + size, 0) > maxBytes
-    ? `Unpacked, it is over the limit of ${describeSize(maxBytes)} for a project.`
-    : null;
 }
 
-export function unknownTypeReason(name: string): string {
-  const extension = extensionOf(name);
-  return extension
-    ? `A project cannot hold .${extension} files.`
-    : 'Its name has no extension, such as .html or .png.';
+/** Why work failed. Being cancelled is no failure, and goes on up. */
+export function reasonFor(error: unknown): string {
+  if (error instanceof Cancelled) {
+    throw error;
+  }
+  return describeError(error);
 }
 
-/** Puts a file's name before the reason that work on it failed. */
-export async function concerning<Result>(
-  name: string,
-  work: () => Promise<Result>,
-): Promise<Result> {
-  try {
-    return await work();
-  } catch (error) {
-    throw error instanceof Cancelled
-      ? error
-      : new Error(`${name}: ${describeError(error)}`);
+/** Refuses files that a project cannot take, before any of them is read. */
+export function checkPickedFiles(files: PickedFile[]) {
+  const sized = files.map(({name, size}) => ({name, size: size ?? 0}));
+  for (const {name, size} of sized) {
+    const problem = filePathProblem(name);
+    refuseFor(problem && `${name}: ${problem}`);
+    checkFileSize(size, LIMITS.importedFileBytes, name);
   }
+  refuseFor(limitProblem(sized));
 }

@@ -2,7 +2,7 @@ import type {NamedContent} from '../../domain/files';
 import {extensionOf, mediaTypeOf} from '../../domain/fileTypes';
 import {inPieces, type Slices} from '../../domain/slices';
 import {PIECE_BYTES, type ByteSink} from '../../domain/transfer/bytes';
-import {contentToBytes} from '../../domain/transfer/content';
+import {contentToBytes} from '../../domain/transfer/fileContent';
 import {outgoingName} from '../../domain/transfer/outgoingName';
 import {shareFile} from '../../native/share';
 import {withProgress} from './jobs';

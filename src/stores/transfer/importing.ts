@@ -1,0 +1,145 @@
+import {BOOTSTRAP_FILES} from '../../content/bootstrap';
+import {newFile, type NamedContent} from '../../domain/files';
+import {limitProblem} from '../../domain/fileTree';
+import {freeName} from '../../domain/names';
+import {newProject, type Project} from '../../domain/projects';
+import type {Stage} from '../../domain/repository';
+import {inTurn, type Slices} from '../../domain/slices';
+import {StorageError} from '../../domain/storageError';
+import type {PickedFile} from '../../domain/transfer/bytes';
+import type {Remark} from '../../domain/transfer/importPlan';
+import {
+  projectNameFor,
+  sortIntoProjects,
+  type Incoming,
+  type Unpacked,
+} from '../../domain/transfer/incoming';
+import {reasonFor, refuseFor} from '../../domain/transfer/refusals';
+import {countOf} from '../../domain/wording';
+import {loadProjects, projectNames} from '../projects';
+import {repository} from '../repository';
+import {showToast} from '../toasts';
+import {useImportReport} from './importReport';
+import {withProgress} from './jobs';
+import {abandon, inBatches} from './staging';
+
+interface Staged extends Unpacked {
+  project: Project;
+  stage: Stage;
+}
+
+/** An export's copy of Bootstrap comes back as the one that every project can link. */
+const isBundled = async ({name, content}: NamedContent) =>
+  content === (await BOOTSTRAP_FILES.get(name)?.());
+
+function nothingUsable([first]: Remark[]) {
+  const example = first ? ` ${first.name}: ${first.reason}` : '';
+  return `It holds no files for a project.${example}`;
+}
+
+async function stageProject(
+  incoming: Incoming,
+  name: string,
+  slices: Slices,
+): Promise<Staged> {
+  const project = {...newProject(name, 'blank'), imported: true};
+  const stage = repository().stage();
+  const batch = inBatches(stage.addFiles);
+  const sizes: {size: number}[] = [];
+  try {
+    await stage.addProject(project, []);
+    const unpacked = await incoming.unpack(async content => {
+      if (!(await isBundled(content))) {
+        const file = newFile(project.id, content);
+        sizes.push({size: file.size});
+        await batch.add(file);
+      }
+    }, slices);
+    // Text can grow as it becomes UTF-8.
+    refuseFor(
+      sizes.length > 0 ? limitProblem(sizes) : nothingUsable(unpacked.leftOut),
+    );
+    await batch.flush();
+    await repository().files.change(
+      project.id,
+      {addFolders: unpacked.emptyFolders},
+      project.updatedAt,
+    );
+    return {...unpacked, project, stage};
+  } catch (error) {
+    await abandon(stage);
+    throw error;
+  }
+}
+
+/** One bad hand-in does not hold back the rest; Cancel or a full disk does. */
+async function stageAll(files: PickedFile[], slices: Slices) {
+  const staged: Staged[] = [];
+  const refused: Remark[] = [];
+  const names = projectNames();
+  try {
+    await inTurn(sortIntoProjects(files), slices, async (incoming, part) => {
+      try {
+        const name = freeName(projectNameFor(incoming), names);
+        staged.push(await stageProject(incoming, name, part));
+        names.push(name);
+      } catch (error) {
+        if (error instanceof StorageError) {
+          throw error;
+        }
+        refused.push({name: incoming.fileName, reason: reasonFor(error)});
+      }
+    });
+    for (const {stage} of staged) {
+      await stage.reveal();
+    }
+    return {staged, refused};
+  } catch (error) {
+    await abandon(...staged.map(({stage}) => stage));
+    throw error;
+  } finally {
+    await loadProjects();
+  }
+}
+
+function announce(staged: Staged[], refused: Remark[]) {
+  const only = staged.length === 1 ? staged[0] : undefined;
+  const title = `Imported ${only ? `“${only.project.name}”` : countOf(staged.length, 'project')}`;
+  const within = ({name}: Project, path: string) =>
+    only ? path : `${name}: ${path}`;
+  const leftOut = staged.flatMap(({project, leftOut: remarks}) =>
+    remarks.map(({name, reason}) => ({name: within(project, name), reason})),
+  );
+  const guessedNames = staged.flatMap(({project, guessedNames: names}) =>
+    names.map(name => within(project, name)),
+  );
+  const junkCount = staged.reduce((sum, each) => sum + each.junkCount, 0);
+  if (refused.length + leftOut.length + guessedNames.length > 0) {
+    useImportReport.setState({
+      report: {
+        title: staged.length > 0 ? title : 'Nothing was imported',
+        refused,
+        leftOut,
+        guessedNames,
+        junkCount,
+      },
+    });
+  } else if (junkCount > 0) {
+    showToast(`${title}. Skipped ${countOf(junkCount, 'system file')}.`);
+  } else if (!only) {
+    // A single project opens, which says enough.
+    showToast(`${title}.`);
+  }
+}
+
+export async function importPicked(files: PickedFile[]): Promise<Project[]> {
+  const {staged, refused} = await withProgress('Importing', slices =>
+    stageAll(files, slices),
+  );
+  const [refusal] = refused;
+  if (refusal && staged.length + refused.length === 1) {
+    throw new Error(`${refusal.name}: ${refusal.reason}`);
+  }
+  announce(staged, refused);
+  return staged.map(({project}) => project);
+}
