@@ -1,5 +1,6 @@
 import {useEffect} from 'react';
 import {AppFrame, StartupGate} from './src/components/layout';
+import {TransferDialogs} from './src/components/transfer';
 import {openDatabase} from './src/native/database';
 import {onForegroundChange} from './src/native/lifecycle';
 import {AppNavigator} from './src/navigation';
@@ -17,6 +18,7 @@ export default function App() {
     <AppFrame>
       <StartupGate>
         <AppNavigator />
+        <TransferDialogs />
       </StartupGate>
     </AppFrame>
   );

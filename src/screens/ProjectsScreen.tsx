@@ -1,3 +1,4 @@
+import Download from 'lucide-react-native/icons/download';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
@@ -10,6 +11,7 @@ import {
 } from '../components/projects';
 import type {Project} from '../domain/projects';
 import {useProjects} from '../stores/projects';
+import {importProjects} from '../stores/transfer';
 import type {TabProps} from './routes';
 
 export default function ProjectsScreen({navigation}: TabProps<'Projects'>) {
@@ -20,9 +22,21 @@ export default function ProjectsScreen({navigation}: TabProps<'Projects'>) {
   const open = ({id}: Project) =>
     navigation.navigate('Editor', {projectId: id});
 
+  async function importAndOpen() {
+    const [first, ...others] = await importProjects();
+    if (first && others.length === 0) {
+      open(first);
+    }
+  }
+
   return (
     <>
       <TopBar title="Tagwren" detail="Projects">
+        <IconButton
+          label="Import project"
+          glyph={Download}
+          onPress={importAndOpen}
+        />
         <IconButton
           label="New project"
           glyph={Plus}

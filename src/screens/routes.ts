@@ -4,6 +4,7 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {VersionInfo} from '../domain/files';
 
 export type TabRoutes = {
   Projects: undefined;
@@ -16,7 +17,8 @@ export type StackRoutes = {
   Home: NavigatorScreenParams<TabRoutes> | undefined;
   /** It has no project while it is loaded ahead of the first tap. */
   Editor: {projectId?: string};
-  Versions: {fileId: string};
+  /** With a version, it shows that one read-only. */
+  Versions: {fileId: string; version?: VersionInfo};
   Category: {categoryId: string};
   Lesson: {itemId: string};
   Challenge: {itemId: string};
