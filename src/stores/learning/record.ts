@@ -1,0 +1,127 @@
+import {create} from 'zustand';
+import {timestamp} from '../../domain/ids';
+import type {ItemRef} from '../../domain/learning/course';
+import {
+  advance,
+  type ProgressChange,
+  type ProgressMap,
+} from '../../domain/learning/progress';
+import type {Streak} from '../../domain/learning/record';
+import {extendStreak, localDate, NO_STREAK} from '../../domain/learning/streak';
+import {describeError} from '../../domain/wording';
+import {discardDraft, useUnsaved} from '../drafts';
+import {repository} from '../repository';
+import {showToast} from '../toasts';
+
+const RETRY_MS = 5000;
+
+export const PRACTICE_DRAFT_PREFIX = 'practice:';
+
+interface Learning {
+  progress: ProgressMap;
+  streak: Streak;
+  activeDates: string[];
+}
+
+const NOTHING_YET: Learning = {
+  progress: {},
+  streak: NO_STREAK,
+  activeDates: [],
+};
+
+export const useLearning = create<Learning>(() => NOTHING_YET);
+
+/** What the database holds; null until it has been read. */
+let stored: Learning | null = null;
+let lastTask: Promise<unknown> = Promise.resolve();
+let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+function inTurn(task: () => Promise<void>): Promise<void> {
+  const running = lastTask.then(task, task);
+  lastTask = running;
+  return running;
+}
+
+async function readRecord() {
+  const {progress, streak, activeDates} = await repository().learning.load();
+  stored = {
+    progress: Object.fromEntries(progress.map(each => [each.itemId, each])),
+    streak,
+    activeDates,
+  };
+  useLearning.setState(stored);
+}
+
+async function writeChanges() {
+  const latest = useLearning.getState();
+  const before = stored;
+  if (before) {
+    await repository().learning.save({
+      progress: Object.values(latest.progress).flatMap(each =>
+        each && each !== before.progress[each.itemId] ? each : [],
+      ),
+      activeDates: latest.activeDates.slice(before.activeDates.length),
+      ...(latest.streak !== before.streak && {streak: latest.streak}),
+    });
+    stored = latest;
+  }
+}
+
+/** A write that fails is tried again, with whatever has changed since. */
+async function save() {
+  try {
+    await inTurn(writeChanges);
+    clearTimeout(retryTimer);
+    retryTimer = undefined;
+  } catch (error) {
+    if (retryTimer === undefined) {
+      showToast(
+        `Could not save your progress. Tagwren keeps trying. ${describeError(error)}`,
+      );
+    }
+    clearTimeout(retryTimer);
+    retryTimer = setTimeout(save, RETRY_MS);
+  }
+}
+
+/** Reads the record the first time that it is needed. */
+export const loadLearning = async () => {
+  if (!stored) {
+    await inTurn(readRecord);
+  }
+};
+
+/** For when something else has written to the record, as a restore does. */
+export const reloadLearning = () =>
+  inTurn(() => writeChanges().then(readRecord));
+
+/** Clears progress, practice drafts and the streak. Projects are untouched. */
+export const resetProgress = () =>
+  inTurn(async () => {
+    await repository().learning.reset();
+    Object.keys(useUnsaved.getState())
+      .filter(id => id.startsWith(PRACTICE_DRAFT_PREFIX))
+      .forEach(discardDraft);
+    stored = NOTHING_YET;
+    useLearning.setState(stored);
+  });
+
+/** Starts the item if need be, and makes it the one that Continue returns to. */
+export function noteProgress(item: ItemRef, change: ProgressChange = {}) {
+  useLearning.setState(({progress}) => ({
+    progress: {
+      ...progress,
+      [item.id]: advance(item, progress[item.id], change, timestamp()),
+    },
+  }));
+  return save();
+}
+
+export function completeItem(item: ItemRef, status: 'done' | 'done_with_help') {
+  const now = new Date();
+  useLearning.setState(({streak, activeDates}) => ({
+    streak: extendStreak(streak, now),
+    activeDates: [...new Set([...activeDates, localDate(now)])],
+  }));
+  return noteProgress(item, {status, step: 0});
+}
