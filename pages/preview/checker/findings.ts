@@ -77,7 +77,7 @@ export function findingsFor(check: Check): Finding[] {
   }
   const matches = findAll(selector);
   const elements = check.every ? matches : [matches[0]];
-  if (read) {
+  if (read && read !== 'logs') {
     return isIn(GROUP_READERS, read)
       ? GROUP_READERS[read](matches.map(shown))
       : elements.map(element =>

@@ -1,0 +1,38 @@
+import Flame from 'lucide-react-native/icons/flame';
+import {StyleSheet, View} from 'react-native';
+import {ALL_ITEMS} from '../../content/course';
+import {countDone} from '../../domain/learning/progress';
+import {streakDays} from '../../domain/learning/streak';
+import {useLearning} from '../../stores/learning';
+import {space} from '../../theme';
+import {IconTile, Surface, Text, useMinute} from '../common';
+import {WeekRow} from './WeekRow';
+
+export function StreakCard() {
+  const streak = useLearning(state => state.streak);
+  const done = useLearning(state => countDone(ALL_ITEMS, state.progress));
+  // An item finished just after midnight is newer than the minute's tick.
+  const now = Math.max(useMinute(), Date.now());
+  const days = streakDays(streak, now);
+
+  return (
+    <Surface style={styles.card}>
+      <View style={styles.summary}>
+        <IconTile glyph={Flame} tone={days > 0 ? 'warn' : 'onTint'} />
+        <View style={styles.text}>
+          <Text variant="display">{days}-day streak</Text>
+          <Text variant="small" tone="inkFaint">
+            Best {streak.best} · {done} completed
+          </Text>
+        </View>
+      </View>
+      <WeekRow now={now} />
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {padding: 14, gap: space.m},
+  summary: {flexDirection: 'row', alignItems: 'center', gap: space.m},
+  text: {flex: 1},
+});

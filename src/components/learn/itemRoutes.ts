@@ -1,0 +1,1 @@
+export const ITEM_ROUTES = {lesson: 'Lesson', challenge: 'Challenge'} as const;
