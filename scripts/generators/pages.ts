@@ -22,7 +22,6 @@ export async function bundle(entry: string, options?: BuildOptions) {
   const {outputFiles} = await build({
     entryPoints: [entry],
     outdir: 'out',
-    write: false,
     bundle: true,
     minify: true,
     format: 'iife',
@@ -31,6 +30,7 @@ export async function bundle(entry: string, options?: BuildOptions) {
     loader: {'.woff2': 'dataurl'},
     plugins: [sourceImports],
     ...options,
+    write: false,
   });
   const output = (ending: string) =>
     outputFiles.find(file => file.path.endsWith(ending))?.text ?? '';

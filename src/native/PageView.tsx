@@ -16,6 +16,7 @@ export function PageView({
   html,
   profile,
   onMessage,
+  onUnsealed,
   onLost,
   ref,
 }: PageViewProps) {
@@ -45,7 +46,9 @@ export function PageView({
         url === baseUrl || BLANK_FRAME.test(url)
       }
       onOpenWindow={refuseWindow}
-      onMessage={event => envelope.deliver(event.nativeEvent.data, onMessage)}
+      onMessage={event =>
+        envelope.deliver(event.nativeEvent.data, onMessage, onUnsealed)
+      }
       onError={onLost}
       onRenderProcessGone={onLost}
       onContentProcessDidTerminate={onLost}

@@ -16,6 +16,8 @@ export interface PageViewProps {
   /** Android gives each profile a renderer of its own. */
   profile?: string;
   onMessage(message: unknown): void;
+  /** Raw data without the token, which on a phone any inner frame can send. */
+  onUnsealed?(data: unknown): void;
   /** The page failed to load, or its process died. */
   onLost(): void;
   ref?: Ref<PageHandle>;

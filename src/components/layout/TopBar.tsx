@@ -11,15 +11,26 @@ interface TopBarProps {
   detail: ReactNode;
   /** Without it, the bar shows the app's mark. */
   onBack?(): void;
+  backLabel?: string;
   /** IconButtons. */
   children?: ReactNode;
 }
 
-export function TopBar({title, detail, onBack, children}: TopBarProps) {
+export function TopBar({
+  title,
+  detail,
+  onBack,
+  backLabel = 'Back',
+  children,
+}: TopBarProps) {
   return (
     <Bar style={styles.bar}>
       {onBack ? (
-        <IconButton label="Back" glyph={ArrowLeft} onPress={() => onBack()} />
+        <IconButton
+          label={backLabel}
+          glyph={ArrowLeft}
+          onPress={() => onBack()}
+        />
       ) : (
         <Mark />
       )}
