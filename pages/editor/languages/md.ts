@@ -1,0 +1,18 @@
+import {cssLanguage} from '@codemirror/lang-css';
+import {html, htmlLanguage} from '@codemirror/lang-html';
+import {javascriptLanguage} from '@codemirror/lang-javascript';
+import {markdown, markdownLanguage} from '@codemirror/lang-markdown';
+
+const FENCED = new Map([
+  ['html', htmlLanguage],
+  ['css', cssLanguage],
+  ['js', javascriptLanguage],
+  ['javascript', javascriptLanguage],
+  ['json', javascriptLanguage],
+]);
+
+export default markdown({
+  base: markdownLanguage,
+  codeLanguages: name => FENCED.get(name.toLowerCase()) ?? null,
+  htmlTagLanguage: html({matchClosingTags: false, autoCloseTags: false}),
+});

@@ -1,0 +1,179 @@
+import {history} from '@codemirror/commands';
+import {bracketMatching, indentOnInput} from '@codemirror/language';
+import {EditorState} from '@codemirror/state';
+import {EditorView, type ViewUpdate} from '@codemirror/view';
+import type {Theme} from '../../src/domain/appearance';
+import {DEFAULT_SETTINGS} from '../../src/domain/settings';
+import type {FindQuery, FromEditor, ToEditor} from '../../src/protocol/editor';
+import {Requests} from '../../src/protocol/requests';
+import {applyTheme} from '../common/applyTheme';
+import {connectToApp} from '../common/bridge';
+import {ChangeReports} from './changeReports';
+import {colouring} from './colouring';
+import {COMMANDS, indent, insert, reveal} from './commands';
+import {keepCursorInSight} from './cursor';
+import {finding, markMatches, selectNearestMatch, textToFind} from './find';
+import {folding, numberedLines} from './gutters';
+import {addLanguage, needsPart} from './languages';
+import {OpenFiles} from './openFiles';
+import {watchPinches} from './pinch';
+import {preferred, type Preferences} from './preferences';
+import {shortcuts} from './shortcuts';
+import {statusOf, watchFocus} from './status';
+import {literalTyping, pressKey, typeText} from './typing';
+import './editor.css';
+
+const send = connectToApp<ToEditor, FromEditor>(receive);
+const requests = new Requests(send);
+const reports = new ChangeReports(send);
+const view = new EditorView({parent: document.body});
+
+const preferences: Preferences = {
+  ...DEFAULT_SETTINGS,
+  look: 'dark',
+  dark: true,
+};
+let preferredExtension = preferred(preferences);
+let query: FindQuery | null = null;
+let lastStatus = '';
+
+const loadPart = (name: string) =>
+  requests.ask(request => send({type: 'loadPart', request, name}));
+
+const numbers = numberedLines();
+const editing = [
+  folding(),
+  colouring(),
+  history({minDepth: Infinity}),
+  indentOnInput(),
+  bracketMatching(),
+  literalTyping(),
+  finding(matches => send({type: 'matches', matches})),
+  shortcuts({
+    tab: indent,
+    openFind,
+    askApp: command => send({type: 'shortcut', command}),
+  }),
+  EditorView.updateListener.of(report),
+];
+
+const files = new OpenFiles(view, {
+  preferred: () => preferredExtension,
+  // Gutters are drawn in this order: numbers, problem markers, fold arrows.
+  common: ofFile => [numbers, ofFile, editing],
+  ofFile: ({name, readOnly}) => [
+    EditorState.readOnly.of(readOnly),
+    EditorView.editable.of(!readOnly),
+    EditorView.contentAttributes.of({
+      'aria-label': `Code of ${name}`,
+      tabindex: '0',
+    }),
+  ],
+});
+
+function report({state, changes, docChanged}: ViewUpdate) {
+  const file = files.shown;
+  if (!file) {
+    return;
+  }
+  if (docChanged) {
+    reports.add(file, changes, state.doc);
+  }
+  const status = statusOf(state, file.fileType);
+  const summary = JSON.stringify(status);
+  if (summary !== lastStatus) {
+    lastStatus = summary;
+    send({type: 'status', fileId: file.fileId, status});
+  }
+}
+
+function prefer(changes: Partial<Preferences>) {
+  preferredExtension = preferred(Object.assign(preferences, changes));
+  files.refresh();
+}
+
+function wear(theme: Theme) {
+  applyTheme(theme);
+  // CSS cannot thin a colour in the oldest web views that the app runs in.
+  document.documentElement.style.setProperty(
+    '--selection',
+    `${theme.colors.brand}4d`,
+  );
+  prefer({look: theme.look, dark: theme.dark});
+}
+
+async function switchFile(change: () => void) {
+  reports.flush();
+  lastStatus = '';
+  change();
+  if (!files.shown) {
+    return;
+  }
+  markMatches(view, query);
+  const {fileType} = files.shown;
+  if (needsPart(fileType)) {
+    addLanguage(fileType, await loadPart(fileType));
+    files.refresh();
+  }
+}
+
+function openFind() {
+  send({type: 'openFind', selected: textToFind(view.state)});
+}
+
+function find(next: FindQuery | null) {
+  const looksForOther =
+    next?.search !== query?.search ||
+    next?.caseSensitive !== query?.caseSensitive;
+  query = next;
+  if (files.shown) {
+    markMatches(view, query);
+    if (looksForOther) {
+      selectNearestMatch(view);
+    }
+  }
+}
+
+function receive(message: ToEditor): unknown {
+  switch (message.type) {
+    case 'theme':
+      return wear(message.theme);
+    case 'settings':
+      return prefer(message.settings);
+    case 'fontSize':
+      return prefer({fontSize: message.size});
+    case 'setContent':
+      return switchFile(() => files.setContent(message));
+    case 'show':
+      return switchFile(() => files.show(message.file));
+    case 'forget':
+      return files.forgetOthers();
+    case 'flush':
+      return requests.answer(message.request, () => reports.flush());
+    case 'format':
+      return requests.answer(message.request, () => null);
+    case 'command':
+      return message.command === 'find'
+        ? openFind()
+        : COMMANDS[message.command](view);
+    case 'typeText':
+      return typeText(view, message.text);
+    case 'pressKey':
+      return pressKey(view, message.key);
+    case 'insert':
+      return insert(view, message.text);
+    case 'reveal':
+      return reveal(view, message.place);
+    case 'search':
+      return find(message.query);
+    case 'reply':
+      return requests.settle(message);
+  }
+}
+
+keepCursorInSight(view);
+watchPinches((scale, first) => send({type: 'pinch', scale, first}));
+watchFocus(view, focused => send({type: 'focus', focused}));
+view.contentDOM.addEventListener('blur', () => reports.flush());
+document.fonts.addEventListener('loadingdone', () => view.requestMeasure());
+send({type: 'ready'});

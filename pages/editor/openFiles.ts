@@ -1,0 +1,185 @@
+import {isolateHistory} from '@codemirror/commands';
+import {
+  Compartment,
+  EditorState,
+  type Extension,
+  type StateEffect,
+} from '@codemirror/state';
+import {EditorView} from '@codemirror/view';
+import type {FileContent, ShownFile} from '../../src/protocol/editor';
+import {offsetOf} from './commands';
+import {languageOf} from './languages';
+
+interface OpenFile extends ShownFile {
+  epoch: number;
+  /** While the file is shown, the view has newer ones than these two. */
+  state: EditorState;
+  scroll: StateEffect<unknown>;
+}
+
+export interface Features {
+  preferred(): Extension;
+  /** `ofFile` is where the extensions that depend on the file go. */
+  common(ofFile: Extension): Extension;
+  ofFile(file: ShownFile): Extension;
+}
+
+const preferenceSlot = new Compartment();
+const languageSlot = new Compartment();
+const fileSlot = new Compartment();
+
+/** One change that spares the common start and end, and so most cursors and folds. */
+function difference(before: string, after: string) {
+  const shorter = Math.min(before.length, after.length);
+  let from = 0;
+  while (from < shorter && before[from] === after[from]) {
+    from++;
+  }
+  let kept = 0;
+  while (
+    kept < shorter - from &&
+    before.at(-1 - kept) === after.at(-1 - kept)
+  ) {
+    kept++;
+  }
+  return {
+    from,
+    to: before.length - kept,
+    insert: after.slice(from, after.length - kept),
+  };
+}
+
+const withText = (state: EditorState, text: string) =>
+  state.update({
+    changes: difference(state.doc.toString(), state.toText(text).toString()),
+    annotations: isolateHistory.of('full'),
+  }).state;
+
+/**
+ * Each file's text, cursor, folds and undo history, shown in turn in one view.
+ * Text from the app never goes through the view's `dispatch`, so it is never
+ * reported back as an edit.
+ */
+export class OpenFiles {
+  shown?: OpenFile;
+  private readonly files = new Map<string, OpenFile>();
+
+  constructor(
+    private readonly view: EditorView,
+    private readonly features: Features,
+  ) {
+    this.display(undefined);
+  }
+
+  setContent({text, epoch, cursor, ...file}: ShownFile & FileContent) {
+    this.putAway();
+    const known = this.files.get(file.fileId);
+    if (known && !known.readOnly && !file.readOnly) {
+      Object.assign(known, {epoch, state: withText(known.state, text)});
+    } else {
+      this.files.set(file.fileId, this.create(file, {text, epoch, cursor}));
+    }
+    this.show(file);
+  }
+
+  show(file: ShownFile | null) {
+    this.putAway();
+    const open = file ? this.files.get(file.fileId) : undefined;
+    if (
+      file &&
+      open &&
+      (open.name !== file.name || open.fileType !== file.fileType)
+    ) {
+      const effects = fileSlot.reconfigure(this.features.ofFile(file));
+      Object.assign(open, file, {state: open.state.update({effects}).state});
+    }
+    this.display(open);
+  }
+
+  /** Takes up changed preferences, or a language that has just been loaded. */
+  refresh() {
+    const effects = this.shown
+      ? this.outdated(this.view.state, this.shown)
+      : [];
+    if (effects.length > 0) {
+      this.view.dispatch({effects});
+    }
+  }
+
+  forgetOthers() {
+    this.files.clear();
+    if (this.shown) {
+      this.files.set(this.shown.fileId, this.shown);
+    }
+  }
+
+  private create(
+    file: ShownFile,
+    {text, epoch, cursor}: FileContent,
+  ): OpenFile {
+    const doc = this.view.state.toText(text);
+    const anchor = offsetOf(doc, cursor);
+    const state = EditorState.create({
+      doc,
+      selection: {anchor},
+      extensions: [
+        preferenceSlot.of(this.features.preferred()),
+        languageSlot.of(languageOf(file.fileType)),
+        this.features.common(fileSlot.of(this.features.ofFile(file))),
+      ],
+    });
+    return {
+      ...file,
+      epoch,
+      state,
+      scroll: EditorView.scrollIntoView(anchor, {y: 'center'}),
+    };
+  }
+
+  private outdated(state: EditorState, {fileType}: ShownFile) {
+    const wanted = [
+      [preferenceSlot, this.features.preferred()],
+      [languageSlot, languageOf(fileType)],
+    ] as const;
+    return wanted
+      .filter(([slot, extension]) => slot.get(state) !== extension)
+      .map(([slot, extension]) => slot.reconfigure(extension));
+  }
+
+  private putAway() {
+    const {view, shown} = this;
+    if (shown) {
+      shown.state = view.state;
+      // A hidden view has no scroll position worth keeping.
+      if (view.scrollDOM.clientHeight > 0) {
+        shown.scroll = view.scrollSnapshot();
+      }
+      this.shown = undefined;
+    }
+  }
+
+  private display(open: OpenFile | undefined) {
+    const {view} = this;
+    // Otherwise the keyboard would finish its word in the next file.
+    const midWord = view.composing;
+    if (midWord || !open) {
+      view.contentDOM.blur();
+    }
+    this.shown = open;
+    document.body.hidden = !open;
+    if (!open) {
+      view.setState(
+        EditorState.create({extensions: EditorState.readOnly.of(true)}),
+      );
+      return;
+    }
+    const effects = this.outdated(open.state, open);
+    view.setState(
+      effects.length > 0 ? open.state.update({effects}).state : open.state,
+    );
+    view.dispatch({effects: open.scroll});
+    if (midWord) {
+      view.focus();
+    }
+  }
+}

@@ -1,0 +1,115 @@
+import {useLayoutEffect, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {GestureDetector, usePinchGesture} from 'react-native-gesture-handler';
+import {LIMITS} from '../../domain/limits';
+import {describeSize} from '../../domain/wording';
+import {PageView} from '../../native/PageView';
+import {
+  followPinches,
+  loadEditorPage,
+  useEditorState,
+  type EditorDocument,
+  type EditorSession,
+  type Surroundings,
+} from '../../stores/editor';
+import {useTheme} from '../../theme';
+import {Loading, Notice, useLoaded} from '../common';
+import {FindBar} from './FindBar';
+import {GoToLineDialog} from './GoToLineDialog';
+import {PlainEditor} from './PlainEditor';
+
+interface CodeEditorProps extends Surroundings {
+  session: EditorSession;
+  document: EditorDocument | null;
+}
+
+const TOO_LARGE = `This file is larger than ${describeSize(LIMITS.editableBytes)}, so it is read-only.`;
+
+/** The code itself. Its bars are separate, for each screen to place. */
+export function CodeEditor({
+  session,
+  document,
+  site,
+  onOpenTag,
+  onRun,
+  onFormat,
+}: CodeEditorProps) {
+  const theme = useTheme();
+  const phase = useEditorState(session, state => state.phase);
+  const starts = useEditorState(session, state => state.starts);
+  const shown = useEditorState(session, state => state.document);
+  const askingForLine = useEditorState(session, state => state.askingForLine);
+  const {id, name, type, draft, text = ''} = document ?? {};
+
+  useLayoutEffect(() => session.connect(), [session]);
+  useLayoutEffect(() => session.wear(theme), [session, theme]);
+  useLayoutEffect(
+    () => session.surround({site, onOpenTag, onRun, onFormat}),
+    [session, site, onOpenTag, onRun, onFormat],
+  );
+  useLayoutEffect(() => {
+    const named = id !== undefined &&
+      name !== undefined &&
+      type && {id, name, type};
+    session.show(named ? {...named, ...(draft ? {draft} : {text})} : null);
+  }, [session, id, name, type, draft, text]);
+
+  const ready = phase === 'ready';
+  return (
+    <View style={styles.fill}>
+      {shown?.tooLarge && <Notice tone="warn" message={TOO_LARGE} />}
+      {ready && shown && <FindBar session={session} />}
+      <View style={styles.fill}>
+        <View aria-hidden={!ready} style={styles.fill}>
+          {phase !== 'failed' && <Page key={starts} session={session} />}
+        </View>
+        {!ready && shown && (
+          <View style={StyleSheet.absoluteFill}>
+            {phase === 'loading' ? (
+              <Loading />
+            ) : (
+              <PlainEditor session={session} document={shown} />
+            )}
+          </View>
+        )}
+      </View>
+      {askingForLine && <GoToLineDialog session={session} />}
+    </View>
+  );
+}
+
+function Page({session}: {session: EditorSession}) {
+  const {value: html, error} = useLoaded(loadEditorPage);
+  const [follow] = useState(followPinches);
+  const pinch = usePinchGesture({
+    onActivate: ({scale}) => follow(scale, true),
+    onUpdate: ({scale}) => follow(scale, false),
+  });
+
+  useLayoutEffect(() => {
+    if (error !== undefined) {
+      session.lost();
+    }
+  }, [session, error]);
+
+  return (
+    <GestureDetector gesture={pinch} touchAction="manipulation">
+      <View collapsable={false} style={styles.fill}>
+        {html !== undefined && (
+          <PageView
+            ref={session.page.view}
+            name="editor"
+            title="Code editor"
+            html={html}
+            onMessage={session.receive}
+            onLost={session.lost}
+          />
+        )}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+});

@@ -1,0 +1,68 @@
+import Redo from 'lucide-react-native/icons/redo-2';
+import Search from 'lucide-react-native/icons/search';
+import Undo from 'lucide-react-native/icons/undo-2';
+import Wand from 'lucide-react-native/icons/wand-sparkles';
+import {useShallow} from 'zustand/react/shallow';
+import {useEditorState, type EditorSession} from '../../stores/editor';
+import {IconButton} from '../common';
+import {KEEP_FOCUS} from './keepFocus';
+
+interface EditActionsProps {
+  session: EditorSession;
+  /** For a screen that stores a snapshot first. */
+  onFormat?(): void;
+}
+
+/** Undo, Redo, Format and Find, to go in a screen's toolbar. */
+export function EditActions({session, onFormat}: EditActionsProps) {
+  const {undo, redo, format, find, finding} = useEditorState(
+    session,
+    useShallow(state => {
+      const working = state.phase === 'ready' && state.document !== null;
+      return {
+        undo: working && state.canUndo,
+        redo: working && state.canRedo,
+        format: working && !state.readOnly && !state.formatting,
+        find: working,
+        finding: working && state.query !== null,
+      };
+    }),
+  );
+  return (
+    <>
+      <IconButton
+        label="Undo"
+        glyph={Undo}
+        variant="plain"
+        disabled={!undo}
+        {...KEEP_FOCUS}
+        onPress={() => session.run('undo')}
+      />
+      <IconButton
+        label="Redo"
+        glyph={Redo}
+        variant="plain"
+        disabled={!redo}
+        {...KEEP_FOCUS}
+        onPress={() => session.run('redo')}
+      />
+      <IconButton
+        label="Format"
+        glyph={Wand}
+        variant="plain"
+        disabled={!format}
+        {...KEEP_FOCUS}
+        onPress={() => (onFormat ? onFormat() : session.run('format'))}
+      />
+      <IconButton
+        label="Find"
+        glyph={Search}
+        variant={finding ? 'selected' : 'plain'}
+        aria-expanded={finding}
+        disabled={!find}
+        {...KEEP_FOCUS}
+        onPress={() => session.run(finding ? 'closeFind' : 'find')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,96 @@
+import {useState} from 'react';
+import {StyleSheet, TextInput} from 'react-native';
+import {LIMITS} from '../../domain/limits';
+import type {EditorSession, ShownDocument} from '../../stores/editor';
+import {useSettings} from '../../stores/settings';
+import {space, useTheme} from '../../theme';
+import {Button, LITERAL_TYPING, Notice} from '../common';
+
+interface PlainEditorProps {
+  session: EditorSession;
+  document: ShownDocument;
+}
+
+/** Stands in for a page that is slow to load, or will not. */
+export function PlainEditor({session, document}: PlainEditorProps) {
+  const {id, draft, tooLarge} = document;
+  const editable = draft !== undefined && !tooLarge;
+  return (
+    <>
+      <Notice
+        tone="warn"
+        message={`The full editor has not loaded.${editable ? ' What you type here is still saved.' : ''}`}
+      >
+        <Button
+          label="Reload"
+          variant="tinted"
+          compact
+          onPress={() => session.page.restart()}
+        />
+      </Notice>
+      <PlainInput
+        key={`${id} ${draft?.epoch}`}
+        session={session}
+        document={document}
+        editable={editable}
+      />
+    </>
+  );
+}
+
+function PlainInput({
+  session,
+  document,
+  editable,
+}: PlainEditorProps & {editable: boolean}) {
+  const {colors, fonts, dark} = useTheme();
+  const fontSize = useSettings(settings => settings.fontSize);
+  const currentText = () =>
+    document.draft ? document.draft.text : document.text;
+  const [given] = useState(() => ({
+    // A native field cannot hold many megabytes; no editable file is cut by this.
+    text: editable
+      ? currentText()
+      : currentText().slice(0, LIMITS.editableBytes),
+    epoch: document.draft?.epoch ?? 0,
+  }));
+
+  function moveCursor(offset: number) {
+    const lines = currentText().slice(0, offset).split('\n');
+    session.movePlainCursor({
+      line: lines.length,
+      column: (lines.pop() ?? '').length + 1,
+    });
+  }
+
+  return (
+    <TextInput
+      aria-label={`Plain text of ${document.name}`}
+      multiline
+      readOnly={!editable}
+      defaultValue={given.text}
+      {...LITERAL_TYPING}
+      disableFullscreenUI
+      cursorColor={colors.brand}
+      keyboardAppearance={dark ? 'dark' : 'light'}
+      style={[
+        styles.input,
+        {color: colors.ink, fontFamily: fonts.code, fontSize},
+      ]}
+      onChangeText={text => session.typePlainly(text, given.epoch)}
+      onSelectionChange={event => moveCursor(event.nativeEvent.selection.end)}
+      onFocus={() => session.store.setState({focused: true})}
+      onBlur={() => session.store.setState({focused: false})}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    padding: space.m,
+    textAlignVertical: 'top',
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

@@ -1,0 +1,115 @@
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import {useState, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {TYPE_TITLES} from '../../domain/fileTypes';
+import {countOf} from '../../domain/wording';
+import {
+  useEditorState,
+  type EditorSession,
+  type EditorSessionState,
+} from '../../stores/editor';
+import {space, TOUCH_TARGET} from '../../theme';
+import {Bar, Icon, Sheet, Tappable, Text} from '../common';
+import {EditingSheet} from './EditingSheet';
+import {ProblemList, SEVERITY_ICONS} from './ProblemList';
+
+interface StatusStripProps {
+  session: EditorSession;
+  /** For a screen that lists the problems itself. */
+  onProblems?(): void;
+  /** Goes in the middle. */
+  children?: ReactNode;
+}
+
+function worstSeverity({problems}: EditorSessionState) {
+  const worst = problems.find(({severity}) => severity === 'error');
+  return (worst ?? problems[0])?.severity ?? 'none';
+}
+
+export function StatusStrip({session, onProblems, children}: StatusStripProps) {
+  const type = useEditorState(session, state => state.document?.type);
+  const ready = useEditorState(session, state => state.phase === 'ready');
+  const count = useEditorState(session, state => state.problems.length);
+  const severity = useEditorState(session, worstSeverity);
+  const [sheet, setSheet] = useState<'problems' | 'editing'>();
+  const close = () => setSheet(undefined);
+  const open = (name: typeof sheet) => {
+    session.run('blur');
+    setSheet(name);
+  };
+  const icon = SEVERITY_ICONS[severity];
+
+  return (
+    <Bar line="top" style={styles.strip}>
+      {type && ready && (
+        <Tappable
+          {...STRIP_BUTTON}
+          onPress={() => (onProblems ? onProblems() : open('problems'))}
+        >
+          <Icon {...icon} size={12} />
+          <Text variant="caption" tone={count > 0 ? icon.tone : 'inkFaint'}>
+            {count > 0 ? countOf(count, 'problem') : 'No problems'}
+          </Text>
+        </Tappable>
+      )}
+      <View style={styles.middle}>{children}</View>
+      {type && ready && (
+        <Tappable
+          {...STRIP_BUTTON}
+          accessibilityHint="Opens the editing commands"
+          onPress={() => open('editing')}
+        >
+          <CursorLabel session={session} />
+          <Text variant="caption" tone="inkFaint">
+            {TYPE_TITLES[type]}
+          </Text>
+          <Icon glyph={ChevronUp} size={12} tone="inkFaint" />
+        </Tappable>
+      )}
+      {sheet === 'editing' && (
+        <EditingSheet session={session} onClose={close} />
+      )}
+      {sheet === 'problems' && (
+        <Sheet title="Problems" holdsList onClose={close}>
+          <ProblemList session={session} onJump={close} />
+        </Sheet>
+      )}
+    </Bar>
+  );
+}
+
+/** On its own, since it is all that a key press renders. */
+function CursorLabel({session}: {session: EditorSession}) {
+  const label = useEditorState(
+    session,
+    ({cursor}) => `Ln ${cursor.line}, Col ${cursor.column}`,
+  );
+  return (
+    <Text variant="caption" tone="inkFaint" style={styles.figures}>
+      {label}
+    </Text>
+  );
+}
+
+const HEIGHT = 26;
+const SLOP = (TOUCH_TARGET - HEIGHT) / 2;
+
+const styles = StyleSheet.create({
+  strip: {minHeight: HEIGHT},
+  middle: {flex: 1, flexDirection: 'row', justifyContent: 'center'},
+  face: {
+    minHeight: HEIGHT,
+    paddingHorizontal: space.m,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+  },
+  figures: {fontVariant: ['tabular-nums'], marginRight: 2},
+});
+
+const STRIP_BUTTON = {
+  radius: 'small',
+  hitSlop: {top: SLOP, bottom: SLOP},
+  style: styles.strip,
+  faceStyle: styles.face,
+} as const;
