@@ -1,1 +1,2 @@
+export * from './ExportSheet';
 export * from './TransferDialogs';

@@ -9,7 +9,7 @@ import {BACKUP_PATHS} from './backup/paths';
 import type {PickedFile} from './bytes';
 import {contentFromBytes, readPickedContent} from './fileContent';
 import {planImport, type Remark} from './importPlan';
-import {checkPickedFiles, reasonFor} from './refusals';
+import {checkPickedFiles, concerning} from './refusals';
 import {UnreadableText} from './text';
 import {openZip} from './zip/read';
 
@@ -81,20 +81,16 @@ async function unpackPage(
   take: TakeFile,
   slices: Slices,
 ): Promise<Unpacked> {
-  const files = [page, ...companions];
+  const read = (file: PickedFile, part: Slices) =>
+    readPickedContent(file, LIMITS.importedFileBytes, part);
   checkPickedFiles(companions);
-  await inTurn(files, slices, async (file, part) => {
-    const {name, content} = await readPickedContent(
-      file,
-      LIMITS.importedFileBytes,
-      part,
-    ).catch(error => {
-      throw file === page
-        ? error
-        : new Error(`${file.name}: ${reasonFor(error)}`);
-    });
-    await take({name: file === page ? ENTRY_PAGE : name, content});
-  });
+  await inTurn([page, ...companions], slices, async (file, part) =>
+    take(
+      file === page
+        ? {...(await read(file, part)), name: ENTRY_PAGE}
+        : await concerning(file.name, () => read(file, part)),
+    ),
+  );
   return {emptyFolders: [], leftOut: [], guessedNames: [], junkCount: 0};
 }
 

@@ -2,6 +2,7 @@ import {filePathProblem} from '../fileNames';
 import {limitProblem} from '../fileTree';
 import {LIMITS} from '../limits';
 import {Cancelled} from '../slices';
+import {StorageError} from '../storageError';
 import {describeError, describeSize} from '../wording';
 import type {PickedFile} from './bytes';
 
@@ -19,13 +20,19 @@ export function refuseFor(problem: string | null) {
   }
 }
 
-/** Why work failed. Being cancelled is no failure, and goes on up. */
+/** What is wrong with a file. Cancel and a failing database are not its fault, and go on up. */
 export function reasonFor(error: unknown): string {
-  if (error instanceof Cancelled) {
+  if (error instanceof Cancelled || error instanceof StorageError) {
     throw error;
   }
   return describeError(error);
 }
+
+/** Puts a file's name before what is wrong with it. */
+export const concerning = <Result>(name: string, work: () => Promise<Result>) =>
+  work().catch(error => {
+    throw new Error(`${name}: ${reasonFor(error)}`);
+  });
 
 /** Refuses files that a project cannot take, before any of them is read. */
 export function checkPickedFiles(files: PickedFile[]) {

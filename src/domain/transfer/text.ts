@@ -5,8 +5,6 @@ import {mediaTypeOf} from '../fileTypes';
 import {Cancelled, inPieces, type Slices} from '../slices';
 import {PIECE_BYTES} from './bytes';
 
-const BYTE_ORDER_MARK = '\ufeff';
-
 /** Browsers look this far for a declared encoding. */
 const HEAD_LENGTH = 1024;
 
@@ -78,12 +76,14 @@ export class UnreadableText extends Error {
   }
 }
 
-/** UTF-8, marked as such where a browser would otherwise misread a page. */
-export function encodeText(name: string, text: string): Uint8Array {
-  const bytes = utf8fromStringLoose(text);
+/** Empty, unless a browser would misread this page for want of a declared UTF-8. */
+export function byteOrderMarkFor(name: string, text: string): string {
   const wouldBeMisread =
     mediaTypeOf(name) === 'text/html' &&
-    bytes.length !== text.length &&
-    getEncoding(bytes) !== 'UTF-8';
-  return wouldBeMisread ? utf8fromStringLoose(BYTE_ORDER_MARK + text) : bytes;
+    /[^\0-\x7f]/.test(text) &&
+    getEncoding(utf8fromStringLoose(text.slice(0, HEAD_LENGTH))) !== 'UTF-8';
+  return wouldBeMisread ? '\ufeff' : '';
 }
+
+export const encodeText = (name: string, text: string): Uint8Array =>
+  utf8fromStringLoose(byteOrderMarkFor(name, text) + text);

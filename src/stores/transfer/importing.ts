@@ -5,7 +5,6 @@ import {freeName} from '../../domain/names';
 import {newProject, type Project} from '../../domain/projects';
 import type {Stage} from '../../domain/repository';
 import {inTurn, type Slices} from '../../domain/slices';
-import {StorageError} from '../../domain/storageError';
 import type {PickedFile} from '../../domain/transfer/bytes';
 import type {Remark} from '../../domain/transfer/importPlan';
 import {
@@ -84,9 +83,6 @@ async function stageAll(files: PickedFile[], slices: Slices) {
         staged.push(await stageProject(incoming, name, part));
         names.push(name);
       } catch (error) {
-        if (error instanceof StorageError) {
-          throw error;
-        }
         refused.push({name: incoming.fileName, reason: reasonFor(error)});
       }
     });

@@ -5,15 +5,13 @@ import {
   isBinaryFile,
   readPickedContent,
 } from '../../domain/transfer/fileContent';
-import {checkPickedFiles, reasonFor} from '../../domain/transfer/refusals';
+import {checkPickedFiles, concerning} from '../../domain/transfer/refusals';
 import {withProgress} from './jobs';
 
 const readAll = (files: PickedFile[], maxBytes: number) =>
   withProgress('Reading', slices =>
     inTurn(files, slices, (file, part) =>
-      readPickedContent(file, maxBytes, part).catch(error => {
-        throw new Error(`${file.name}: ${reasonFor(error)}`);
-      }),
+      concerning(file.name, () => readPickedContent(file, maxBytes, part)),
     ),
   );
 

@@ -20,21 +20,13 @@ export const writeAndShare = (
     write: sink => withProgress(title, slices => write(sink, slices)),
   });
 
-export async function writeContent(
-  file: NamedContent,
-  sink: ByteSink,
-  slices: Slices,
-) {
-  const bytes = await contentToBytes(file, slices.part(0, 1, 2));
-  await inPieces(
-    bytes.length,
-    PIECE_BYTES,
-    slices.part(1, 1, 2),
-    (start, end) => sink(bytes.subarray(start, end)),
+export const writeBytes = (bytes: Uint8Array, sink: ByteSink, slices: Slices) =>
+  inPieces(bytes.length, PIECE_BYTES, slices, (start, end) =>
+    sink(bytes.subarray(start, end)),
   );
-}
 
 export const shareContent = (file: NamedContent) =>
-  writeAndShare('Exporting', file.name, (sink, slices) =>
-    writeContent(file, sink, slices),
-  );
+  writeAndShare('Exporting', file.name, async (sink, slices) => {
+    const bytes = await contentToBytes(file, slices.part(0, 1, 2));
+    await writeBytes(bytes, sink, slices.part(1, 1, 2));
+  });
