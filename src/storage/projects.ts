@@ -1,5 +1,6 @@
 import type {Project} from '../domain/projects';
 import type {Repository} from '../domain/repository';
+import {StorageError} from '../domain/storageError';
 import type {Database} from './database';
 import {addFiles, copyTree} from './files';
 import {insert, sql} from './statements';
@@ -46,8 +47,15 @@ export const projectsIn = (db: Database): Repository['projects'] => ({
       ),
     ]),
 
-  duplicate: (sourceId, copy) =>
-    db.write([...addProject(copy), ...copyTree(sourceId, copy.id)]),
+  async duplicate(sourceId, copy) {
+    const [source] = await db.read(
+      sql('SELECT id FROM projects WHERE id = ?', sourceId),
+    );
+    if (!source) {
+      throw new StorageError('missing');
+    }
+    await db.write([...addProject(copy), ...copyTree(sourceId, copy.id)]);
+  },
 
   remove: id => db.write([sql('DELETE FROM projects WHERE id = ?', id)]),
 });

@@ -1,0 +1,4 @@
+import {memoryDriver} from '../support/repository';
+import {driverContract} from './contract';
+
+driverContract(memoryDriver);

@@ -1,0 +1,4 @@
+import {mapRepository} from '../support/mapRepository';
+import {repositoryContract} from './contract';
+
+repositoryContract(mapRepository);
