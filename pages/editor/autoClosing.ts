@@ -1,8 +1,10 @@
 import {closeBrackets, closeBracketsKeymap} from '@codemirror/autocomplete';
 import {
   EditorState,
+  Prec,
   StateEffect,
   StateField,
+  type ChangeSpec,
   type Extension,
   type Text,
   type Transaction,
@@ -22,6 +24,7 @@ interface Closer {
 
 const BRACKET_PAIRS = ['()', '[]', '{}'];
 const CLOSER_AT_END = /(<\/[\w:.-]+>|[)\]}])$/;
+const RAW_TEXT = /^(script|style|textarea)$/i;
 const LONGEST_CLOSER = 80;
 
 const addCloser = StateEffect.define<Closer>({
@@ -54,16 +57,16 @@ const closers = StateField.define<Closer[]>({
 export const closesAutomatically = (state: EditorState) =>
   state.field(closers, false) !== undefined;
 
-function noteBracketPair({changes, newSelection}: Transaction) {
+/** What was put in just before the cursor, and what of it lies after. */
+function insertionAtCursor({changes, newSelection}: Transaction) {
   const {head} = newSelection.main;
-  let noted: TransactionSpec | undefined;
-  changes.iterChanges((_from, _to, opened, _end, inserted) => {
-    if (opened === head - 1 && BRACKET_PAIRS.includes(inserted.toString())) {
-      const text = inserted.sliceString(1);
-      noted = {effects: addCloser.of({opened, from: head, text})};
+  let parts = {before: '', after: ''};
+  changes.iterChanges((_oldFrom, _oldTo, from, to, inserted) => {
+    if (from < head && head <= to) {
+      parts = {before: inserted.sliceString(0, head - from), after: inserted.sliceString(head - from)};
     }
   });
-  return noted;
+  return parts;
 }
 
 /** True if the text up to `head` has closed all that it opened of this kind. */
@@ -73,6 +76,14 @@ function isBalanced(doc: Text, {opened, text}: Closer, head: number) {
     BRACKET_PAIRS.find(pair => pair.endsWith(text))?.[0] ??
     new RegExp(`<${text.slice(2, -1)}[\\s>]`);
   return inside.split(text).length >= inside.split(opener).length;
+}
+
+/** A closer typed on a line of its own lines up where the written one stood. */
+function takeIndentation(doc: Text, closer: Closer, head: number): ChangeSpec {
+  const {from} = doc.lineAt(head);
+  const to = head - closer.text.length;
+  const insert = doc.sliceString(doc.lineAt(closer.from).from, closer.from);
+  return (doc.sliceString(from, to) + insert).trim() === '' ? {from, to, insert} : [];
 }
 
 /**
@@ -90,12 +101,17 @@ function consumeCloser(typing: Transaction): TransactionSpec | undefined {
   for (const closer of typed ? typing.state.field(closers) : []) {
     nothingBetween &&= doc.sliceString(reached, closer.from).trim() === '';
     reached = endOf(closer);
-    if (closer.text === typed) {
-      const isTag = typed.length > 1;
-      return (nothingBetween || isTag) && isBalanced(doc, closer, head)
-        ? {changes: {from: nothingBetween ? head : closer.from, to: reached}}
-        : undefined;
+    if (closer.text !== typed) {
+      continue;
     }
+    if (!isBalanced(doc, closer, head)) {
+      break;
+    }
+    if (nothingBetween) {
+      return {changes: [takeIndentation(doc, closer, head), {from: head, to: reached}]};
+    }
+    const isTag = typed.length > 1;
+    return isTag ? {changes: {from: closer.from, to: reached}} : undefined;
   }
   return undefined;
 }
@@ -130,10 +146,17 @@ function closeTag(typing: Transaction): TransactionSpec | undefined {
   };
   const {name, parent: tag} = tree.resolveInner(head - offset, -1);
   const element = name === 'EndTag' && tag?.name === 'OpenTag' && tag.parent;
-  if (!element || !nameOf(element) || hasClosingTag(element, nameOf)) {
+  const tagName = element && nameOf(element);
+  if (!tagName) {
     return undefined;
   }
-  const text = `</${nameOf(element)}>`;
+  // A new script runs on to the end of the next one, whose closing tag that is.
+  const swallowsAnother =
+    RAW_TEXT.test(tagName) && doc.sliceString(head, element.to + offset).includes(`<${tagName}`);
+  if (hasClosingTag(element, nameOf) && !swallowsAnother) {
+    return undefined;
+  }
+  const text = `</${tagName}>`;
   return {
     changes: {from: head, insert: text},
     selection: {anchor: head},
@@ -141,13 +164,18 @@ function closeTag(typing: Transaction): TransactionSpec | undefined {
   };
 }
 
+function followUp(typing: Transaction): TransactionSpec | undefined {
+  const {head} = typing.newSelection.main;
+  const {before, after} = insertionAtCursor(typing);
+  if (after && BRACKET_PAIRS.includes(before + after)) {
+    return {effects: addCloser.of({opened: head - 1, from: head, text: after})};
+  }
+  return before && !after ? consumeCloser(typing) ?? closeTag(typing) : undefined;
+}
+
 const closeAndConsume = EditorState.transactionFilter.of(change => {
-  const typed =
-    change.isUserEvent('input.type') || change.isUserEvent('input.complete');
-  const more =
-    typed &&
-    change.newDoc.length > change.startState.doc.length &&
-    (noteBracketPair(change) ?? consumeCloser(change) ?? closeTag(change));
+  const typed = change.isUserEvent('input.type') || change.isUserEvent('input.complete');
+  const more = typed && followUp(change);
   return more ? [change, {...more, sequential: true}] : change;
 });
 
@@ -155,5 +183,6 @@ export const autoClosing = (): Extension => [
   closeBrackets(),
   keymap.of(closeBracketsKeymap),
   closers,
-  closeAndConsume,
+  // The lowest filter runs first, so lines are reindented after this one's work.
+  Prec.lowest(closeAndConsume),
 ];

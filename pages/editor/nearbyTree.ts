@@ -13,6 +13,15 @@ export interface PlacedTree {
   offset: number;
 }
 
+/** The start of a line or, in minified code, of a statement, rule or key. */
+function startBefore(state: EditorState, position: number) {
+  const {from} = state.doc.lineAt(position);
+  const earliest = position - RUN_UP;
+  return from >= earliest
+    ? from
+    : earliest + state.sliceDoc(earliest, position).search(/[;}]|[,{]"\w/) + 1;
+}
+
 function languageFrom(state: EditorState, position: number) {
   const own = state.facet(language);
   if (own?.name !== 'html') {
@@ -43,8 +52,7 @@ export function treeAround(
   if (tree.length >= to) {
     return {tree, offset: 0};
   }
-  const lineStart = state.doc.lineAt(Math.max(0, from - RUN_UP)).from;
-  const offset = Math.max(lineStart, from - 2 * RUN_UP);
+  const offset = startBefore(state, Math.max(0, from - RUN_UP));
   const parser = languageFrom(state, offset)?.parser;
   return parser
     ? {tree: parser.parse(state.sliceDoc(offset, to + RUN_UP)), offset}
