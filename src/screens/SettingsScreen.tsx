@@ -3,6 +3,7 @@ import {ScrollPage, TopBar} from '../components/layout';
 import {
   ActionRow,
   AppearanceOptions,
+  DataOptions,
   EditorOptions,
   OptionGroup,
 } from '../components/settings';
@@ -15,6 +16,7 @@ export default function SettingsScreen({navigation}: TabProps<'Settings'>) {
       <ScrollPage>
         <AppearanceOptions />
         <EditorOptions />
+        <DataOptions />
         <OptionGroup title="App">
           <ActionRow
             label="About"

@@ -1,5 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 import {nameProblem} from '../../domain/names';
@@ -13,6 +14,7 @@ import {
 import {confirmAction} from '../../stores/questions';
 import {attempt} from '../../stores/toasts';
 import {ActionSheet, NameDialog} from '../common';
+import {ExportSheet} from '../transfer';
 
 async function confirmAndDelete(project: Project) {
   const confirmed = await confirmAction({
@@ -36,7 +38,16 @@ interface ProjectMenuProps {
 
 export function ProjectMenu({project, onClose}: ProjectMenuProps) {
   const [renaming, setRenaming] = useState<Project | null>(null);
+  const [exporting, setExporting] = useState<Project | null>(null);
 
+  if (exporting) {
+    return (
+      <ExportSheet
+        projectId={exporting.id}
+        onClose={() => setExporting(null)}
+      />
+    );
+  }
   if (renaming) {
     return (
       <NameDialog
@@ -64,6 +75,11 @@ export function ProjectMenu({project, onClose}: ProjectMenuProps) {
               attempt('The project could not be copied.', () =>
                 duplicateProject(project),
               ),
+          },
+          {
+            label: 'Export project',
+            glyph: Share,
+            onPress: () => setExporting(project),
           },
           {
             label: 'Delete',

@@ -1,5 +1,6 @@
 export * from './AboutCard';
 export * from './AppearanceOptions';
+export * from './DataOptions';
 export * from './EditorOptions';
 export * from './LicenceList';
 export * from './OptionGroup';
