@@ -3,12 +3,6 @@ import {newId, timestamp} from './ids';
 
 const AUTOSAVE_SNAPSHOT_GAP_MS = 5 * 60_000;
 
-export const REASON_TITLES: Record<VersionReason, string> = {
-  autosave: 'Autosave',
-  format: 'Before format',
-  restore: 'Before restore or replace',
-};
-
 export const newSnapshot = (
   fileId: string,
   reason: VersionReason,
