@@ -1,6 +1,92 @@
-import {TopBar} from '../components/layout';
+import {useEffect} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {KeyRow, StatusStrip} from '../components/editor';
+import {SplitPanes} from '../components/layout';
+import {
+  CodePane,
+  SidePanel,
+  TitleBar,
+  useRoom,
+  WorkspaceBars,
+  WorkspaceSheets,
+} from '../components/workspace';
+import {saveDrafts} from '../stores/drafts';
+import {
+  useWorkspace,
+  useWorkspaceState,
+} from '../stores/workspace/useWorkspace';
 import type {StackProps} from './routes';
 
-export default function EditorScreen({navigation}: StackProps<'Editor'>) {
-  return <TopBar title="Editor" detail="Tagwren" onBack={navigation.goBack} />;
+/** Every layout keeps the panes at one place in this tree, so no web view remounts. */
+export default function EditorScreen({
+  navigation,
+  route,
+}: StackProps<'Editor'>) {
+  const {projectId} = route.params;
+  const {tablet, keyboardUp, cramped} = useRoom();
+  const workspace = useWorkspace(projectId, tablet ? 'both' : 'first');
+  const project = useWorkspaceState(workspace, state => state.project);
+  const view = useWorkspaceState(workspace, state => state.view);
+
+  useEffect(() => navigation.addListener('blur', saveDrafts), [navigation]);
+
+  function run() {
+    if (workspace.state.view === 'first') {
+      workspace.setView('second');
+    }
+  }
+
+  function listProblems() {
+    workspace.editor.run('blur');
+    workspace.set({lowerPanel: 'problems'});
+  }
+
+  return (
+    <>
+      {!keyboardUp && (
+        <TitleBar
+          workspace={workspace}
+          projectId={projectId}
+          onBack={navigation.goBack}
+          onRun={run}
+        />
+      )}
+      <View style={styles.row}>
+        {tablet && <SidePanel workspace={workspace} />}
+        <View style={styles.fill}>
+          <WorkspaceBars workspace={workspace} onRun={run} />
+          <SplitPanes
+            show={view}
+            first={
+              <CodePane
+                workspace={workspace}
+                onRun={run}
+                onOpenTag={tag => navigation.navigate('Tag', {tag})}
+              />
+            }
+            second={null}
+          />
+        </View>
+      </View>
+      {!cramped && view !== 'second' && (
+        <StatusStrip
+          session={workspace.editor}
+          onProblems={tablet ? listProblems : undefined}
+        />
+      )}
+      <KeyRow session={workspace.editor} />
+      {project && (
+        <WorkspaceSheets
+          workspace={workspace}
+          project={project}
+          onVersions={fileId => navigation.navigate('Versions', {fileId})}
+        />
+      )}
+    </>
+  );
 }
+
+const styles = StyleSheet.create({
+  row: {flex: 1, flexDirection: 'row'},
+  fill: {flex: 1},
+});

@@ -2,7 +2,6 @@ import {createStore, type StoreApi} from 'zustand';
 import type {FileInfo, VersionReason} from '../../domain/files';
 import {changedTree, type ProjectTree} from '../../domain/fileTree';
 import {timestamp} from '../../domain/ids';
-import {byteLength} from '../../domain/limits';
 import type {TreeChanges} from '../../domain/repository';
 import {newSnapshot} from '../../domain/snapshots';
 import {
@@ -22,7 +21,7 @@ import {ProjectSite} from './projectSite';
 
 /** A project in use: its tree, its drafts and its site, kept in step with storage. */
 export class OpenProject {
-  /** Typing never changes it, so a file's size here is from before any typing. */
+  /** Typing never changes it, so a file's size here is from before any edits. */
   readonly tree: StoreApi<ProjectTree>;
   readonly site: ProjectSite;
 
@@ -80,14 +79,7 @@ export class OpenProject {
     file: FileInfo,
     edit: (text: string) => string | Promise<string>,
   ) {
-    const draft = await this.draftOf(file);
-    await rewriteDraft(draft, edit);
-    const size = byteLength(draft.text);
-    this.tree.setState(({files}) => ({
-      files: files.map(other =>
-        other.id === file.id ? {...other, size} : other,
-      ),
-    }));
+    await rewriteDraft(await this.draftOf(file), edit);
   }
 
   /** Keeps the present text as a version first, and changes nothing if it cannot. */

@@ -8,7 +8,7 @@ import {repository} from '../repository';
 export const readLatest = async ({id}: FileInfo) =>
   findDraft(id)?.text ?? repository().files.read(id);
 
-const stampOf = ({id, updatedAt}: FileInfo) =>
+const freshStamp = ({id, updatedAt}: FileInfo) =>
   `${id}:${findDraft(id)?.revision ?? updatedAt}`;
 
 /** A project's files, and the bundled Bootstrap, as its pages see them. */
@@ -49,11 +49,15 @@ export class ProjectSite implements Site {
     };
   };
 
+  stampOf(fileId: string) {
+    return this.byId.get(fileId)?.stamp;
+  }
+
   setFiles(files: FileInfo[]) {
     this.byPath = new Map(files.map(file => [file.name, file]));
     this.byId = new Map(
       files.map(file => {
-        const stamp = this.byId.get(file.id)?.stamp ?? stampOf(file);
+        const stamp = this.byId.get(file.id)?.stamp ?? freshStamp(file);
         return [file.id, {file, path: file.name, stamp}];
       }),
     );
@@ -64,7 +68,7 @@ export class ProjectSite implements Site {
   noteText(fileId: string, change: SiteChange) {
     const entry = this.byId.get(fileId);
     if (entry) {
-      entry.stamp = stampOf(entry.file);
+      entry.stamp = freshStamp(entry.file);
       this.announce(change);
     }
   }

@@ -1,0 +1,2 @@
+export * from './VersionList';
+export * from './VersionView';

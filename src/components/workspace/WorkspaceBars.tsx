@@ -1,0 +1,113 @@
+import FolderTree from 'lucide-react-native/icons/folder-tree';
+import Play from 'lucide-react-native/icons/play';
+import Plus from 'lucide-react-native/icons/plus';
+import {StyleSheet, View} from 'react-native';
+import {baseNameOf} from '../../domain/fileNames';
+import {tabsOf} from '../../domain/fileTabs';
+import {useWorkspaceState} from '../../stores/workspace/useWorkspace';
+import type {Workspace} from '../../stores/workspace/Workspace';
+import {space} from '../../theme';
+import {Bar, IconButton, Text} from '../common';
+import {EditActions, KEEP_FOCUS} from '../editor';
+import {SaveLabel, ViewToggle} from '../layout';
+import {FileTabs} from './FileTabs';
+import {useRoom} from './useRoom';
+import {useSaveFailed} from './useSaveFailed';
+
+interface WorkspaceBarsProps {
+  workspace: Workspace;
+  onRun(): void;
+}
+
+/**
+ * File tabs and tools, in as few rows as fit. While the keyboard hides the
+ * title bar, they also hold Run and "Not saved".
+ */
+export function WorkspaceBars({workspace, onRun}: WorkspaceBarsProps) {
+  const {tablet, wide, keyboardUp, cramped} = useRoom();
+  const failed = useSaveFailed();
+  const loaded = useWorkspaceState(workspace, state => state.project !== null);
+  const path = useWorkspaceState(workspace, state => state.current?.file.name);
+  const view = useWorkspaceState(workspace, state => state.view);
+  const hasUnlistedFiles = useWorkspaceState(
+    workspace,
+    ({tree}) => tabsOf(tree.files, []).length < tree.files.length,
+  );
+  const name = baseNameOf(path ?? '');
+
+  const tabs = (
+    <>
+      {hasUnlistedFiles && !tablet && (
+        <IconButton
+          label="Browse project"
+          glyph={FolderTree}
+          variant="plain"
+          style={styles.browse}
+          onPress={() => workspace.openSheet('files')}
+        />
+      )}
+      <FileTabs workspace={workspace} />
+      <IconButton
+        label="Add file"
+        glyph={Plus}
+        variant="plain"
+        disabled={!loaded}
+        onPress={() => workspace.openSheet('addFile')}
+      />
+    </>
+  );
+  const inReach = keyboardUp && (
+    <>
+      {failed && (
+        <View style={styles.warning}>
+          <SaveLabel />
+        </View>
+      )}
+      <IconButton
+        label="Run"
+        glyph={Play}
+        variant="plain"
+        {...KEEP_FOCUS}
+        onPress={onRun}
+      />
+    </>
+  );
+  const oneRow = wide || cramped;
+
+  return (
+    <>
+      {!oneRow && (
+        <Bar style={styles.tabs}>
+          {tabs}
+          {inReach}
+        </Bar>
+      )}
+      <Bar style={wide ? styles.tabs : styles.tools}>
+        {wide && tabs}
+        <EditActions session={workspace.editor} onFormat={workspace.format} />
+        {!wide && (
+          <Text
+            variant="small"
+            tone="inkFaint"
+            numberOfLines={1}
+            style={styles.gap}
+          >
+            {cramped && !failed ? name : ''}
+          </Text>
+        )}
+        {(wide || !cramped) && (
+          <ViewToggle view={view} onChange={workspace.setView} />
+        )}
+        {oneRow && inReach}
+      </Bar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: {paddingRight: 6},
+  tools: {paddingHorizontal: 6},
+  browse: {marginLeft: 6, marginRight: -space.xs},
+  gap: {flex: 1, textAlign: 'right'},
+  warning: {marginHorizontal: space.xs},
+});

@@ -1,0 +1,35 @@
+import type {FileInfo} from '../../domain/files';
+import {isTextFile} from '../../domain/fileTabs';
+import {findMatches, type TextMatch} from '../../domain/search';
+import type {Slices} from '../../domain/slices';
+import {flushEditors} from '../drafts';
+import {readLatest} from './projectSite';
+
+export const MOST_MATCHES = 500;
+
+export interface SearchOutcome {
+  matches: (TextMatch & {file: FileInfo})[];
+  /** There are more than these. */
+  cut: boolean;
+}
+
+/** Holds one file's text at a time, and stops reading once it has enough. */
+export async function searchProject(
+  files: FileInfo[],
+  query: string,
+  slices: Slices,
+): Promise<SearchOutcome> {
+  await flushEditors();
+  const matches: SearchOutcome['matches'] = [];
+  for (const file of query === '' ? [] : files.filter(isTextFile)) {
+    await slices.breathe();
+    const room = MOST_MATCHES + 1 - matches.length;
+    for (const match of findMatches(await readLatest(file), query, room)) {
+      matches.push({...match, file});
+    }
+    if (matches.length > MOST_MATCHES) {
+      return {matches: matches.slice(0, MOST_MATCHES), cut: true};
+    }
+  }
+  return {matches, cut: false};
+}
