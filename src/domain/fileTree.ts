@@ -51,10 +51,8 @@ export const partOf = (tree: ProjectTree, path: string): ProjectTree => ({
   folders: tree.folders.filter(folder => isWithin(folder, path)),
 });
 
-export const treeWithout = (tree: ProjectTree, path: string): ProjectTree => ({
-  files: tree.files.filter(({name}) => !isWithin(name, path)),
-  folders: tree.folders.filter(folder => !isWithin(folder, path)),
-});
+export const treeWithout = (tree: ProjectTree, path: string) =>
+  changedTree(tree, planRemoval(tree, path));
 
 /** `IMG/a.png` goes into `img` if there is one, since case tells no names apart. */
 export function inKnownFolders(tree: ProjectTree, path: string): string {
