@@ -1,0 +1,71 @@
+import {RangeSet, StateField, type EditorState} from '@codemirror/state';
+import {gutter, gutterLineClass, GutterMarker} from '@codemirror/view';
+import type {AppLink} from '../AppLink';
+import {element, icon} from '../dom';
+import {bringsResults, markedIn, type Marked} from './marked';
+import {showProblemsOnLine} from './problemCard';
+
+class ProblemMarker extends GutterMarker {
+  constructor(private readonly severity: Marked['severity']) {
+    super();
+  }
+
+  override toDOM() {
+    return element(
+      'div',
+      {
+        class: `cm-lint-marker cm-lint-marker-${this.severity}`,
+        title: 'Show problem',
+      },
+      icon(this.severity),
+    );
+  }
+}
+
+/** Lets the fold arrow give up its place to the marker. */
+class ProblemLine extends GutterMarker {
+  override elementClass = 'has-problem';
+}
+
+const MARKERS = {
+  error: new ProblemMarker('error'),
+  warning: new ProblemMarker('warning'),
+};
+const PROBLEM_LINE = new ProblemLine();
+
+function markLines(state: EditorState) {
+  const worst = new Map<number, Marked['severity']>();
+  for (const {from, severity} of markedIn(state)) {
+    const lineStart = state.doc.lineAt(from).from;
+    if (worst.get(lineStart) !== 'error') {
+      worst.set(lineStart, severity);
+    }
+  }
+  const lines = [...worst];
+  return {
+    icons: RangeSet.of(lines.map(([at, kind]) => MARKERS[kind].range(at))),
+    classes: RangeSet.of(lines.map(([at]) => PROBLEM_LINE.range(at))),
+  };
+}
+
+const markedLines = StateField.define({
+  create: markLines,
+  update: (lines, change) =>
+    bringsResults(change) || (change.docChanged && lines.icons.size > 0)
+      ? markLines(change.state)
+      : lines,
+  provide: field => gutterLineClass.from(field, lines => lines.classes),
+});
+
+export const markers = (app: AppLink) => [
+  markedLines,
+  gutter({
+    class: 'problem-gutter',
+    markers: view => view.state.field(markedLines).icons,
+    domEventHandlers: {
+      // The keyboard stays as it is.
+      mousedown: () => true,
+      click: (view, line) => showProblemsOnLine(app, view, line.from),
+    },
+  }),
+];

@@ -1,0 +1,124 @@
+import {syntaxTree} from '@codemirror/language';
+import type {Range} from '@codemirror/state';
+import {
+  Decoration,
+  ViewPlugin,
+  WidgetType,
+  type EditorView,
+  type ViewUpdate,
+} from '@codemirror/view';
+import {pickerValue, rewriteColour} from './colours';
+import {element} from './dom';
+import './swatches.css';
+
+const REDRAW_DELAY_MS = 250;
+const LONGEST_COLOUR = 60;
+const COLOUR_NODES = new Set(['ColorLiteral', 'CallExpression', 'ValueName']);
+
+class Swatch extends WidgetType {
+  constructor(
+    private readonly colour: string,
+    private readonly value: string,
+  ) {
+    super();
+  }
+
+  override eq(other: Swatch) {
+    return other.colour === this.colour;
+  }
+
+  override toDOM(view: EditorView) {
+    const picker = element('input', {type: 'color', tabindex: '-1'});
+    const swatch = element('span', {class: 'swatch'}, picker);
+    picker.disabled = view.state.readOnly;
+    picker.onchange = () => {
+      const colour = swatch.dataset.colour!;
+      const from = view.posAtDOM(swatch);
+      const to = from + colour.length;
+      if (!view.state.readOnly && view.state.sliceDoc(from, to) === colour) {
+        const insert = rewriteColour(colour, picker.value);
+        swatch.dataset.colour = insert;
+        view.dispatch({changes: {from, to, insert}, userEvent: 'input.colour'});
+      }
+    };
+    this.updateDOM(swatch);
+    return swatch;
+  }
+
+  /** The same element is kept, or a picker that is open would close. */
+  override updateDOM(swatch: HTMLElement) {
+    const picker = swatch.querySelector('input')!;
+    picker.value = this.value;
+    picker.setAttribute('aria-label', `Change the colour ${this.colour}`);
+    swatch.dataset.colour = this.colour;
+    swatch.style.backgroundColor = this.colour;
+    return true;
+  }
+}
+
+function findSwatches({state, visibleRanges}: EditorView) {
+  const found: Range<Decoration>[] = [];
+  for (const range of visibleRanges) {
+    syntaxTree(state).iterate({
+      ...range,
+      enter({name, from, to, node}) {
+        if (!COLOUR_NODES.has(name) || to - from > LONGEST_COLOUR) {
+          return;
+        }
+        // JavaScript has call expressions too.
+        const isCss = name !== 'CallExpression' || node.getChild('Callee');
+        const colour = isCss && from >= range.from && state.sliceDoc(from, to);
+        const value = colour && pickerValue(colour);
+        if (value) {
+          const widget = new Swatch(colour, value);
+          found.push(Decoration.widget({widget, side: -1}).range(from));
+        }
+      },
+    });
+  }
+  return Decoration.set(found, true);
+}
+
+/** A swatch before each CSS colour in view, which opens the system's picker. */
+export const swatches = ViewPlugin.fromClass(
+  class {
+    decorations = Decoration.none;
+    private timer?: ReturnType<typeof setTimeout>;
+
+    constructor(private readonly view: EditorView) {
+      this.redrawSoon();
+    }
+
+    update({
+      docChanged,
+      viewportChanged,
+      changes,
+      state,
+      startState,
+    }: ViewUpdate) {
+      this.decorations = this.decorations.map(changes);
+      const parsedMore = syntaxTree(state) !== syntaxTree(startState);
+      // Only typing puts it off: a key press should cost nothing here.
+      if (docChanged || (!this.timer && (viewportChanged || parsedMore))) {
+        this.redrawSoon();
+      }
+    }
+
+    destroy() {
+      clearTimeout(this.timer);
+    }
+
+    private redrawSoon() {
+      clearTimeout(this.timer);
+      this.timer = setTimeout(() => {
+        const hadSome = this.decorations.size > 0;
+        this.timer = undefined;
+        this.decorations = findSwatches(this.view);
+        if (hadSome || this.decorations.size > 0) {
+          this.view.dispatch({});
+        }
+      }, REDRAW_DELAY_MS);
+    }
+  },
+  {decorations: plugin => plugin.decorations},
+);

@@ -1,0 +1,4 @@
+import {checkJobs} from './assist/problems/checkJobs';
+import {offer} from './assist/parts/offer';
+
+offer(checkJobs);

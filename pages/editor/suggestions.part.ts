@@ -1,0 +1,4 @@
+import {suggest} from './assist/completion/suggest';
+import {offer} from './assist/parts/offer';
+
+offer({suggest});
