@@ -3,6 +3,7 @@ import {inspectCss} from './css';
 import {inspectHtml} from './html';
 import {inspectJs} from './js';
 import {inspectJson} from './json';
+import {inspectReferences, type ProjectPlace} from './missingFiles';
 import {problemsOf, type Problem, type Report} from './report';
 
 export type {Fix, Problem, TextEdit} from './report';
@@ -14,8 +15,15 @@ const INSPECTORS: Partial<Record<FileType, (report: Report) => void>> = {
   json: inspectJson,
 };
 
-/** The mistakes in a file, in the order they appear. */
-export function checkText(type: FileType, text: string): Problem[] {
-  const inspect = INSPECTORS[type];
-  return inspect ? problemsOf(text, inspect) : [];
-}
+/** The mistakes in a file, in order; with `project`, its missing files too. */
+export const checkText = (
+  type: FileType,
+  text: string,
+  project?: ProjectPlace,
+): Problem[] =>
+  problemsOf(text, report => {
+    INSPECTORS[type]?.(report);
+    if (project) {
+      inspectReferences(report, type, project);
+    }
+  });

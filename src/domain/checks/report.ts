@@ -74,6 +74,12 @@ export class Report {
     return this.found.length;
   }
 
+  /** Whether a problem found already takes in this offset. */
+  covers(offset: number): boolean {
+    const at = this.start + offset;
+    return this.found.some(({from, to}) => from <= at && at <= to);
+  }
+
   add({fix, ...problem}: Problem) {
     if (!this.full) {
       const placed: Problem = this.place(problem);

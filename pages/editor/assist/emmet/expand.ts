@@ -2,8 +2,6 @@ import expandAbbreviation, {
   extract,
   markupAbbreviation,
   resolveConfig,
-  type MarkupAbbreviation,
-  type SyntaxType,
 } from 'emmet';
 import {HTML_TAGS} from '../../../../src/domain/htmlElements';
 import type {Place} from '../place';
@@ -14,6 +12,11 @@ interface Expansion {
   length: number;
   /** In the notation of CodeMirror's snippets. */
   template: string;
+}
+
+interface Nested {
+  name?: string;
+  children: Nested[];
 }
 
 const MOST_REPEATS = 500;
@@ -27,9 +30,7 @@ const isElement = (name: string) =>
   Object.hasOwn(snippets, name) ||
   /^lorem\d*$/.test(name);
 
-const namesElements = ({
-  children,
-}: Pick<MarkupAbbreviation, 'children'>): boolean =>
+const namesElements = ({children}: Nested): boolean =>
   children.every(
     child => (!child.name || isElement(child.name)) && namesElements(child),
   );
@@ -49,7 +50,10 @@ function findDeclaration({before}: Place): string | undefined {
   return inRule && /^[a-z]\S*$/.test(statement) ? statement : undefined;
 }
 
-function toTemplate(abbreviation: string, type: SyntaxType): string {
+function toTemplate(
+  abbreviation: string,
+  type: 'markup' | 'stylesheet',
+): string {
   const code = expandAbbreviation(abbreviation, {
     type,
     maxRepeat: MOST_REPEATS,

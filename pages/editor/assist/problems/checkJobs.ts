@@ -10,7 +10,8 @@ interface CheckInput extends AssistedFile {
 
 /** The reading of whole files, which is kept off the typing thread. */
 export const checkJobs = {
-  check: ({type, text}: CheckInput) => checkText(type, text),
+  check: ({name, type, text, paths}: CheckInput) =>
+    checkText(type, text, paths && {path: name, paths}),
   styleNames: ({type, text}: {type: 'html' | 'css'; text: string}) =>
     findStyleNames(type, text),
 };
