@@ -1,0 +1,30 @@
+import {createScanner} from 'jsonc-parser/lib/esm/main.js';
+import {inPieces, type Slices} from '../slices';
+
+const PIECE_LENGTH = 4096;
+
+/** `value` is a string's decoded text, or a number or keyword as written. */
+type TakeToken = (from: number, to: number, value: string) => void;
+
+export function isJsonBehindComment(text: string): boolean {
+  const scanner = createScanner(text, true);
+  scanner.scan();
+  return (
+    /^\s*\//.test(text) && /[{[]/.test(text.charAt(scanner.getTokenOffset()))
+  );
+}
+
+/** jsonc-parser's own tree builder recurses and cannot pause; its scanner suits slices. */
+export function eachJsonToken(text: string, slices: Slices, take: TakeToken) {
+  const scanner = createScanner(text, true);
+  scanner.scan();
+  return inPieces(text.length, PIECE_LENGTH, slices, (_, end) => {
+    for (; scanner.getTokenOffset() < end; scanner.scan()) {
+      take(
+        scanner.getTokenOffset(),
+        scanner.getPosition(),
+        scanner.getTokenValue(),
+      );
+    }
+  });
+}

@@ -1,0 +1,4 @@
+export * from './browsing';
+export * from './inAndOut';
+export * from './reading';
+export * from './state';

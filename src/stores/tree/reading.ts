@@ -1,0 +1,88 @@
+import {
+  isBlank,
+  LONGEST_EDITABLE_INPUT,
+  sizeProblem,
+  tidyInput,
+  type TreeMode,
+} from '../../domain/tree/input';
+import {firstOutline} from '../../domain/tree/outline';
+import {findHtmlError, readTree} from '../../domain/tree/readTree';
+import {cancelSearch, searchTree} from './browsing';
+import {latestJob} from './latestJob';
+import {useTreeInput, useTreeView} from './state';
+
+// Half-typed text is always broken; an error after every key would be noise.
+const TYPING_PAUSE_MS = 300;
+const PERCENT_STEP = 10;
+const NO_TREE = {
+  percent: undefined,
+  outline: undefined,
+  error: undefined,
+  failure: undefined,
+  selected: undefined,
+  found: undefined,
+  scrollTo: undefined,
+};
+
+let typingTimer: ReturnType<typeof setTimeout> | undefined;
+
+const reading = latestJob(done => {
+  if (useTreeView.getState().percent !== undefined) {
+    const steps = Math.floor((done * 100) / PERCENT_STEP);
+    useTreeView.setState({percent: steps * PERCENT_STEP});
+  }
+});
+
+function stopWork() {
+  clearTimeout(typingTimer);
+  reading.cancel();
+  cancelSearch();
+}
+
+export function dropTree() {
+  stopWork();
+  useTreeView.setState(NO_TREE);
+}
+
+export async function showTree() {
+  const {text, mode} = useTreeInput.getState();
+  if (isBlank(text)) {
+    return dropTree();
+  }
+  stopWork();
+  await reading.run(async (slices, publish) => {
+    if (text.length > LONGEST_EDITABLE_INPUT) {
+      publish({...NO_TREE, percent: 0});
+    }
+    const {tree, error} = await readTree(text, mode, slices);
+    publish({...NO_TREE, error, outline: tree && firstOutline(tree)});
+    await searchTree(useTreeInput.getState().query);
+    // Broken HTML has a tree all the same, so the rows need not wait for this.
+    if (tree?.format === 'html') {
+      publish({error: await findHtmlError(text, slices)});
+    }
+  });
+}
+
+/** Takes the field's text, or a paste or a file in place of it. */
+export async function setTreeText(offered: string, fileName?: string) {
+  const text = tidyInput(offered);
+  const refusal = sizeProblem(text);
+  if (refusal !== null) {
+    return useTreeInput.setState({refusal});
+  }
+  const oneKey =
+    Math.abs(text.length - useTreeInput.getState().text.length) === 1;
+  useTreeInput.setState({text, fileName, refusal});
+  if (oneKey) {
+    stopWork();
+    typingTimer = setTimeout(showTree, TYPING_PAUSE_MS);
+  } else {
+    await showTree();
+  }
+}
+
+export function setTreeMode(mode: TreeMode) {
+  useTreeInput.setState({mode});
+  return showTree();
+}
