@@ -1,0 +1,111 @@
+import {expect, test} from '@playwright/test';
+import {once} from 'node:events';
+import {createServer} from 'node:http';
+import {marked} from 'marked';
+import {tap} from '../support/app';
+import {setCode} from '../support/editor';
+import {createDocument, openTool, rendered, sharedBy} from '../support/tools';
+import {chooseFromMore} from '../support/workspace';
+
+let server;
+let host;
+let requests;
+
+test.beforeEach(async () => {
+  requests = [];
+  server = createServer((request, response) => {
+    requests.push(request.url.slice(1));
+    response.end();
+  }).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  host = `127.0.0.1:${server.address().port}`;
+});
+
+test.afterEach(() => server.close().closeAllConnections());
+
+const LOADS = {
+  image: url => `![Cake](${url})`,
+  spelling: url => `<img src=" ${url.replace('http', 'H&#116;T&#10;p')}">`,
+  srcset: url => `<img srcset="${url} 1x">`,
+  script: url => `<script src="${url}"></script>`,
+  inline: url => `<script>fetch("${url}")</script>`,
+  handler: url => `<img src="data:," onerror="fetch('${url}')">`,
+  frame: url => `<iframe src="${url}"></iframe>`,
+  object: url => `<object data="${url}"></object>`,
+  sheet: url => `<link rel="stylesheet" href="${url}">`,
+  import: url => `<style>@import "${url}";</style>`,
+  style: url => `<p style="background:\\75rl(${url})">Styled</p>`,
+  table: url => `<table background="${url}"><td>Cell</table>`,
+  poster: url => `<video poster="${url}"></video>`,
+  audio: url => `<audio autoplay><source src="${url}"></audio>`,
+  svg: url => `<svg><image href="${url}"/></svg>`,
+};
+
+test('no script runs and nothing loads over http, in the preview or the export', async ({
+  page,
+  context,
+}) => {
+  const text = Object.entries(LOADS)
+    .map(([name, write]) => write(`http://${host}/${name}`))
+    .concat('# End')
+    .join('\n\n');
+  const title = '</title><b>&amp;';
+  await openTool(page, 'Markdown');
+  await createDocument(page, title);
+  await setCode(page, text);
+  await expect(rendered(page).getByText('End')).toBeVisible();
+  await expect(rendered(page).getByText(/^Cake .*https/)).toBeVisible();
+
+  const file = await sharedBy(page, () => chooseFromMore(page, 'Export .html'));
+  expect(file.name).toMatch(/\.html$/);
+  expect(file.text).toMatch(/^<!doctype html>/);
+  expect(file.text).not.toContain(host);
+
+  // The policy alone holds too, were something to get past the sanitizer.
+  await rendered(page)
+    .locator('body')
+    .evaluate(
+      (body, html) => body.insertAdjacentHTML('beforeend', html),
+      marked.parse(text),
+    );
+
+  const reader = await context.newPage();
+  await reader.goto(`http://${host}/`);
+  await reader.setContent(file.text, {waitUntil: 'networkidle'});
+  await expect(reader).toHaveTitle(title);
+  await expect(reader.getByText('End')).toHaveCSS('border-bottom-width', '1px');
+  const loaded = () =>
+    Object.keys(LOADS).filter(name => requests.includes(name));
+  expect(loaded()).toEqual([]);
+
+  // The control: left as they are, all of them reach the server.
+  await reader.goto(`http://${host}/`);
+  await reader.setContent(marked.parse(text));
+  await expect.poll(loaded).toEqual(Object.keys(LOADS));
+});
+
+test('no link or form leads anywhere', async ({page, context}) => {
+  await openTool(page, 'Markdown');
+  await createDocument(page, 'Links');
+  const appAddress = page.url();
+  await setCode(
+    page,
+    [
+      `<meta http-equiv="refresh" content="0;url=http://${host}/refresh">`,
+      `<form action="http://${host}/form"><button>form</button></form>`,
+      '[script](javascript:document.body.remove())',
+      `[plain](http://${host}/plain)`,
+      `<a target="_top" href="http://${host}/top">top</a>`,
+      `<a target="_blank" href="http://${host}/blank">blank</a>`,
+      '[relative](other.html)',
+    ].join('\n\n'),
+  );
+  await tap(page, 'Preview view');
+  for (const name of ['form', 'script', 'plain', 'top', 'blank', 'relative']) {
+    await rendered(page).getByText(name, {exact: true}).tap();
+  }
+  await expect(page.getByText(/leads to other\.html/)).toBeVisible();
+  await expect(rendered(page).getByText('plain')).toBeVisible();
+  expect(context.pages().map(open => open.url())).toEqual([appAddress]);
+  expect(requests).toEqual([]);
+});
