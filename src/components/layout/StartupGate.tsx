@@ -25,8 +25,8 @@ export function StartupGate({children}: PropsWithChildren) {
         <Screen>
           <EmptyState
             glyph={AppWindow}
-            title="Tagwren is open in another tab"
-            message="Close that tab or window, and your work opens here by itself."
+            title="Open in another tab"
+            message="Tagwren works in one tab at a time. Close the other, and your work opens here by itself."
           />
         </Screen>
       );

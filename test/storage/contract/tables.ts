@@ -7,10 +7,10 @@ import {fillStage} from './stages';
 /** Leaves out empty tables. */
 async function countRows(driver) {
   const counts = {};
-  const tables = await driver.read(
+  const names = await driver.read(
     sql("SELECT name FROM sqlite_master WHERE type = 'table'"),
   );
-  for (const {name} of tables) {
+  for (const {name} of names) {
     const [{total}] = await driver.read(
       sql(`SELECT count(*) AS total FROM ${name}`),
     );
