@@ -63,7 +63,10 @@ function insertionAtCursor({changes, newSelection}: Transaction) {
   let parts = {before: '', after: ''};
   changes.iterChanges((_oldFrom, _oldTo, from, to, inserted) => {
     if (from < head && head <= to) {
-      parts = {before: inserted.sliceString(0, head - from), after: inserted.sliceString(head - from)};
+      parts = {
+        before: inserted.sliceString(0, head - from),
+        after: inserted.sliceString(head - from),
+      };
     }
   });
   return parts;
@@ -83,7 +86,9 @@ function takeIndentation(doc: Text, closer: Closer, head: number): ChangeSpec {
   const {from} = doc.lineAt(head);
   const to = head - closer.text.length;
   const insert = doc.sliceString(doc.lineAt(closer.from).from, closer.from);
-  return (doc.sliceString(from, to) + insert).trim() === '' ? {from, to, insert} : [];
+  return (doc.sliceString(from, to) + insert).trim() === ''
+    ? {from, to, insert}
+    : [];
 }
 
 /**
@@ -108,7 +113,12 @@ function consumeCloser(typing: Transaction): TransactionSpec | undefined {
       break;
     }
     if (nothingBetween) {
-      return {changes: [takeIndentation(doc, closer, head), {from: head, to: reached}]};
+      return {
+        changes: [
+          takeIndentation(doc, closer, head),
+          {from: head, to: reached},
+        ],
+      };
     }
     const isTag = typed.length > 1;
     return isTag ? {changes: {from: closer.from, to: reached}} : undefined;
@@ -152,7 +162,8 @@ function closeTag(typing: Transaction): TransactionSpec | undefined {
   }
   // A new script runs on to the end of the next one, whose closing tag that is.
   const swallowsAnother =
-    RAW_TEXT.test(tagName) && doc.sliceString(head, element.to + offset).includes(`<${tagName}`);
+    RAW_TEXT.test(tagName) &&
+    doc.sliceString(head, element.to + offset).includes(`<${tagName}`);
   if (hasClosingTag(element, nameOf) && !swallowsAnother) {
     return undefined;
   }
@@ -170,11 +181,14 @@ function followUp(typing: Transaction): TransactionSpec | undefined {
   if (after && BRACKET_PAIRS.includes(before + after)) {
     return {effects: addCloser.of({opened: head - 1, from: head, text: after})};
   }
-  return before && !after ? consumeCloser(typing) ?? closeTag(typing) : undefined;
+  return before && !after
+    ? (consumeCloser(typing) ?? closeTag(typing))
+    : undefined;
 }
 
 const closeAndConsume = EditorState.transactionFilter.of(change => {
-  const typed = change.isUserEvent('input.type') || change.isUserEvent('input.complete');
+  const typed =
+    change.isUserEvent('input.type') || change.isUserEvent('input.complete');
   const more = typed && followUp(change);
   return more ? [change, {...more, sequential: true}] : change;
 });

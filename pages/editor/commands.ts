@@ -68,7 +68,7 @@ export const indent: Command = view => {
 };
 
 export const COMMANDS: Record<
-  Exclude<PageCommand, 'find'>,
+  Exclude<PageCommand, 'find' | 'showProblem'>,
   (view: EditorView) => unknown
 > = {
   undo,

@@ -4,17 +4,23 @@ import {EditorState} from '@codemirror/state';
 import {EditorView, type ViewUpdate} from '@codemirror/view';
 import type {Theme} from '../../src/domain/appearance';
 import {DEFAULT_SETTINGS} from '../../src/domain/settings';
-import type {FindQuery, FromEditor, ToEditor} from '../../src/protocol/editor';
+import type {
+  EditorPart,
+  FindQuery,
+  FromEditor,
+  ToEditor,
+} from '../../src/protocol/editor';
 import {Requests} from '../../src/protocol/requests';
 import {applyTheme} from '../common/applyTheme';
 import {connectToApp} from '../common/bridge';
+import {createAssist} from './assist';
 import {ChangeReports} from './changeReports';
 import {colouring} from './colouring';
 import {COMMANDS, indent, insert, reveal} from './commands';
 import {keepCursorInSight} from './cursor';
 import {finding, markMatches, selectNearestMatch, textToFind} from './find';
 import {folding, numberedLines} from './gutters';
-import {addLanguage, needsPart} from './languages';
+import {addLanguage, missingPart} from './languages';
 import {OpenFiles} from './openFiles';
 import {watchPinches} from './pinch';
 import {preferred, type Preferences} from './preferences';
@@ -37,8 +43,25 @@ let preferredExtension = preferred(preferences);
 let query: FindQuery | null = null;
 let lastStatus = '';
 
-const loadPart = (name: string) =>
+const loadPart = (name: EditorPart) =>
   requests.ask(request => send({type: 'loadPart', request, name}));
+
+const assist = createAssist({
+  loadPart,
+  send: message => send({type: 'assist', message}),
+  onProblems(problems) {
+    if (files.shown) {
+      send({type: 'lintResult', fileId: files.shown.fileId, problems});
+    }
+  },
+});
+
+const commands = {...COMMANDS, find: openFind, showProblem: assist.showProblem};
+
+const format = () =>
+  assist.format(view, async text => {
+    await requests.ask(request => send({type: 'beforeFormat', request, text}));
+  });
 
 const numbers = numberedLines();
 const editing = [
@@ -50,7 +73,7 @@ const editing = [
   literalTyping(),
   finding(matches => send({type: 'matches', matches})),
   shortcuts({
-    tab: indent,
+    tab: () => assist.tab(view) || indent(view),
     openFind,
     askApp: command => send({type: 'shortcut', command}),
   }),
@@ -61,7 +84,8 @@ const files = new OpenFiles(view, {
   preferred: () => preferredExtension,
   // Gutters are drawn in this order: numbers, problem markers, fold arrows.
   common: ofFile => [numbers, ofFile, editing],
-  ofFile: ({name, readOnly}) => [
+  ofFile: ({name, fileType, readOnly}) => [
+    assist.extension({name, type: fileType}),
     EditorState.readOnly.of(readOnly),
     EditorView.editable.of(!readOnly),
     EditorView.contentAttributes.of({
@@ -110,9 +134,9 @@ async function switchFile(change: () => void) {
     return;
   }
   markMatches(view, query);
-  const {fileType} = files.shown;
-  if (needsPart(fileType)) {
-    addLanguage(fileType, await loadPart(fileType));
+  const part = missingPart(files.shown.fileType);
+  if (part) {
+    addLanguage(part, await loadPart(part));
     files.refresh();
   }
 }
@@ -151,11 +175,9 @@ function receive(message: ToEditor): unknown {
     case 'flush':
       return requests.answer(message.request, () => reports.flush());
     case 'format':
-      return requests.answer(message.request, () => null);
+      return requests.answer(message.request, format);
     case 'command':
-      return message.command === 'find'
-        ? openFind()
-        : COMMANDS[message.command](view);
+      return commands[message.command](view);
     case 'typeText':
       return typeText(view, message.text);
     case 'pressKey':
@@ -166,6 +188,8 @@ function receive(message: ToEditor): unknown {
       return reveal(view, message.place);
     case 'search':
       return find(message.query);
+    case 'assist':
+      return assist.receive(message.message);
     case 'reply':
       return requests.settle(message);
   }

@@ -1,14 +1,11 @@
 import type {Theme} from '../domain/appearance';
 import type {TextType} from '../domain/fileTypes';
 import type {Settings} from '../domain/settings';
+import type {AssistPart, FromAssist, ListedProblem, ToAssist} from './assist';
 import type {Reply} from './requests';
 
-export interface ListedProblem {
-  line: number;
-  column: number;
-  message: string;
-  severity: 'error' | 'warning';
-}
+/** A script that the page leaves out until it needs it. */
+export type EditorPart = 'php' | 'md' | AssistPart;
 
 /** Both count from 1. */
 export interface Position {
@@ -82,6 +79,7 @@ export type PageCommand =
   | 'deleteLine'
   | 'foldAll'
   | 'unfoldAll'
+  | 'showProblem'
   | 'find'
   | 'findNext'
   | 'findPrevious'
@@ -121,6 +119,7 @@ export type ToEditor =
   | {type: 'insert'; text: string}
   | {type: 'reveal'; place: Place}
   | {type: 'search'; query: FindQuery | null}
+  | {type: 'assist'; message: ToAssist}
   | Reply;
 
 export type TextMessage = {fileId: string; epoch: number} & (
@@ -139,7 +138,8 @@ export type FromEditor =
   | {type: 'shortcut'; command: AppCommand}
   | {type: 'openFind'; selected: string}
   | {type: 'matches'; matches: Matches}
-  | {type: 'loadPart'; request: string; name: string}
+  | {type: 'assist'; message: FromAssist}
+  | {type: 'loadPart'; request: string; name: EditorPart}
   /** Format is about to replace this text, unless the reply is an error. */
   | {type: 'beforeFormat'; request: string; text: string}
   | Reply;

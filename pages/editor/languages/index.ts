@@ -22,11 +22,11 @@ const loaded = new Map<TextType, Extension>([
 /** Plain text until the language's part has been loaded. */
 export const languageOf = (type: TextType) => loaded.get(type) ?? PLAIN;
 
-export const needsPart = (type: TextType) =>
-  !loaded.has(type) && LANGUAGE_PARTS.some(part => part === type);
+export const missingPart = (type: TextType) =>
+  LANGUAGE_PARTS.find(part => part === type && !loaded.has(type));
 
 export function addLanguage(type: TextType, source: string) {
-  if (needsPart(type)) {
+  if (missingPart(type)) {
     loaded.set(type, runPart(source));
   }
 }

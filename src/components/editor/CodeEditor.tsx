@@ -42,9 +42,9 @@ export function CodeEditor({
   const {id, name, type, draft, text = ''} = document ?? {};
 
   useLayoutEffect(() => session.connect(), [session]);
-  useLayoutEffect(() => session.wear(theme), [session, theme]);
+  useLayoutEffect(() => session.briefing.wear(theme), [session, theme]);
   useLayoutEffect(
-    () => session.surround({site, onOpenTag, onRun, onFormat}),
+    () => session.briefing.surround({site, onOpenTag, onRun, onFormat}),
     [session, site, onOpenTag, onRun, onFormat],
   );
   useLayoutEffect(() => {

@@ -39,6 +39,7 @@ export function ProblemList({session, onJump}: ProblemListProps) {
           onPress={() => {
             onJump?.();
             session.reveal({line, column});
+            session.run('showProblem');
           }}
         >
           <Icon {...SEVERITY_ICONS[severity]} size={16} />

@@ -21,6 +21,12 @@ interface StatusStripProps {
   children?: ReactNode;
 }
 
+/** "No problems" would mislead where nothing is looked for. */
+const isChecked = ({document}: EditorSessionState) =>
+  document !== null &&
+  !document.tooLarge &&
+  ['html', 'css', 'js', 'json'].includes(document.type);
+
 function worstSeverity({problems}: EditorSessionState) {
   const worst = problems.find(({severity}) => severity === 'error');
   return (worst ?? problems[0])?.severity ?? 'none';
@@ -29,6 +35,7 @@ function worstSeverity({problems}: EditorSessionState) {
 export function StatusStrip({session, onProblems, children}: StatusStripProps) {
   const type = useEditorState(session, state => state.document?.type);
   const ready = useEditorState(session, state => state.phase === 'ready');
+  const checked = useEditorState(session, isChecked);
   const count = useEditorState(session, state => state.problems.length);
   const severity = useEditorState(session, worstSeverity);
   const [sheet, setSheet] = useState<'problems' | 'editing'>();
@@ -41,7 +48,7 @@ export function StatusStrip({session, onProblems, children}: StatusStripProps) {
 
   return (
     <Bar line="top" style={styles.strip}>
-      {type && ready && (
+      {checked && ready && (
         <Tappable
           {...STRIP_BUTTON}
           onPress={() => (onProblems ? onProblems() : open('problems'))}

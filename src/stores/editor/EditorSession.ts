@@ -1,7 +1,3 @@
-import {shallow} from 'zustand/shallow';
-import type {Theme} from '../../domain/appearance';
-import type {Settings} from '../../domain/settings';
-import type {Site} from '../../domain/site';
 import type {
   AppCommand,
   FindQuery,
@@ -13,9 +9,9 @@ import type {
   ToEditor,
 } from '../../protocol/editor';
 import {findDraft, onDraftText, registerEditorFlush} from '../drafts';
-import {useSettings} from '../settings';
 import {attempt, showToast} from '../toasts';
 import {APP_COMMANDS, isAppCommand} from './appCommands';
+import {Briefing} from './Briefing';
 import {EditorPage} from './EditorPage';
 import {followPinches} from './fontSize';
 import {loadPart} from './parts';
@@ -28,34 +24,19 @@ import {TextFlow} from './TextFlow';
 
 export type EditorCommand = PageCommand | AppCommand;
 
-/** What the screen around the editor offers it. */
-export interface Surroundings {
-  site?: Site | null;
-  onOpenTag?(tag: string): void;
-  onRun?(): void;
-  onFormat?(): void;
-}
-
 interface FormatOptions {
   /** Gets the text that is about to be replaced. If it rejects, nothing changes. */
   beforeApply?(text: string): unknown;
 }
 
-const editorSettings = ({tabSize, autoClose, wordWrap}: Settings) => ({
-  tabSize,
-  autoClose,
-  wordWrap,
-});
-
 /** The app's side of one editor. */
 export class EditorSession {
   readonly store = createEditorStore();
   readonly page = new EditorPage(this.store);
-  surroundings: Surroundings = {};
+  readonly briefing = new Briefing(this.page);
 
   private readonly texts = new TextFlow(this.page);
   private readonly pinch = followPinches();
-  private theme?: Theme;
   private formatOptions?: FormatOptions;
   private waiting: {documentId?: string; message: ToEditor}[] = [];
 
@@ -119,7 +100,7 @@ export class EditorSession {
   /** For as long as the editor is mounted. */
   connect(): () => void {
     const subscriptions = [
-      useSettings.subscribe((now, before) => this.sendSettings(now, before)),
+      this.briefing.follow(),
       registerEditorFlush(() => this.flush()),
       onDraftText(id => {
         const {document, texts} = this;
@@ -134,15 +115,6 @@ export class EditorSession {
       this.page.enter('loading');
       this.store.setState({document: null, focused: false, query: null});
     };
-  }
-
-  surround(surroundings: Surroundings) {
-    this.surroundings = surroundings;
-  }
-
-  wear(theme: Theme) {
-    this.theme = theme;
-    this.page.send({type: 'theme', theme});
   }
 
   show(next: EditorDocument | null) {
@@ -223,6 +195,8 @@ export class EditorSession {
         return page.requests.answer(message.request, async () => {
           await this.formatOptions?.beforeApply?.(message.text);
         });
+      case 'assist':
+        return this.briefing.assist.receive(message.message);
       case 'reply':
         return page.requests.settle(message);
     }
@@ -237,11 +211,7 @@ export class EditorSession {
     const {focused, query} = this.store.getState();
     this.texts.reset();
     this.page.enter('ready');
-    if (this.theme) {
-      this.wear(this.theme);
-    }
-    this.sendSettings(useSettings.getState());
-    this.surround(this.surroundings);
+    this.briefing.sendAll();
     this.search(query);
     this.show(this.document);
     if (focused) {
@@ -252,16 +222,6 @@ export class EditorSession {
   private flush() {
     this.texts.catchUp();
     return this.page.flush();
-  }
-
-  private sendSettings(now: Settings, before?: Settings) {
-    const settings = editorSettings(now);
-    if (!before || !shallow(settings, editorSettings(before))) {
-      this.page.send({type: 'settings', settings});
-    }
-    if (now.fontSize !== before?.fontSize) {
-      this.page.send({type: 'fontSize', size: now.fontSize});
-    }
   }
 
   private openFind(selected: string) {

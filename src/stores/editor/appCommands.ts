@@ -8,12 +8,12 @@ export const APP_COMMANDS: Record<
   AppCommand,
   (session: EditorSession) => void
 > = {
-  run: ({surroundings}) => surroundings.onRun?.(),
+  run: ({briefing}) => briefing.surroundings.onRun?.(),
   save: () => saveDrafts(),
-  format: session =>
-    session.surroundings.onFormat
-      ? session.surroundings.onFormat()
-      : session.format(),
+  format(session) {
+    const {onFormat = () => session.format()} = session.briefing.surroundings;
+    onFormat();
+  },
   goToLine: ({store}) => store.setState({askingForLine: true}),
   closeFind: session => session.search(null),
   switchWrap: () =>

@@ -1,4 +1,5 @@
-export type {EditorCommand, EditorSession, Surroundings} from './EditorSession';
+export type {Surroundings} from './Briefing';
+export type {EditorCommand, EditorSession} from './EditorSession';
 export * from './fontSize';
 export * from './hooks';
 export {loadEditorPage} from './parts';

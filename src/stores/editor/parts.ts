@@ -1,24 +1,24 @@
 import {describeError} from '../../domain/wording';
+import type {EditorPart} from '../../protocol/editor';
 import {showToast} from '../toasts';
 
 type Source = () => Promise<{default: string}>;
 
-const PARTS: Record<string, Source> = {
+const PARTS: Record<EditorPart, Source> = {
   php: () => import('../../assets/generated/pages/editor-php'),
   md: () => import('../../assets/generated/pages/editor-md'),
+  checks: () => import('../../assets/generated/pages/editor-checks'),
+  format: () => import('../../assets/generated/pages/editor-format'),
+  emmet: () => import('../../assets/generated/pages/editor-emmet'),
+  suggestions: () => import('../../assets/generated/pages/editor-suggestions'),
 };
 
 export const loadEditorPage = async () =>
   (await import('../../assets/generated/pages/editor')).default;
 
-/** The source of a script that the page leaves out until it needs it. */
-export async function loadPart(name: string): Promise<string> {
+export async function loadPart(name: EditorPart): Promise<string> {
   try {
-    const load = PARTS[name];
-    if (!load) {
-      throw new Error(`There is no part named ${name}.`);
-    }
-    return (await load()).default;
+    return (await PARTS[name]()).default;
   } catch (error) {
     showToast(
       `Part of the editor could not be loaded. ${describeError(error)}`,

@@ -1,11 +1,7 @@
 import {createStore} from 'zustand';
 import type {TextType} from '../../domain/fileTypes';
-import type {
-  EditorStatus,
-  FindQuery,
-  ListedProblem,
-  Matches,
-} from '../../protocol/editor';
+import type {ListedProblem} from '../../protocol/assist';
+import type {EditorStatus, FindQuery, Matches} from '../../protocol/editor';
 import type {Draft} from '../drafts';
 
 /** With a draft it can be edited; with a text it can only be read. */

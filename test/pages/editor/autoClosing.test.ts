@@ -8,7 +8,12 @@ import {editorWith} from '../../support/editorState';
 import {propertyRuns} from '../../support/property';
 
 function type(before, keys, fileType = 'html') {
-  const view = editorWith(before, [autoClosing(), languageOf(fileType), indentOnInput(), history({minDepth: Infinity})]);
+  const view = editorWith(before, [
+    autoClosing(),
+    languageOf(fileType),
+    indentOnInput(),
+    history({minDepth: Infinity}),
+  ]);
   for (const key of keys) {
     if (key === '\n') {
       insertNewlineAndIndent(view);
@@ -25,7 +30,11 @@ test.each([
   ['‸', '<DIV>', '<DIV>‸</DIV>'],
   ['‸', '<my-card>', '<my-card>‸</my-card>'],
   ['‸', '<style>', '<style>‸</style>'],
-  ['‸<script src="a.js"></script>', '<script>', '<script>‸</script><script src="a.js"></script>'],
+  [
+    '‸<script src="a.js"></script>',
+    '<script>',
+    '<script>‸</script><script src="a.js"></script>',
+  ],
   ['<div>‸</div>', '<div>', '<div><div>‸</div></div>'],
   ['<div><p>‸</p></div>', '<b>', '<div><p><b>‸</b></p></div>'],
   ['<p‸Hi</p>', '>', '<p>‸Hi</p>'],
@@ -63,9 +72,14 @@ test.each([
   ['css', '@media print {\n  a {\n    color: red;\n  }\n}'],
   ['js', 'on("tap", () => {\n  go([\n    1,\n  ]);\n});'],
   ['json', '{\n  "a": [\n    1\n  ]\n}'],
-])('%s typed over several lines is indented and closed once', (fileType, text) => {
-  expect(type('‸', text.replace(/^ +/gm, ''), fileType).marked()).toBe(`${text}‸`);
-});
+])(
+  '%s typed over several lines is indented and closed once',
+  (fileType, text) => {
+    expect(type('‸', text.replace(/^ +/gm, ''), fileType).marked()).toBe(
+      `${text}‸`,
+    );
+  },
+);
 
 test('a closing tag that the user wrote earlier is never consumed', () => {
   expect(type('<p>a‸</p>', '</p>').marked()).toBe('<p>a</p>‸</p>');
@@ -87,16 +101,31 @@ test('closing a tag early keeps the text that follows', () => {
 
 test('a tag closes far beyond where the parser has reached', () => {
   const rows = '<p>Tea</p>\n'.repeat(20_000);
-  expect(type(`${rows}‸`, '<h2>').marked().slice(rows.length)).toBe('<h2>‸</h2>');
+  expect(type(`${rows}‸`, '<h2>').marked().slice(rows.length)).toBe(
+    '<h2>‸</h2>',
+  );
 });
 
 const {markup} = fc.letrec(tie => ({
   markup: fc
-    .array(fc.oneof({maxDepth: 3}, fc.constantFrom('Tea', ' ', '(a)', '<br>', "it's"), tie('element')), {maxLength: 3})
+    .array(
+      fc.oneof(
+        {maxDepth: 3},
+        fc.constantFrom('Tea', ' ', '(a)', '<br>', "it's"),
+        tie('element'),
+      ),
+      {maxLength: 3},
+    )
     .map(parts => parts.join('')),
   element: fc
-    .tuple(fc.constantFrom('div', 'p', 'b', 'li', 'h1'), fc.constantFrom('', ' id="a"', ' hidden'), tie('markup'))
-    .map(([tag, attribute, inside]) => `<${tag}${attribute}>${inside}</${tag}>`),
+    .tuple(
+      fc.constantFrom('div', 'p', 'b', 'li', 'h1'),
+      fc.constantFrom('', ' id="a"', ' hidden'),
+      tie('markup'),
+    )
+    .map(
+      ([tag, attribute, inside]) => `<${tag}${attribute}>${inside}</${tag}>`,
+    ),
 }));
 
 test('any markup comes out as typed, and undoing it restores the original', () => {

@@ -1,5 +1,9 @@
 import {ensureSyntaxTree, syntaxTree} from '@codemirror/language';
-import {addLanguage, languageAtCursor, languageOf} from '../../../pages/editor/languages';
+import {
+  addLanguage,
+  languageAtCursor,
+  languageOf,
+} from '../../../pages/editor/languages';
 import {treeAround} from '../../../pages/editor/nearbyTree';
 import php from '../../../src/assets/generated/pages/editor-php';
 import {editorWith} from '../../support/editorState';
@@ -31,12 +35,15 @@ test.each([
   ['css', '', 'p{color:red}', 'color', 'PropertyName'],
   ['js', '', 'function brew() {\n  return "tea";\n}\n', 'return', 'return'],
   ['json', '[', '{\n  "cups": 25\n},\n', '25', 'Number'],
-])('%s after %j is understood ahead of the full parse', (fileType, start, row, word, node) => {
-  const text = start + row.repeat(20_000);
-  const {state} = editorWith(`‸${text}`, languageOf(fileType));
-  const middle = text.indexOf(word, text.length / 2);
-  const {tree, offset} = treeAround(state, middle, middle + 2000);
-  expect(syntaxTree(state).length).toBeLessThan(middle);
-  expect(tree.length).toBeLessThan(5000);
-  expect(tree.resolveInner(middle - offset, 1).name).toBe(node);
-});
+])(
+  '%s after %j is understood ahead of the full parse',
+  (fileType, start, row, word, node) => {
+    const text = start + row.repeat(20_000);
+    const {state} = editorWith(`‸${text}`, languageOf(fileType));
+    const middle = text.indexOf(word, text.length / 2);
+    const {tree, offset} = treeAround(state, middle, middle + 2000);
+    expect(syntaxTree(state).length).toBeLessThan(middle);
+    expect(tree.length).toBeLessThan(5000);
+    expect(tree.resolveInner(middle - offset, 1).name).toBe(node);
+  },
+);
