@@ -6,7 +6,7 @@ export const PALETTES: Record<Look, Palette> = {
     panel: '#11141b',
     raised: '#171b24',
     pressed: '#202534',
-    floating: '#171b24',
+    floating: '#11141b',
     scrim: '#04060ac7',
     line: '#252b37',
     edge: '#343c4b',
