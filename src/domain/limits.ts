@@ -13,18 +13,16 @@ export const LIMITS = {
   nameLength: 60,
 } as const;
 
-const NON_ASCII = /[^\0-\x7f]/;
+const ASCII_RUNS = /[\0-\x7f]+/g;
 
 /** The text's size in UTF-8, without making the bytes. */
 export function byteLength(text: string): number {
+  const wide = text.replace(ASCII_RUNS, '');
   let bytes = text.length;
-  const first = text.search(NON_ASCII);
-  for (let at = first; first >= 0 && at < text.length; at++) {
-    const unit = text.charCodeAt(at);
-    if (unit >= 0x80) {
-      const isHalfOfPair = unit >= 0xd800 && unit <= 0xdfff;
-      bytes += unit < 0x800 || isHalfOfPair ? 1 : 2;
-    }
+  for (let at = 0; at < wide.length; at++) {
+    const unit = wide.charCodeAt(at);
+    const isHalfOfPair = unit >= 0xd800 && unit <= 0xdfff;
+    bytes += unit < 0x800 || isHalfOfPair ? 1 : 2;
   }
   return bytes;
 }
