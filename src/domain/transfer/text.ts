@@ -25,10 +25,12 @@ function encodingOf(bytes: Uint8Array, declaration?: RegExp): string {
     return getEncoding(bytes, {defaultEncoding: 'utf-8'});
   }
   const head = isomorphicDecode(bytes.subarray(0, HEAD_LENGTH));
+  // What can be read here a byte at a time is not UTF-16, whatever it says.
+  const label = declaration?.exec(head)?.[2]?.replace(/^utf-16.*/i, 'utf-8');
   // Too few bytes for a <meta>, which outside HTML is only text.
   return getEncoding(bytes.subarray(0, 6), {
     defaultEncoding: 'utf-8',
-    transportLayerEncodingLabel: declaration?.exec(head)?.[2],
+    transportLayerEncodingLabel: label,
   });
 }
 

@@ -2,13 +2,14 @@
 // whole file in memory or guess where entries end, and check no CRC.
 import type {Slices} from '../../slices';
 import type {ByteSource} from '../bytes';
-import {entryName} from './names';
+import {entryName, nameSumOf} from './names';
 import {damaged, numberAt} from './source';
 
 export interface ZipEntry {
-  /** As written, so perhaps with backslashes. A folder's ends in one. */
+  /** As written, so perhaps with backslashes. A folder's ends in a slash. */
   name: string;
   nameIsGuess: boolean;
+  nameSum: number;
   /** What the zip claims; reading the entry holds it to that. */
   size: number;
   packedSize: number;
@@ -57,11 +58,13 @@ export async function findDirectory(source: ByteSource) {
   const wide =
     isWide &&
     (await readRecord(source, numberAt(tail, locator + 8, 8), END_64));
-  return {
-    count: wide ? numberAt(wide, 32, 8) : numberAt(tail, at + 10, 2),
-    size: wide ? numberAt(wide, 40, 8) : numberAt(tail, at + 12, 4),
-    start: wide ? numberAt(wide, 48, 8) : numberAt(tail, at + 16, 4),
-  };
+  const count = wide ? numberAt(wide, 32, 8) : numberAt(tail, at + 10, 2);
+  const size = wide ? numberAt(wide, 40, 8) : numberAt(tail, at + 12, 4);
+  const start = wide ? numberAt(wide, 48, 8) : numberAt(tail, at + 16, 4);
+  if (count * ENTRY.length > size) {
+    throw damaged();
+  }
+  return {count, size, start};
 }
 
 function extraFields(bytes: Uint8Array) {
@@ -86,11 +89,10 @@ function parseEntry(record: Uint8Array, nameAndExtras: Uint8Array): ZipEntry {
       ? numberAt(wide, 8 * wideCount++, 8)
       : value;
   };
+  const rawName = nameAndExtras.subarray(0, nameLength);
   return {
-    ...entryName(
-      nameAndExtras.subarray(0, nameLength),
-      extras.get(EXTRA.unicodePath),
-    ),
+    ...entryName(rawName, extras.get(EXTRA.unicodePath)),
+    nameSum: nameSumOf(rawName),
     size: widened(24),
     packedSize: widened(20),
     offset: widened(42),

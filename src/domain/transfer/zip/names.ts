@@ -28,6 +28,12 @@ export function decodeLegacyName(raw: Uint8Array, locale: string): string {
       ).join('');
 }
 
+const [SLASH, BACKSLASH] = [0x2f, 0x5c];
+
+/** A zip holds each name twice, which is its only guard against a damaged one. */
+export const nameSumOf = (raw: Uint8Array) =>
+  crc32(raw.map(byte => (byte === BACKSLASH ? SLASH : byte)));
+
 /** `unicodePath` is Info-ZIP's extra field: a version, the raw name's CRC, UTF-8. */
 export function entryName(raw: Uint8Array, unicodePath?: Uint8Array) {
   const isCurrent = unicodePath && numberAt(unicodePath, 1, 4) === crc32(raw);

@@ -7,6 +7,7 @@ import {
   readRecord,
   type ZipEntry,
 } from './directory';
+import {nameSumOf} from './names';
 import {damaged, numberAt, readingAhead} from './source';
 
 export interface OpenZip {
@@ -36,11 +37,12 @@ export function entryProblem({encrypted, method}: ZipEntry): string | null {
 
 async function readEntry(source: ByteSource, entry: ZipEntry, slices: Slices) {
   const header = await readRecord(source, entry.offset, LOCAL_HEADER);
-  const dataStart =
-    entry.offset +
-    LOCAL_HEADER.length +
-    numberAt(header, 26, 2) +
-    numberAt(header, 28, 2);
+  const nameStart = entry.offset + LOCAL_HEADER.length;
+  const nameEnd = nameStart + numberAt(header, 26, 2);
+  const dataStart = nameEnd + numberAt(header, 28, 2);
+  if (nameSumOf(await source.read(nameStart, nameEnd)) !== entry.nameSum) {
+    throw damaged();
+  }
 
   const bytes = new Uint8Array(entry.size);
   // It keeps the size and CRC of what passes through it.
