@@ -137,3 +137,9 @@ test('a project goes out and comes back in small pieces', async () => {
   const read = fileSystem.read.mock.calls.map(([, length]) => length);
   expect(Math.max(...written, ...read)).toBeLessThan(MB / 2);
 });
+
+test('a double tap opens one share sheet', async () => {
+  await Promise.all([exportText('a.md', 'a'), exportText('a.md', 'a')]);
+  expect(shareSheet.open).toHaveBeenCalledTimes(1);
+  expect(toast()).toBeUndefined();
+});

@@ -117,9 +117,9 @@ function askToRestore(index: BackupIndex) {
       `It was made on ${made} and holds ${describeHoldings(index)}. ` +
       'Its work and progress are added to yours. Nothing here is deleted.' +
       (differs
-        ? '\n\nIts settings differ from yours, and Restore switches to them.'
+        ? '\n\nIts settings differ from yours, and Restore switches to them. Keep settings restores everything else.'
         : ''),
-    answers: differs ? ['Restore without settings', 'Restore'] : ['Restore'],
+    answers: differs ? ['Keep settings', 'Restore'] : ['Restore'],
   });
 }
 

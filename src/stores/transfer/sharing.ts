@@ -1,11 +1,13 @@
 import type {NamedContent} from '../../domain/files';
 import {extensionOf, mediaTypeOf} from '../../domain/fileTypes';
-import {inPieces, type Slices} from '../../domain/slices';
+import {Cancelled, inPieces, type Slices} from '../../domain/slices';
 import {PIECE_BYTES, type ByteSink} from '../../domain/transfer/bytes';
 import {contentToBytes} from '../../domain/transfer/fileContent';
 import {outgoingName} from '../../domain/transfer/outgoingName';
 import {shareFile} from '../../native/share';
 import {withProgress} from './jobs';
+
+let writing = false;
 
 /** Writes a file behind the progress dialog, then hands it to the share sheet. */
 export const writeAndShare = (
@@ -17,7 +19,18 @@ export const writeAndShare = (
     name: outgoingName(name),
     mediaType:
       extensionOf(name) === 'zip' ? 'application/zip' : mediaTypeOf(name),
-    write: sink => withProgress(title, slices => write(sink, slices)),
+    async write(sink) {
+      // A second tap can land before the dialog covers the button.
+      if (writing) {
+        throw new Cancelled();
+      }
+      writing = true;
+      try {
+        await withProgress(title, slices => write(sink, slices));
+      } finally {
+        writing = false;
+      }
+    },
   });
 
 export const writeBytes = (bytes: Uint8Array, sink: ByteSink, slices: Slices) =>

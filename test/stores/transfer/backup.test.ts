@@ -188,7 +188,7 @@ test('the user decides about settings, and can back out', async () => {
   expect(message).toContain('holds 2 projects and 1 document');
   expect(projectNames()).toEqual([]);
 
-  await restore(FORMAT_1, 'Restore without settings');
+  await restore(FORMAT_1, 'Keep settings');
   expect(await everything()).toEqual({...HELD, settings: DEFAULT_SETTINGS});
   await restore(FORMAT_1);
   expect((await restore(FORMAT_1)).answers).toEqual(['Restore']);
