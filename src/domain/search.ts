@@ -1,5 +1,6 @@
 const LEAD_LENGTH = 18;
 const TAIL_LENGTH = 80;
+const INDENT = /[ \t]*/y;
 
 export interface TextMatch {
   line: number;
@@ -36,14 +37,16 @@ export function findMatches(
       lineStart = lineEnd + 1;
       lineEnd = text.indexOf('\n', lineStart);
     }
-    const from = Math.max(lineStart, index - LEAD_LENGTH);
+    INDENT.lastIndex = lineStart;
+    const textStart = lineStart + (INDENT.exec(text)?.[0].length ?? 0);
+    const from = Math.min(index, Math.max(textStart, index - LEAD_LENGTH));
     const end = index + found.length;
     const to = Math.min(end + TAIL_LENGTH, lineEnd < 0 ? Infinity : lineEnd);
     matches.push({
       line,
       column: index - lineStart + 1,
       before:
-        (from > lineStart ? '…' : '') + text.slice(from, index).trimStart(),
+        (from > textStart ? '…' : '') + text.slice(from, index).trimStart(),
       found,
       after: text.slice(end, to),
     });

@@ -4,8 +4,12 @@ import {
   withExtension,
 } from '../../src/domain/fileNames';
 import {newFile} from '../../src/domain/files';
-import {itemOf, moveProblem, newFileProblem} from '../../src/domain/fileTree';
-import {itemRows} from '../../src/domain/fileTreeRows';
+import {
+  itemOf,
+  moveProblem,
+  newFileProblem,
+} from '../../src/domain/projectTree';
+import {itemRows} from '../../src/domain/projectTreeRows';
 
 const treeOf = (...names) => ({
   files: names.map(name => newFile('project', {name, content: ''})),

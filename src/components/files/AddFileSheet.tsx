@@ -7,20 +7,15 @@ import {
   tidyPath,
   withExtension,
 } from '../../domain/fileNames';
-import {newFileProblem} from '../../domain/fileTree';
-import {
-  CODE_TYPES,
-  fileTypeOf,
-  TYPE_TITLES,
-  type FileType,
-} from '../../domain/fileTypes';
+import {newFileProblem} from '../../domain/projectTree';
+import {CODE_TYPES, fileTypeOf, type FileType} from '../../domain/fileTypes';
 import {createFile} from '../../stores/workspace';
 import {addFromDevice} from '../../stores/workspace/assets';
 import {space} from '../../theme';
 import {Button, Choices, Sheet, Text, TextField, useNameForm} from '../common';
 import type {ProjectProps} from './projectProps';
 
-const TYPES = CODE_TYPES.map(value => ({value, label: TYPE_TITLES[value]}));
+const TYPES = CODE_TYPES.map(value => ({value, label: value.toUpperCase()}));
 
 export function AddFileSheet({
   workspace,
@@ -39,7 +34,7 @@ export function AddFileSheet({
     async onSubmit(name) {
       const file = await createFile(project, pathOf(name));
       onClose();
-      await workspace.edit(file);
+      await workspace.jumpTo({path: file.name, line: 1});
     },
   });
   const path = pathOf(typed);

@@ -5,8 +5,8 @@ import {useMemo, useState} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {isAsset} from '../../domain/assets';
 import {baseNameOf} from '../../domain/fileNames';
-import type {TreeItem} from '../../domain/fileTree';
-import {itemRows} from '../../domain/fileTreeRows';
+import type {TreeItem} from '../../domain/projectTree';
+import {itemRows} from '../../domain/projectTreeRows';
 import {useWorkspaceState} from '../../stores/workspace/useWorkspace';
 import {space} from '../../theme';
 import {

@@ -1,7 +1,7 @@
 import Folder from 'lucide-react-native/icons/folder';
 import FolderRoot from 'lucide-react-native/icons/folder-root';
 import {baseNameOf} from '../../domain/fileNames';
-import {destinationsOf, type TreeItem} from '../../domain/fileTree';
+import {destinationsOf, type TreeItem} from '../../domain/projectTree';
 import {attempt} from '../../stores/toasts';
 import {ActionSheet} from '../common';
 import {moveAndShow} from './itemCommands';

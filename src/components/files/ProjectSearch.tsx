@@ -124,7 +124,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.s,
   },
-  line: {minWidth: space.l, textAlign: 'right'},
+  line: {minWidth: space.xl, textAlign: 'right'},
   found: {textDecorationLine: 'underline'},
   fill: {flex: 1},
 });

@@ -6,7 +6,7 @@ import {
   tidyPath,
   withExtension,
 } from '../../domain/fileNames';
-import {moveProblem, type TreeItem} from '../../domain/fileTree';
+import {moveProblem, type TreeItem} from '../../domain/projectTree';
 import {extensionOf} from '../../domain/fileTypes';
 import {NameDialog} from '../common';
 import {moveAndShow} from './itemCommands';

@@ -1,5 +1,5 @@
 import {isTextFile} from '../../domain/fileTabs';
-import type {TreeItem} from '../../domain/fileTree';
+import type {TreeItem} from '../../domain/projectTree';
 import {
   deleteItem,
   moveItem,

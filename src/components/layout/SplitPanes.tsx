@@ -12,6 +12,9 @@ const SMALLEST_SHARE = 0.2;
 const SCREEN_READER_STEP = 0.1;
 const ADJUSTMENTS = [{name: 'increment'}, {name: 'decrement'}];
 
+// Uneven, so as not to cover the buttons of a bar under the divider.
+const REACH = {top: 16, bottom: 6, left: 12, right: 8};
+
 const bounded = (share: number) =>
   Math.min(1 - SMALLEST_SHARE, Math.max(SMALLEST_SHARE, share));
 
@@ -72,7 +75,7 @@ export function SplitPanes({show, first, second}: SplitPanesProps) {
             const sign = nativeEvent.actionName === 'increment' ? 1 : -1;
             setShare(bounded(share + sign * SCREEN_READER_STEP));
           }}
-          hitSlop={15}
+          hitSlop={REACH}
           onStartShouldSetResponder={() => true}
           onResponderTerminationRequest={() => false}
           onResponderGrant={event => setGrab({at: positionOf(event), share})}

@@ -15,6 +15,8 @@ const LOOKS = {
   removed: {sign: '−', tone: 'bad'},
 } as const;
 
+const EFFECTS = {added: 'brings back', removed: 'takes out'};
+
 function Row({row}: {row: ChangeRow}) {
   const {colors} = useTheme();
   if (row.kind === 'skipped') {
@@ -47,8 +49,10 @@ function Row({row}: {row: ChangeRow}) {
 /** What Restore would do to the file, line by line. */
 export function ChangeList({from, to}: {from: string; to: string}) {
   const rows = useMemo(() => lineChanges(from, to), [from, to]);
-  const lines = (kind: ChangeRow['kind']) =>
-    countOf(rows.filter(row => row.kind === kind).length, 'line');
+  const effects = (['added', 'removed'] as const).flatMap(kind => {
+    const {length} = rows.filter(row => row.kind === kind);
+    return length > 0 ? `${EFFECTS[kind]} ${countOf(length, 'line')}` : [];
+  });
 
   if (rows.length === 0) {
     return (
@@ -67,8 +71,7 @@ export function ChangeList({from, to}: {from: string; to: string}) {
       windowSize={7}
       ListHeaderComponent={
         <Text variant="small" tone="inkSoft" style={styles.summary}>
-          Restoring brings back {lines('added')} and takes out{' '}
-          {lines('removed')}.
+          Restoring {effects.join(' and ')}.
         </Text>
       }
       renderItem={({item}) => <Row row={item} />}

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import {useEffect, useMemo, useRef} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
 import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {baseNameOf} from '../../domain/fileNames';
 import {tabsOf, type FileTab} from '../../domain/fileTabs';
@@ -83,20 +83,20 @@ export function FileTabs({workspace}: {workspace: Workspace}) {
   const tabs = useMemo(() => tabsOf(files, openedIds), [files, openedIds]);
   const animated = !useReducedMotion();
   const strip = useRef<ScrollView>(null);
-  const sizes = useRef({strip: 0, tabs: new Map<string, number>()}).current;
+  const [stripWidth, setStripWidth] = useState(0);
+  const [widths, setWidths] = useState<Record<string, number>>({});
 
-  function centreShownTab() {
-    let left = 0;
+  useEffect(() => {
+    let left: number = space.s;
     for (const {file} of tabs) {
-      const width = sizes.tabs.get(file.id) ?? 0;
-      if (file.id === shownId && sizes.strip > 0) {
-        const x = Math.max(0, space.s + left + (width - sizes.strip) / 2);
+      const width = widths[file.id] ?? 0;
+      if (file.id === shownId && stripWidth > 0) {
+        const x = Math.max(0, left + (width - stripWidth) / 2);
         strip.current?.scrollTo({x, animated});
       }
       left += width + space.xs;
     }
-  }
-  useEffect(centreShownTab);
+  }, [tabs, shownId, widths, stripWidth, animated]);
 
   const names = tabs.map(({file}) => baseNameOf(file.name));
   const titleOf = (path: string) =>
@@ -114,10 +114,7 @@ export function FileTabs({workspace}: {workspace: Workspace}) {
       keyboardShouldPersistTaps="always"
       style={styles.strip}
       contentContainerStyle={styles.tabs}
-      onLayout={event => {
-        sizes.strip = event.nativeEvent.layout.width;
-        centreShownTab();
-      }}
+      onLayout={event => setStripWidth(event.nativeEvent.layout.width)}
     >
       {tabs.map(tab => (
         <Tab
@@ -126,10 +123,9 @@ export function FileTabs({workspace}: {workspace: Workspace}) {
           workspace={workspace}
           title={titleOf(tab.file.name)}
           selected={tab.file.id === shownId}
-          onWidth={width => {
-            sizes.tabs.set(tab.file.id, width);
-            centreShownTab();
-          }}
+          onWidth={width =>
+            setWidths(known => ({...known, [tab.file.id]: width}))
+          }
         />
       ))}
     </ScrollView>

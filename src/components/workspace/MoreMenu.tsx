@@ -7,7 +7,7 @@ import TextSearch from 'lucide-react-native/icons/text-search';
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import {tabsOf} from '../../domain/fileTabs';
-import {itemOf} from '../../domain/fileTree';
+import {itemOf} from '../../domain/projectTree';
 import {useWorkspaceState} from '../../stores/workspace/useWorkspace';
 import {ActionSheet, type SheetAction} from '../common';
 import {deleteWithUndo, type ProjectProps} from '../files';

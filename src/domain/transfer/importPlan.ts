@@ -5,7 +5,7 @@ import {
   pathProblem,
 } from '../fileNames';
 import {ENTRY_PAGE} from '../files';
-import {limitProblem} from '../fileTree';
+import {limitProblem} from '../projectTree';
 import {LIMITS} from '../limits';
 import {nameKey} from '../names';
 import {checkFileSize, refuseFor} from './refusals';

@@ -1,5 +1,5 @@
 import {filePathProblem} from '../fileNames';
-import {limitProblem} from '../fileTree';
+import {limitProblem} from '../projectTree';
 import {LIMITS} from '../limits';
 import {Cancelled} from '../slices';
 import {StorageError} from '../storageError';

@@ -1,6 +1,6 @@
 import {BOOTSTRAP_FILES} from '../../content/bootstrap';
 import {newFile, type NamedContent} from '../../domain/files';
-import {limitProblem} from '../../domain/fileTree';
+import {limitProblem} from '../../domain/projectTree';
 import {freeName} from '../../domain/names';
 import {newProject, type Project} from '../../domain/projects';
 import type {Stage} from '../../domain/repository';

@@ -1,5 +1,5 @@
 import {newFile, type FileVersion} from '../../domain/files';
-import {allFolders} from '../../domain/fileTree';
+import {allFolders} from '../../domain/projectTree';
 import {newId} from '../../domain/ids';
 import type {Project} from '../../domain/projects';
 import type {Stage} from '../../domain/repository';

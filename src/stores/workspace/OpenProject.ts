@@ -1,6 +1,6 @@
 import {createStore, type StoreApi} from 'zustand';
 import type {FileInfo, VersionReason} from '../../domain/files';
-import {changedTree, type ProjectTree} from '../../domain/fileTree';
+import {changedTree, type ProjectTree} from '../../domain/projectTree';
 import {timestamp} from '../../domain/ids';
 import type {TreeChanges} from '../../domain/repository';
 import {newSnapshot} from '../../domain/snapshots';

@@ -7,7 +7,7 @@ import {
   tabsOf,
   type TextFile,
 } from '../../domain/fileTabs';
-import {fileNamed, type ProjectTree} from '../../domain/fileTree';
+import {fileNamed, type ProjectTree} from '../../domain/projectTree';
 import {describeError} from '../../domain/wording';
 import type {Place} from '../../protocol/editor';
 import type {Draft} from '../drafts';

@@ -13,7 +13,7 @@ import {
   limitProblem,
   parentProblem,
   type ProjectTree,
-} from '../../domain/fileTree';
+} from '../../domain/projectTree';
 import {LIMITS} from '../../domain/limits';
 import {countOf, describeSize} from '../../domain/wording';
 import {ask} from '../questions';

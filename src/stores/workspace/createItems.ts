@@ -3,7 +3,7 @@ import {
   inKnownFolders,
   newFileProblem,
   newFolderProblem,
-} from '../../domain/fileTree';
+} from '../../domain/projectTree';
 import {checkRoom, refuse} from './addFiles';
 import type {OpenProject} from './OpenProject';
 

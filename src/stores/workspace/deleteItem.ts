@@ -10,7 +10,7 @@ import {
   partOf,
   planRemoval,
   type TreeItem,
-} from '../../domain/fileTree';
+} from '../../domain/projectTree';
 import {countOf, describeError} from '../../domain/wording';
 import {findDraft, saveDrafts} from '../drafts';
 import {confirmAction} from '../questions';

@@ -6,7 +6,7 @@ import {
   planMove,
   treeWithout,
   type TreeItem,
-} from '../../domain/fileTree';
+} from '../../domain/projectTree';
 import {inTurn} from '../../domain/slices';
 import {countOf} from '../../domain/wording';
 import {flushEditors} from '../drafts';

@@ -1,4 +1,4 @@
-import {allFolders} from '../../../src/domain/fileTree';
+import {allFolders} from '../../../src/domain/projectTree';
 import {MB} from '../../../src/domain/limits';
 import {useToast} from '../../../src/stores/toasts';
 import {

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {allPaths} from '../../../src/domain/fileTree';
+import {allPaths} from '../../../src/domain/projectTree';
 import {nameKey} from '../../../src/domain/names';
 import {startSlices} from '../../../src/domain/slices';
 import {

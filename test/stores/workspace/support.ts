@@ -1,4 +1,4 @@
-import {itemOf} from '../../../src/domain/fileTree';
+import {itemOf} from '../../../src/domain/projectTree';
 import {createProject} from '../../../src/stores/projects';
 import {useQuestion} from '../../../src/stores/questions';
 import {hideToast} from '../../../src/stores/toasts';

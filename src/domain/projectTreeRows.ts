@@ -1,5 +1,10 @@
 import {baseNameOf, folderOf} from './fileNames';
-import {allFolders, itemOf, type ProjectTree, type TreeItem} from './fileTree';
+import {
+  allFolders,
+  itemOf,
+  type ProjectTree,
+  type TreeItem,
+} from './projectTree';
 import {nameKey} from './names';
 
 export interface ItemRow extends TreeItem {
