@@ -1,0 +1,96 @@
+import {
+  act,
+  configure,
+  render,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+import {DeviceEventEmitter} from 'react-native';
+import App from '../../App';
+import {createProject} from '../../src/stores/projects';
+import {repository} from '../../src/stores/repository';
+import {useStartup} from '../../src/stores/startup';
+import {useWorkspaceState} from '../../src/stores/workspace/useWorkspace';
+import {useTheme} from '../../src/theme/context';
+import {findWebView} from '../support/webView';
+
+// Every part of the screen calls the first, and everything that is drawn the second.
+jest.mock('../../src/stores/workspace/useWorkspace', () => {
+  const real = jest.requireActual('../../src/stores/workspace/useWorkspace');
+  return {...real, useWorkspaceState: jest.fn(real.useWorkspaceState)};
+});
+jest.mock('../../src/theme/context', () => {
+  const real = jest.requireActual('../../src/theme/context');
+  return {...real, useTheme: jest.fn(real.useTheme)};
+});
+
+// A screen's first use compiles its modules.
+configure({asyncUtilTimeout: 60_000});
+
+const keyboard = event =>
+  act(() =>
+    DeviceEventEmitter.emit(event, {
+      endCoordinates: {screenX: 0, screenY: 500, width: 390, height: 344},
+    }),
+  );
+
+async function openProject() {
+  useStartup.setState(useStartup.getInitialState(), true);
+  render(<App />);
+  await screen.findByText('No projects yet');
+  await act(() => createProject('Demo', 'blank'));
+  await waitFor(() => expect(findWebView('editor')).toBeDefined());
+  const page = findWebView('editor');
+  act(() => page.say({type: 'ready'}));
+  await userEvent.press(screen.getByText('Demo'));
+  await screen.findByRole('tab', {name: 'index.html', selected: true});
+  expect(findWebView('editor')).toBe(page);
+
+  const {fileId, epoch} = page.received.find(
+    sent => sent.type === 'setContent',
+  );
+  function type(text) {
+    const cursor = {line: 1, column: text.length + 1};
+    const status = {cursor, language: 'html', canUndo: true, canRedo: false};
+    act(() => {
+      page.say({type: 'focus', focused: true});
+      page.say({type: 'change', fileId, epoch, text});
+      page.say({type: 'status', fileId, status});
+    });
+  }
+  return {type, stored: () => repository().files.read(fileId)};
+}
+
+test('a key press renders nothing but the cursor position', async () => {
+  const {type, stored} = await openProject();
+  useWorkspaceState.mockClear();
+  type('a');
+  useTheme.mockClear();
+  ['ab', 'abc', 'abcd'].forEach(type);
+  expect(useTheme).toHaveBeenCalledTimes(3);
+  expect(screen.getByText('Ln 1, Col 5')).toBeOnTheScreen();
+
+  await screen.findByText('Saved');
+  expect(await stored()).toBe('abcd');
+  expect(useWorkspaceState).not.toHaveBeenCalled();
+});
+
+test('"Not saved" stays in sight with the keyboard up, until a save works', async () => {
+  const {type, stored} = await openProject();
+  const save = jest
+    .spyOn(repository().files, 'save')
+    .mockRejectedValue(new Error('Full.'));
+  type('kept');
+  await screen.findByText('Not saved');
+  keyboard('keyboardDidShow');
+  expect(screen.queryByRole('button', {name: 'More'})).toBeNull();
+  expect(screen.getByRole('button', {name: 'Run'})).toBeOnTheScreen();
+  expect(screen.getByText('Not saved')).toBeOnTheScreen();
+
+  save.mockRestore();
+  type('kept too');
+  keyboard('keyboardDidHide');
+  await screen.findByText('Saved');
+  expect(await stored()).toBe('kept too');
+});
