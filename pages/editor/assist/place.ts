@@ -1,6 +1,6 @@
-import {syntaxTree} from '@codemirror/language';
 import type {EditorState} from '@codemirror/state';
 import type {SyntaxNode} from '@lezer/common';
+import {treeAround} from '../nearbyTree';
 import {assistedFile} from './services';
 
 export type Language = 'html' | 'css' | 'js';
@@ -29,12 +29,13 @@ export function placeAt(state: EditorState, at: number): Place | undefined {
   if (type !== 'html' && type !== 'css' && type !== 'js') {
     return undefined;
   }
-  const node = syntaxTree(state).resolveInner(at, -1);
+  const {tree, offset} = treeAround(state, at, at);
+  const node = tree.resolveInner(at - offset, -1);
   let top: SyntaxNode = node;
   while (top.parent && !top.type.isTop) {
     top = top.parent;
   }
-  const language = top.parent ? BY_TOP_NODE[top.name] : type;
+  const language = BY_TOP_NODE[top.name];
   if (!language || node.name.includes('Comment')) {
     return undefined;
   }
@@ -43,7 +44,7 @@ export function placeAt(state: EditorState, at: number): Place | undefined {
   return {
     language,
     node: node.name,
-    before: opening + state.sliceDoc(Math.max(top.from, at - REACH), at),
+    before: opening + state.sliceDoc(Math.max(offset + top.from, at - REACH), at),
     after: state.sliceDoc(at, at + 40),
   };
 }

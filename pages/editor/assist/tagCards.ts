@@ -1,8 +1,8 @@
-import {syntaxTree} from '@codemirror/language';
 import {logException, ViewPlugin, type EditorView} from '@codemirror/view';
 import {HTML_TAGS} from '../../../src/domain/htmlElements';
 import {proseSpans} from '../../../src/domain/learning/prose';
 import type {TagSummary} from '../../../src/protocol/assist';
+import {treeAround} from '../nearbyTree';
 import type {AppLink} from './AppLink';
 import {cardButton, showCard} from './card';
 import {element} from './dom';
@@ -39,10 +39,8 @@ function tagNameAt(view: EditorView, event: MouseEvent): TagName | undefined {
   }
   const from = start + match.index;
   const to = from + match[0].length;
-  const tree = syntaxTree(state);
-  // Far into a long file, the parser may not have got here yet.
-  const isTag =
-    tree.length < to || tree.resolveInner(to, -1).name === 'TagName';
+  const {tree, offset} = treeAround(state, from, to);
+  const isTag = tree.resolveInner(to - offset, -1).name === 'TagName';
   const isNear = ([-1, 1] as const).some(side => {
     const box = view.coordsAtPos(at, side);
     return (

@@ -7,8 +7,8 @@ const SINGLE_QUOTES = '‘’‚‛′´＇';
 const DASHES = '\u2010-\u2015\u2212';
 
 export const CURLY_QUOTES = DOUBLE_QUOTES + SINGLE_QUOTES;
-const ODD_SPACES = '\u00a0\u2000-\u200a\u2028\u2029\u202f\u205f\u3000';
-const INVISIBLE = '\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff';
+export const ODD_SPACES = '\u00a0\u2000-\u200a\u2028\u2029\u202f\u205f\u3000';
+export const INVISIBLE = '\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff';
 export const BLANKS = ODD_SPACES + INVISIBLE;
 const WIDE_PUNCTUATION = '\uff01-\uff0f\uff1a-\uff20\uff3b-\uff40\uff5b-\uff5e';
 export const LOOK_ALIKES = `${CURLY_QUOTES}${BLANKS}${DASHES}${WIDE_PUNCTUATION}\u037e`;

@@ -30,7 +30,7 @@ describe('other mistakes', () =>
     ['⟦If⟧ (a) {}', 'must be written if', 'if (a) {}'],
     ["log('It⟦'s⟧ here')", 'ends the text'],
     ['log(⟦"a);⟧', 'closing quote'],
-    ['const ⟦my⟧ name = 1', 'needs = and a value'],
+    ['const my ⟦name⟧ = 1', 'needs = and a value'],
     ['let a;\nlet ⟦a⟧;', 'a is declared a second time on line 2'],
     ['if (⟦1⟧ = a) {}', 'write ==='],
     ['⟦return⟧ 1', 'outside any function'],

@@ -1,6 +1,6 @@
 import type {Completion} from '@codemirror/autocomplete';
 import {fileTypeOf, type FileType} from '../../../../src/domain/fileTypes';
-import {relativeAddress} from '../../../../src/domain/references';
+import {relativeAddress} from '../../../../src/domain/references/addresses';
 import type {SiteFile} from '../../../../src/domain/site';
 import type {StyleNames} from '../../../../src/domain/styleNames';
 import type {Place} from '../place';

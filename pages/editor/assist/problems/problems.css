@@ -13,7 +13,7 @@
   display: grid;
   place-items: center;
   width: 18px;
-  height: 1.55em;
+  height: var(--line-height);
   cursor: pointer;
 }
 .cm-lint-marker > .line-icon {

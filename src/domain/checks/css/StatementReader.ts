@@ -60,6 +60,7 @@ export class StatementReader {
     this.brackets = [];
     this.skipToStatement();
     const problemsBefore = report.count;
+    const blanksBefore = this.blanks.length;
     const from = this.at;
     let to = from;
 
@@ -81,7 +82,7 @@ export class StatementReader {
     if (report.count === problemsBefore) {
       this.reportOpenBracket(to);
     }
-    const broken = report.count > problemsBefore;
+    const broken = report.count > problemsBefore || this.blanks.length > blanksBefore;
     const endingAt = this.at;
     return {from, to, pieces, broken, endingAt, ending: this.takeCharacter()};
   }

@@ -17,7 +17,8 @@ interface Rule extends Block {
   holds: Content;
   /** Absent if its opening brace is missing. */
   heading?: Statement;
-  hasRules?: boolean;
+  /** It holds a rule that does not start a line. */
+  hasInlineRule?: boolean;
 }
 
 const GROUP_RULE =
@@ -54,7 +55,7 @@ function reportUnclosed(report: Report, open: Rule) {
   const {from, to, endingAt} = rule.heading;
   const isGroup = rule.holds === 'rules';
   // With no indentation to go by, the rules after it may or may not be nested.
-  const certain = isGroup || !rule.hasRules || rule.likelyEnd !== undefined;
+  const certain = isGroup || !rule.hasInlineRule || rule.likelyEnd !== undefined;
   const limit = (!isGroup && rule.likelyEnd) || text.length;
   report.add({
     from: endingAt,
@@ -86,7 +87,7 @@ export function inspectCss(report: Report, content: Content = 'rules') {
     const indent = indentBefore(text, heading.from);
     const parent = innermost();
     if (parent) {
-      parent.hasRules = true;
+      parent.hasInlineRule ||= indent === undefined;
       noteChild(parent, heading.from, indent);
     }
     if (looseSemicolon !== undefined) {

@@ -55,8 +55,9 @@ export class OpenElements {
     if (!foreign) {
       this.endOptionalElements(tag);
     }
-    if (this.top) {
-      noteChild(this.top, tag.from, indent);
+    const holder = this.innermostToClose();
+    if (holder) {
+      noteChild(holder, tag.from, indent);
     }
     const wrapper =
       this.top?.tag.name === 'table' && IMPLIED_IN_TABLE.get(name);
@@ -78,7 +79,8 @@ export class OpenElements {
         this.abandon(tag);
       }
       const element = this.pop();
-      const sameKind = this.top?.tag.name === tag.name ? this.top : undefined;
+      const holder = this.innermostToClose();
+      const sameKind = holder?.tag.name === tag.name ? holder : undefined;
       noteCloser(this.report.text, tag.from, element, sameKind);
     } else if (!tag.broken && !this.implied.delete(tag.name)) {
       this.closeNothing(tag);
@@ -96,6 +98,15 @@ export class OpenElements {
       tag =>
         this.report.full || this.report.add(describe.stray(this.report, tag)),
     );
+  }
+
+  /** The innermost element that needs a closing tag. */
+  private innermostToClose(): Element | undefined {
+    let element = this.top;
+    while (element && ENDED_BY.has(element.tag.name)) {
+      element = element.parent;
+    }
+    return element;
   }
 
   private push(tag: Tag, foreign: boolean, indent?: string) {

@@ -1,6 +1,8 @@
 import {
   BLANKS,
+  INVISIBLE,
   isCurlyQuote,
+  ODD_SPACES,
   quotedEnd,
   reportCurlyQuotes,
 } from '../lookAlikes';
@@ -24,7 +26,8 @@ export interface Tag extends Span {
 }
 
 const SPACE = ' \\t\\r\\n\\f';
-const TAG_NAME = new RegExp(`[^${SPACE}${BLANKS}/<>]*`, 'y');
+const TAG_NAME = new RegExp(`[^${SPACE}${ODD_SPACES}/<>]*`, 'y');
+const UNSEEN = new RegExp(`[${INVISIBLE}]`, 'g');
 const ATTRIBUTE_NAME = new RegExp(`=?[^${SPACE}${BLANKS}/<>="']*`, 'y');
 const GAP = new RegExp(`[${SPACE}${BLANKS}]*`, 'y');
 const BARE_VALUE = new RegExp(`[^${SPACE}>]*`, 'y');
@@ -34,7 +37,7 @@ const OVERRUN = /\/?>|\s[\w:-]+=$/;
 
 /** Reads one tag at a time, and reports the mistakes inside it. */
 export class TagReader {
-  /** Odd spaces and invisible characters between attributes. */
+  /** Odd spaces and invisible characters outside the values. */
   readonly blanks: number[] = [];
   private readonly text: string;
   private at = 0;
@@ -48,7 +51,7 @@ export class TagReader {
     const closes = text[from + 1] === '/';
     this.at = from + (closes ? 2 : 1);
     const tag: Tag = {
-      name: this.take(TAG_NAME).toLowerCase(),
+      name: this.readName(),
       from,
       to: this.at,
       closes,
@@ -77,6 +80,15 @@ export class TagReader {
     const taken = matchAt(pattern, this.text, this.at);
     this.at += taken.length;
     return taken;
+  }
+
+  private readName(): string {
+    const from = this.at;
+    const note = (_: string, offset: number) => {
+      this.blanks.push(from + offset);
+      return '';
+    };
+    return this.take(TAG_NAME).replace(UNSEEN, note).toLowerCase();
   }
 
   private skipGap() {

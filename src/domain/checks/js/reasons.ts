@@ -21,6 +21,10 @@ const REASONS: [RegExp, string][] = [
     '$1 is declared a second time on @. To change it, leave out let or const; otherwise choose another name.',
   ],
   [
+    /^Missing initializer in const.*/,
+    "The const on @ needs = and a value straight after its name. A name can't hold spaces or hyphens.",
+  ],
+  [
     /^Assigning to rvalue/,
     "What is left of the = on @ isn't a variable, so it can't be given a value. To compare, write ===.",
   ],

@@ -36,7 +36,6 @@ const KEYWORD = /^(let|const|var|function|if|else|for|while|return|class|new)$/;
 function retrace(text: string, kind: JsKind) {
   const open: Bracket[] = [];
   let last: Token | undefined;
-  let beforeLast: Token | undefined;
   let firstOnLine: Token | undefined;
   let lineIndent: string | undefined;
 
@@ -47,7 +46,7 @@ function retrace(text: string, kind: JsKind) {
     const indent = indentBefore(text, token.start);
     const innermost = open[open.length - 1];
     const closer = CLOSERS.get(token.type);
-    [beforeLast, last] = [last, token];
+    last = token;
     if (indent !== undefined) {
       [firstOnLine, lineIndent] = [token, indent];
     }
@@ -63,7 +62,7 @@ function retrace(text: string, kind: JsKind) {
       open.push({closer, to: token.end, indent: lineIndent});
     }
   });
-  return {innermost: open.pop(), last, beforeLast, firstOnLine};
+  return {innermost: open.pop(), last, firstOnLine};
 }
 
 /** Works out what lies behind acorn's "Unexpected token". */
@@ -72,7 +71,7 @@ export function explainUnexpected(
   {at, kind}: ParseFailure,
 ): Problem {
   const {text} = report;
-  const {innermost, last, beforeLast, firstOnLine} = retrace(text, kind);
+  const {innermost, last, firstOnLine} = retrace(text, kind);
   const found = matchAt(TOKEN, text, at);
   const here = {from: at, to: at + found.length};
   const spanOf = (token?: Token) =>
@@ -98,10 +97,6 @@ export function explainUnexpected(
   }
   if (textOf(last) === 'await') {
     const message = explainReason("Cannot use keyword 'await'", previousLine);
-    return {...previous, message};
-  }
-  if (textOf(beforeLast) === 'const' && last?.type === tokTypes.name) {
-    const message = `const ${brief(textOf(last))} on ${previousLine} needs = and a value next. A name can't hold spaces or hyphens.`;
     return {...previous, message};
   }
   if (last?.type === tokTypes.string && last.end === at && /^\w/.test(found)) {
