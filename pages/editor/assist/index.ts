@@ -45,8 +45,8 @@ export function createAssist(host: AssistHost) {
     /** False where Tab should indent. */
     tab: (view: EditorView) =>
       acceptCompletion(view) ||
-      nextSnippetField(view) ||
-      expandAbbreviation(services, view),
+      expandAbbreviation(services, view) ||
+      nextSnippetField(view),
     format: (view: EditorView, beforeApply: BeforeApply) =>
       formatDocument(services, view, beforeApply),
     showProblem: (view: EditorView) => showProblemAtCursor(services.app, view),

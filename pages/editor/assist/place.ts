@@ -44,7 +44,8 @@ export function placeAt(state: EditorState, at: number): Place | undefined {
   return {
     language,
     node: node.name,
-    before: opening + state.sliceDoc(Math.max(offset + top.from, at - REACH), at),
+    before:
+      opening + state.sliceDoc(Math.max(offset + top.from, at - REACH), at),
     after: state.sliceDoc(at, at + 40),
   };
 }

@@ -7,13 +7,21 @@ import {
   type EditorView,
   type ViewUpdate,
 } from '@codemirror/view';
+import type {SyntaxNode, SyntaxNodeRef} from '@lezer/common';
+import {treeAround} from '../nearbyTree';
 import {pickerValue, rewriteColour} from './colours';
 import {element} from './dom';
 import './swatches.css';
 
 const REDRAW_DELAY_MS = 250;
 const LONGEST_COLOUR = 60;
-const COLOUR_NODES = new Set(['ColorLiteral', 'CallExpression', 'ValueName']);
+
+const mayBeColour = (node: SyntaxNode) =>
+  node.to - node.from <= LONGEST_COLOUR &&
+  (node.name === 'ColorLiteral' ||
+    node.name === 'ValueName' ||
+    // JavaScript has call expressions too, but no callee by that name.
+    (node.name === 'CallExpression' && node.firstChild?.name === 'Callee'));
 
 class Swatch extends WidgetType {
   constructor(
@@ -59,22 +67,26 @@ class Swatch extends WidgetType {
 function findSwatches({state, visibleRanges}: EditorView) {
   const found: Range<Decoration>[] = [];
   for (const range of visibleRanges) {
-    syntaxTree(state).iterate({
-      ...range,
-      enter({name, from, to, node}) {
-        if (!COLOUR_NODES.has(name) || to - from > LONGEST_COLOUR) {
-          return;
-        }
-        // JavaScript has call expressions too.
-        const isCss = name !== 'CallExpression' || node.getChild('Callee');
-        const colour = isCss && from >= range.from && state.sliceDoc(from, to);
-        const value = colour && pickerValue(colour);
+    const {tree, offset} = treeAround(state, range.from, range.to);
+    const enter = ({name, from, to, node}: SyntaxNodeRef) => {
+      if (name === 'AttributeValue') {
+        // A style attribute's tree lies over the page's, so walking skips it.
+        node
+          .enter(from + 1, 1)
+          ?.cursor()
+          .iterate(enter);
+      } else if (offset + from >= range.from && mayBeColour(node)) {
+        const colour = state.sliceDoc(offset + from, offset + to);
+        const value = pickerValue(colour);
         if (value) {
           const widget = new Swatch(colour, value);
-          found.push(Decoration.widget({widget, side: -1}).range(from));
+          found.push(
+            Decoration.widget({widget, side: -1}).range(offset + from),
+          );
         }
-      },
-    });
+      }
+    };
+    tree.iterate({from: range.from - offset, to: range.to - offset, enter});
   }
   return Decoration.set(found, true);
 }

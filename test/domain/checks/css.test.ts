@@ -22,12 +22,28 @@ describe('valid CSS has no problems', () =>
 describe('braces', () =>
   testMistakes('css', [
     ['a ⟦{⟧ top: 0;', 'after a on line 1 is never closed', 'a { top: 0;}'],
-    ['a ⟦{⟧\n  top: 0;\n\nb {\n  top: 0;\n}', 'never closed', 'a {\n  top: 0;\n}\n\nb {\n  top: 0;\n}'],
-    ['@media print {\n  a ⟦{⟧\n    top: 0;\n}', 'after a on line 2', '@media print {\n  a {\n    top: 0;\n  }\n}'],
-    ['@media print ⟦{⟧\n  a { top: 0 }\nb { top: 0 }', 'never closed', '@media print {\n  a { top: 0 }\n}\nb { top: 0 }'],
+    [
+      'a ⟦{⟧\n  top: 0;\n\nb {\n  top: 0;\n}',
+      'never closed',
+      'a {\n  top: 0;\n}\n\nb {\n  top: 0;\n}',
+    ],
+    [
+      '@media print {\n  a ⟦{⟧\n    top: 0;\n}',
+      'after a on line 2',
+      '@media print {\n  a {\n    top: 0;\n  }\n}',
+    ],
+    [
+      '@media print ⟦{⟧\n  a { top: 0 }\nb { top: 0 }',
+      'never closed',
+      '@media print {\n  a { top: 0 }\n}\nb { top: 0 }',
+    ],
     ['a⟦{⟧top:0;b{top:0}', 'never closed'],
     ['a { top: 0 }⟦}⟧', 'no { to close', 'a { top: 0 }'],
-    ['⟦a:hover⟧\n  top: 0;\n  left: 0;\n}', 'needs a {', 'a:hover {\n  top: 0;\n  left: 0;\n}'],
+    [
+      '⟦a:hover⟧\n  top: 0;\n  left: 0;\n}',
+      'needs a {',
+      'a:hover {\n  top: 0;\n  left: 0;\n}',
+    ],
     ['⟦color: red⟧;', "isn't a whole rule"],
     ['a {}⟦;⟧ b {}', 'skip the next rule', 'a {} b {}'],
   ]));
@@ -35,12 +51,24 @@ describe('braces', () =>
 describe('declarations', () =>
   testMistakes('css', [
     ['a { ⟦color⟧ red; }', 'needs a colon', 'a { color: red; }'],
-    ['a { ⟦background⟧ url(https://a/b) }', 'needs a colon', 'a { background: url(https://a/b) }'],
+    [
+      'a { ⟦background⟧ url(https://a/b) }',
+      'needs a colon',
+      'a { background: url(https://a/b) }',
+    ],
     ['a { ⟦color⟧ = red }', 'needs a colon', 'a { color: red }'],
     ['a { ⟦color⟧ }', "isn't a whole declaration"],
     ['a { ⟦color⟧: ; }', 'Write a value'],
-    ['a {\n  color: ⟦red⟧\n  top: 0;\n}', 'color on line 2 needs a semicolon', 'a {\n  color: red;\n  top: 0;\n}'],
-    ['a { color: rgb⟦(⟧0, 0, 0; }', 'never closed', 'a { color: rgb(0, 0, 0); }'],
+    [
+      'a {\n  color: ⟦red⟧\n  top: 0;\n}',
+      'color on line 2 needs a semicolon',
+      'a {\n  color: red;\n  top: 0;\n}',
+    ],
+    [
+      'a { color: rgb⟦(⟧0, 0, 0; }',
+      'never closed',
+      'a { color: rgb(0, 0, 0); }',
+    ],
     ['a { top: calc⟦(⟧1px + 2px }', 'never closed'],
     ['a { top: 0⟦)⟧ }', 'matches no opening'],
     ['a { content: ⟦"a⟧; }\nb {}', 'closing "'],
@@ -51,7 +79,11 @@ describe('declarations', () =>
 describe('pasted look-alikes', () =>
   testMistakes('css', [
     ['a { content: ⟦“}”⟧ }', 'curly', 'a { content: "}" }'],
-    ['a { background: url(⟦‘a.png’⟧) }', 'curly', "a { background: url('a.png') }"],
+    [
+      'a { background: url(⟦‘a.png’⟧) }',
+      'curly',
+      "a { background: url('a.png') }",
+    ],
     ['a {\n⟦\u00a0⟧\u00a0top:\u00a00 }', 'more like it', 'a {\n  top: 0 }'],
     ['a { col⟦\u200b⟧or: red }', 'invisible', 'a { color: red }'],
     ['a { font⟦–⟧size: 1px }', 'looks like -', 'a { font-size: 1px }'],

@@ -5,14 +5,27 @@ const some = (item, minLength = 0) => fc.array(item, {minLength, maxLength: 4});
 const indented = lines => lines.flat().map(line => `  ${line}`);
 
 const attributes = fc
-  .subarray([' class="a b"', " title='1 > 0'", ' hidden', ' lang=en', ' data-a="</p>"'])
+  .subarray([
+    ' class="a b"',
+    " title='1 > 0'",
+    ' hidden',
+    ' lang=en',
+    ' data-a="</p>"',
+  ])
   .map(list => list.join(''));
 
 /** Valid HTML, as lines: each block's tags have a line of their own. */
 export const htmlLines = fc.letrec(tie => ({
   inline: fc.oneof(
     {maxDepth: 3},
-    one('Tea', '“hi” &amp; bye', '<br>', '<img alt="" />', '<!-- <b> -->', '<svg><path d="M0 0"/></svg>'),
+    one(
+      'Tea',
+      '“hi” &amp; bye',
+      '<br>',
+      '<img alt="" />',
+      '<!-- <b> -->',
+      '<svg><path d="M0 0"/></svg>',
+    ),
     fc
       .tuple(one('span', 'b', 'em', 'code'), attributes, some(tie('inline')))
       .map(([tag, rest, inner]) => `<${tag}${rest}>${inner.join('')}</${tag}>`),
@@ -29,7 +42,11 @@ export const htmlLines = fc.letrec(tie => ({
     ]),
     fc
       .tuple(one('div', 'div', 'section'), attributes, some(tie('block'), 1))
-      .map(([tag, rest, inner]) => [`<${tag}${rest}>`, ...indented(inner), `</${tag}>`]),
+      .map(([tag, rest, inner]) => [
+        `<${tag}${rest}>`,
+        ...indented(inner),
+        `</${tag}>`,
+      ]),
   ),
   page: some(tie('block'), 1).map(blocks => blocks.flat()),
 })).page;
@@ -50,17 +67,33 @@ export const cssLines = fc.letrec(tie => ({
       some(declaration, 1),
       fc.oneof({maxDepth: 2}, fc.constant([]), some(tie('rule'))),
     )
-    .map(([selector, own, nested]) => [`${selector} {`, ...indented([own, ...nested]), '}']),
-  group: some(tie('rule'), 1).map(rules => ['@media (min-width: 1px) {', ...indented(rules), '}']),
-  sheet: some(fc.oneof(tie('rule'), tie('group')), 1).map(rules => rules.flat()),
+    .map(([selector, own, nested]) => [
+      `${selector} {`,
+      ...indented([own, ...nested]),
+      '}',
+    ]),
+  group: some(tie('rule'), 1).map(rules => [
+    '@media (min-width: 1px) {',
+    ...indented(rules),
+    '}',
+  ]),
+  sheet: some(fc.oneof(tie('rule'), tie('group')), 1).map(rules =>
+    rules.flat(),
+  ),
 })).sheet;
 
 /** Fragments of all four languages, in any order. */
 export const soup = fc
   .array(
     fc.oneof(
-      one(...'<>/="\'`{}[]():;,\\@#&!*-\n\r\t “”‘’—；｛）（\u00a0\u200b\ufeff\ud83dİ'),
-      one(...'<div <p> </p> </div> <li> <b> </b> <svg> <table> <tr> <script> </script> <style> </style> <!-- --> /* */ // url( --a style= onclick= href= src= a 0 true const if import ${'.split(' ')),
+      one(
+        ...'<>/="\'`{}[]():;,\\@#&!*-\n\r\t “”‘’—；｛）（\u00a0\u200b\ufeff\ud83dİ',
+      ),
+      one(
+        ...'<div <p> </p> </div> <li> <b> </b> <svg> <table> <tr> <script> </script> <style> </style> <!-- --> /* */ // url( --a style= onclick= href= src= a 0 true const if import ${'.split(
+          ' ',
+        ),
+      ),
     ),
     {maxLength: 40, size: 'max'},
   )

@@ -33,12 +33,32 @@ describe('valid HTML has no problems', () =>
 
 describe('tags that do not pair', () =>
   testMistakes('html', [
-    ['<div><⟦span⟧></div>', '<span> on line 1 is still open when </div> closes its parent.', '<div><span></span></div>'],
+    [
+      '<div><⟦span⟧></div>',
+      '<span> on line 1 is still open when </div> closes its parent.',
+      '<div><span></span></div>',
+    ],
     ['<⟦h1⟧>Hi\n<p>Text</p>\n', 'never closed', '<h1>Hi</h1>\n<p>Text</p>\n'],
-    ['<⟦div⟧>\n  <p>a</p>\n<hr>', 'never closed', '<div>\n  <p>a</p>\n</div>\n<hr>'],
-    ['<⟦div⟧>\n<p>a</p>\n<p>b</p>', 'never closed', '<div>\n<p>a</p>\n<p>b</p>\n</div>'],
-    ['<div>\n  <⟦div⟧>\n    a\n  <div>b</div>\n</div>', '<div> on line 2', '<div>\n  <div>\n    a\n  </div>\n  <div>b</div>\n</div>'],
-    ['<ul><li><⟦b⟧>Tea<li>Jam</ul>', 'still open', '<ul><li><b>Tea</b><li>Jam</ul>'],
+    [
+      '<⟦div⟧>\n  <p>a</p>\n<hr>',
+      'never closed',
+      '<div>\n  <p>a</p>\n</div>\n<hr>',
+    ],
+    [
+      '<⟦div⟧>\n<p>a</p>\n<p>b</p>',
+      'never closed',
+      '<div>\n<p>a</p>\n<p>b</p>\n</div>',
+    ],
+    [
+      '<div>\n  <⟦div⟧>\n    a\n  <div>b</div>\n</div>',
+      '<div> on line 2',
+      '<div>\n  <div>\n    a\n  </div>\n  <div>b</div>\n</div>',
+    ],
+    [
+      '<ul><li><⟦b⟧>Tea<li>Jam</ul>',
+      'still open',
+      '<ul><li><b>Tea</b><li>Jam</ul>',
+    ],
     ['<b><⟦i⟧>a</b></i>', '</i> must come before </b>', '<b><i>a</i></b>'],
     ['<b><⟦i⟧>a</b> b</i>', '</i> must come before </b>'],
     ['<p><b>Wet<⟦b⟧></p>', 'needs a slash', '<p><b>Wet</b></p>'],
@@ -49,17 +69,29 @@ describe('tags that do not pair', () =>
     ['<p>a<ul></ul></⟦p⟧>', "can't hold <ul>", '<p>a</p><ul></ul>'],
     ['a</⟦br⟧>b', 'no such tag', 'a<br>b'],
     ['<img alt=""></⟦img⟧>', 'no such tag', '<img alt="">'],
-    ['<⟦script⟧ src="a.js" /><p>a', "doesn't close", '<script src="a.js"></script><p>a'],
+    [
+      '<⟦script⟧ src="a.js" /><p>a',
+      "doesn't close",
+      '<script src="a.js"></script><p>a',
+    ],
     ['<⟦div⟧/></div>', "doesn't close", '<div></div>'],
     ['<div><⟦style⟧>a{}</div>', 'swallows the rest'],
   ]));
 
 describe('mistakes inside a tag', () =>
   testMistakes('html', [
-    ['⟦<div class="a"⟧\n<p>a</p></div>', 'needs a >', '<div class="a">\n<p>a</p></div>'],
+    [
+      '⟦<div class="a"⟧\n<p>a</p></div>',
+      'needs a >',
+      '<div class="a">\n<p>a</p></div>',
+    ],
     ['<b>a⟦</b⟧\n<p>', 'needs a >', '<b>a</b>\n<p>'],
     ['⟦<h1⟧ Hello</h1>', 'needs a >'],
-    ['<a href=⟦"a.html⟧>a</a> <a href="b">b</a>', 'closing "', '<a href="a.html">a</a> <a href="b">b</a>'],
+    [
+      '<a href=⟦"a.html⟧>a</a> <a href="b">b</a>',
+      'closing "',
+      '<a href="a.html">a</a> <a href="b">b</a>',
+    ],
     ['<img src=⟦"a.png⟧ alt="A">', 'closing "', '<img src="a.png" alt="A">'],
     ['<p id=⟦a"⟧>', "doesn't start with one", '<p id="a">'],
     ['<p ⟦class⟧"a b">', 'needs an =', '<p class="a b">'],
@@ -73,7 +105,11 @@ describe('pasted look-alikes', () =>
     ['<p class=⟦“note”⟧>', 'curly', '<p class="note">'],
     ['<p title=⟦“it’s here”⟧>“Hi”', 'curly', '<p title="it’s here">“Hi”'],
     ['<p class=⟦"note”⟧>', 'curly', '<p class="note">'],
-    ['<p⟦\u00a0⟧id="a"\u00a0lang="en">a\u00a0b', 'special kind of space', '<p id="a" lang="en">a\u00a0b'],
+    [
+      '<p⟦\u00a0⟧id="a"\u00a0lang="en">a\u00a0b',
+      'special kind of space',
+      '<p id="a" lang="en">a\u00a0b',
+    ],
     ['<b⟦\u200b⟧>a</b>', 'invisible', '<b>a</b>'],
     ['<di⟦\u200b⟧v>a</div>', 'invisible', '<div>a</div>'],
     ['⟦<!--⟧ note —><p>', 'needs -->', '<!-- note --><p>'],
@@ -81,12 +117,20 @@ describe('pasted look-alikes', () =>
 
 describe('code inside HTML', () =>
   testMistakes('html', [
-    ['<p>\n<style>\np { ⟦color⟧ red }</style>', 'color on line 3', '<p>\n<style>\np { color: red }</style>'],
+    [
+      '<p>\n<style>\np { ⟦color⟧ red }</style>',
+      'color on line 3',
+      '<p>\n<style>\np { color: red }</style>',
+    ],
     ['<p style="⟦color⟧ red">', 'colon', '<p style="color: red">'],
     ['\n<script>go⟦(⟧1;</script>', '( on line 2', '\n<script>go(1);</script>'],
     ['<a onclick="go⟦(⟧1">a</a>', 'never closed', '<a onclick="go(1)">a</a>'],
     ['<script>⟦import⟧ "./a.js"</script>', 'type="module"'],
-    ['<script type="importmap">{"a":1⟦,⟧}</script>', 'no comma', '<script type="importmap">{"a":1}</script>'],
+    [
+      '<script type="importmap">{"a":1⟦,⟧}</script>',
+      'no comma',
+      '<script type="importmap">{"a":1}</script>',
+    ],
   ]));
 
 test('separate mistakes are listed in order', () => {

@@ -13,12 +13,32 @@ describe('valid JavaScript has no problems', () =>
 describe('brackets', () =>
   testMistakes('js', [
     ['log⟦(⟧"a";', 'needs a ) before the ;', 'log("a");'],
-    ['log⟦(⟧"a"\nlog("b")', '( on line 1 is never closed', 'log("a")\nlog("b")'],
+    [
+      'log⟦(⟧"a"\nlog("b")',
+      '( on line 1 is never closed',
+      'log("a")\nlog("b")',
+    ],
     ['const a = ⟦[⟧1, 2;', 'needs a ]', 'const a = [1, 2];'],
-    ['function a() ⟦{⟧\n  b();\n\na();', '{ on line 1', 'function a() {\n  b();\n}\n\na();'],
-    ['function a() {\n  if (b) ⟦{⟧\n    c();\n}', '{ on line 2', 'function a() {\n  if (b) {\n    c();\n  }\n}'],
-    ['on("a", () => {\n  if (b) ⟦{⟧\n    c();\n});', '{ on line 2', 'on("a", () => {\n  if (b) {\n    c();\n  }\n});'],
-    ['on⟦(⟧"a", () => {\n  b();\n};', 'needs a )', 'on("a", () => {\n  b();\n});'],
+    [
+      'function a() ⟦{⟧\n  b();\n\na();',
+      '{ on line 1',
+      'function a() {\n  b();\n}\n\na();',
+    ],
+    [
+      'function a() {\n  if (b) ⟦{⟧\n    c();\n}',
+      '{ on line 2',
+      'function a() {\n  if (b) {\n    c();\n  }\n}',
+    ],
+    [
+      'on("a", () => {\n  if (b) ⟦{⟧\n    c();\n});',
+      '{ on line 2',
+      'on("a", () => {\n  if (b) {\n    c();\n  }\n});',
+    ],
+    [
+      'on⟦(⟧"a", () => {\n  b();\n};',
+      'needs a )',
+      'on("a", () => {\n  b();\n});',
+    ],
     ['a();\n⟦}⟧', '} on line 2 has nothing to close'],
   ]));
 

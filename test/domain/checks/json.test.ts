@@ -8,7 +8,11 @@ describe('mistakes', () =>
   testMistakes('json', [
     ['{"a": 1⟦,⟧\n}', 'no comma after the last', '{"a": 1\n}'],
     ['[1⟦,⟧]', 'no comma after the last', '[1]'],
-    ['{"a": 1\n⟦"b"⟧: 2}', 'comma is missing before "b" on line 2', '{"a": 1,\n"b": 2}'],
+    [
+      '{"a": 1\n⟦"b"⟧: 2}',
+      'comma is missing before "b" on line 2',
+      '{"a": 1,\n"b": 2}',
+    ],
     ['{⟦a⟧: 1}', 'needs double quotes', '{"a": 1}'],
     ["[⟦'a'⟧]", 'only takes double quotes', '["a"]'],
     ['{"a⟦"⟧ 1}', 'needs a colon', '{"a": 1}'],

@@ -18,8 +18,16 @@ test.each([
   ['index.html', '<img src="img/Me.JPG">', '<img src="img/me.jpg">'],
   ['index.html', '<img src="/img/me.png">', '<img src="/img/me.jpg">'],
   ['index.html', '<img src="mycat.png">', '<img src="img/my%20cat.png">'],
-  ['index.html', '<a href="abuot.html#me">a</a>', '<a href="about.html#me">a</a>'],
-  ['css/site.css', 'a{background:url(img/me.jpg)}', 'a{background:url(../img/me.jpg)}'],
+  [
+    'index.html',
+    '<a href="abuot.html#me">a</a>',
+    '<a href="about.html#me">a</a>',
+  ],
+  [
+    'css/site.css',
+    'a{background:url(img/me.jpg)}',
+    'a{background:url(../img/me.jpg)}',
+  ],
   ['js/app.js', 'import "./math"', 'import "./maths.js"'],
 ])('in %s, %s is offered the nearest file', (path, text, fixed) => {
   const problems = checkText(typeOf(path), text, {path, paths});
@@ -37,9 +45,22 @@ test('a file unlike any other is named, with no fix', () => {
 });
 
 test('addresses that lead somewhere, or outside the project, are left alone', () => {
-  const links = ['#top', '', '/', 'blog/', 'blog', '?a=1', 'mailto:a@example.com', 'https://example.com/a', '//example.com', 'img/my cat.png'];
+  const links = [
+    '#top',
+    '',
+    '/',
+    'blog/',
+    'blog',
+    '?a=1',
+    'mailto:a@example.com',
+    'https://example.com/a',
+    '//example.com',
+    'img/my cat.png',
+  ];
   const text = links.map(link => `<a href="${link}">a</a>`).join('');
-  expect(messagesFor('html', `${text}<!-- <img src=a.png> -->`, home)).toEqual([]);
+  expect(messagesFor('html', `${text}<!-- <img src=a.png> -->`, home)).toEqual(
+    [],
+  );
 });
 
 test('an address in broken quotes gets only the message about its quotes', () => {

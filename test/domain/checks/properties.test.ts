@@ -43,7 +43,9 @@ describe('generated HTML', () => {
     holds(200, htmlLines, fc.nat(), (lines, choice) => {
       const index = pickLine(lines, /^ *<\/(div|section|ul)>$/, choice);
       const broken = lines.toSpliced(index, 1);
-      expect(expectOneProblem('html', broken, openerOf(lines, index))).toBe(lines.join('\n'));
+      expect(expectOneProblem('html', broken, openerOf(lines, index))).toBe(
+        lines.join('\n'),
+      );
       expect(oracleAccepts(broken.join('\n'))).toBe(false);
     }));
 
@@ -75,7 +77,9 @@ describe('generated CSS', () => {
     holds(200, cssLines, fc.nat(), (lines, choice) => {
       const index = pickLine(lines, /^ *}$/, choice);
       const broken = lines.toSpliced(index, 1);
-      expect(expectOneProblem('css', broken, openerOf(lines, index))).toBe(lines.join('\n'));
+      expect(expectOneProblem('css', broken, openerOf(lines, index))).toBe(
+        lines.join('\n'),
+      );
     }));
 
   test('without a colon is marked there, and the fix puts it back', () =>
@@ -100,7 +104,9 @@ describe('generated JSON', () => {
     holds(200, jsonLines, fc.nat(), (lines, choice) => {
       const index = pickLine(lines, /,$/, choice);
       const broken = lines.with(index, lines[index].slice(0, -1));
-      expect(expectOneProblem('json', broken, index + 1)).toBe(lines.join('\n'));
+      expect(expectOneProblem('json', broken, index + 1)).toBe(
+        lines.join('\n'),
+      );
     }));
 });
 

@@ -9,7 +9,9 @@ import {messagesFor} from './support';
 
 const itemsOf = type =>
   Promise.all(
-    ALL_ITEMS.filter(item => item.type === type).map(({id}) => loadItem(type, id)),
+    ALL_ITEMS.filter(item => item.type === type).map(({id}) =>
+      loadItem(type, id),
+    ),
   );
 
 const labelled = (label, type, text) =>

@@ -1,13 +1,21 @@
 import {expect, test} from '@playwright/test';
 import {tap} from '../support/app';
 import {markers, startWith} from '../support/assist';
-import {expectCode, expectCursor, pressKeys, setCode, typeCode} from '../support/editor';
+import {
+  expectCode,
+  expectCursor,
+  pressKeys,
+  setCode,
+  typeCode,
+} from '../support/editor';
 import {chooseFromMore, openFile} from '../support/workspace';
 
 const MESSY = 'function a(){return 1}';
 const TIDY = 'function a() {\n  return 1;\n}\n';
 
-test('acceptance check 4: Format reindents, and one undo restores the text', async ({page}) => {
+test('acceptance check 4: Format reindents, and one undo restores the text', async ({
+  page,
+}) => {
   await startWith(page, {'a.js': MESSY});
   await openFile(page, 'a.js');
   await expectCode(page, MESSY);
@@ -22,14 +30,18 @@ test('acceptance check 4: Format reindents, and one undo restores the text', asy
 
   await setCode(page, 'a()\nb(1;');
   await tap(page, 'Format');
-  await expect(page.getByText('Not formatted. The ( on line 2 is never closed.')).toBeVisible();
+  await expect(
+    page.getByText('Not formatted. The ( on line 2 is never closed.'),
+  ).toBeVisible();
   await expectCode(page, 'a()\nb(1;');
 
   await chooseFromMore(page, 'Versions');
   await expect(page.getByText(/before format/i)).toHaveCount(1);
 });
 
-test('keys typed while Format runs are kept, and PHP is refused', async ({page}) => {
+test('keys typed while Format runs are kept, and PHP is refused', async ({
+  page,
+}) => {
   let release;
   const held = new Promise(resolve => (release = resolve));
   await page.exposeFunction('formatMayStart', () => held);
@@ -57,7 +69,9 @@ test('keys typed while Format runs are kept, and PHP is refused', async ({page})
   await expect(page.getByText('not on PHP files')).toBeVisible();
 });
 
-test("checks and Format still work where a worker won't start", async ({page}) => {
+test("checks and Format still work where a worker won't start", async ({
+  page,
+}) => {
   await page.addInitScript(() => {
     if (globalThis.top !== globalThis.self) {
       delete globalThis.Worker;

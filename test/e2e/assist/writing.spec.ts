@@ -1,6 +1,12 @@
 import {expect, test} from '@playwright/test';
 import {longPress, tap} from '../support/app';
-import {card, codeAt, startWith, suggestion, suggestions} from '../support/assist';
+import {
+  card,
+  codeAt,
+  startWith,
+  suggestion,
+  suggestions,
+} from '../support/assist';
 import {
   code,
   editorFrame,
@@ -25,7 +31,9 @@ async function switchTo(page, name, text) {
   await expectCode(page, text);
 }
 
-test("a page, its style and its script are written by tapping suggestions", async ({page}) => {
+test('a page, its style and its script are written by tapping suggestions', async ({
+  page,
+}) => {
   const rule = '.card { --gap: 1px }';
   await startWith(page, {'a.css': rule, 'a.js': '', 'img/me.svg': '<svg/>'});
   await choose(page, '<im', 'img');
@@ -72,30 +80,39 @@ test('a suggestion goes in only once it is chosen', async ({page}) => {
   await typeCode(page, 'docu');
   await expect(async () => {
     await pressKeys(page, 'ArrowDown');
-    await expect(suggestion(page, 'document')).toHaveAttribute('aria-selected', 'true', {timeout: 200});
+    await expect(suggestion(page, 'document')).toHaveAttribute(
+      'aria-selected',
+      'true',
+      {timeout: 200},
+    );
   }).toPass();
   await pressKeys(page, 'Enter');
   await expectCode(page, 'document');
 });
 
-test('Tab expands an abbreviation, and indents after anything else', async ({page}) => {
+test('Tab expands an abbreviation, and indents after anything else', async ({
+  page,
+}) => {
   await startWith(page, {});
   // Suggestions load after Emmet does.
   await typeCode(page, '<');
   await expect(suggestion(page, 'div')).toBeVisible();
   await setCode(page, '');
   await typeCode(page, 'ul.menu>li*2');
-  for (const text of ['Tea', 'Jam', 'Hello']) {
+  for (const text of ['Tea', 'b', 'Jam', ' today']) {
     await tapKeys(page, 'Tab');
     await typeCode(page, text);
   }
   await pressKeys(page, 'Tab');
-  await expectCode(page, '<ul class="menu">\n  <li>Tea</li>\n  <li>Jam</li>\n</ul>Hello  ');
+  await expectCode(
+    page,
+    '<ul class="menu">\n  <li>Tea</li>\n  <li><b>Jam</b> today  </li>\n</ul>',
+  );
 
   await setCode(page, '');
-  await typeCode(page, '<style>p{m10');
+  await typeCode(page, '<p style="m10');
   await pressKeys(page, 'Tab');
-  await expectCode(page, '<style>p{margin: 10px;}</style>');
+  await expectCode(page, '<p style="margin: 10px;"');
 });
 
 test('a swatch changes its colour, in the same notation', async ({page}) => {
@@ -110,8 +127,12 @@ test('a swatch changes its colour, in the same notation', async ({page}) => {
   await expectCode(page, styled('#112233', 'rgba(255, 0, 0, 0.5)'));
 });
 
-test("a tap on a tag's name shows its card, and a long-press opens its entry", async ({page}) => {
-  await startWith(page, {'index.html': '<mark>Plain words</mark>\n<!-- <table> -->'});
+test("a tap on a tag's name shows its card, and a long-press opens its entry", async ({
+  page,
+}) => {
+  await startWith(page, {
+    'index.html': '<mark>Plain words</mark>\n<!-- <table> -->',
+  });
   const markCard = card(page, 'About <mark>');
   await codeAt(page, 'mark').tap();
   await expectCursor(page, 1, 4);
@@ -122,7 +143,9 @@ test("a tap on a tag's name shows its card, and a long-press opens its entry", a
   await expect(editorFrame(page).getByRole('region')).toHaveCount(0);
 
   await longPress(page, codeAt(page, '/mark'));
-  await expect(page.getByRole('heading', {name: '<mark>'}).first()).toBeVisible();
+  await expect(
+    page.getByRole('heading', {name: '<mark>'}).first(),
+  ).toBeVisible();
   await tap(page, 'Back');
   await codeAt(page, 'mark').tap();
   await tap(markCard, 'Close');

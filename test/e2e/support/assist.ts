@@ -27,9 +27,10 @@ export const codeAt = (page, text) => ({
     const [start, end] = await code(page).evaluate((content, wanted) => {
       const {view} = content.cmTile.root;
       const from = view.state.doc.toString().indexOf(wanted);
-      return [view.coordsAtPos(from), view.coordsAtPos(from + wanted.length, -1)].map(
-        ({left, top, bottom}) => ({left, top, bottom}),
-      );
+      return [
+        view.coordsAtPos(from),
+        view.coordsAtPos(from + wanted.length, -1),
+      ].map(({left, top, bottom}) => ({left, top, bottom}));
     }, text);
     return {
       x: frame.x + start.left,

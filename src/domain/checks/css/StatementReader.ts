@@ -82,7 +82,8 @@ export class StatementReader {
     if (report.count === problemsBefore) {
       this.reportOpenBracket(to);
     }
-    const broken = report.count > problemsBefore || this.blanks.length > blanksBefore;
+    const broken =
+      report.count > problemsBefore || this.blanks.length > blanksBefore;
     const endingAt = this.at;
     return {from, to, pieces, broken, endingAt, ending: this.takeCharacter()};
   }

@@ -55,7 +55,8 @@ function reportUnclosed(report: Report, open: Rule) {
   const {from, to, endingAt} = rule.heading;
   const isGroup = rule.holds === 'rules';
   // With no indentation to go by, the rules after it may or may not be nested.
-  const certain = isGroup || !rule.hasInlineRule || rule.likelyEnd !== undefined;
+  const certain =
+    isGroup || !rule.hasInlineRule || rule.likelyEnd !== undefined;
   const limit = (!isGroup && rule.likelyEnd) || text.length;
   report.add({
     from: endingAt,
