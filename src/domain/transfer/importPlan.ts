@@ -8,6 +8,7 @@ import {ENTRY_PAGE} from '../files';
 import {limitProblem} from '../projectTree';
 import {LIMITS} from '../limits';
 import {nameKey} from '../names';
+import {inPieces, type Slices} from '../slices';
 import {checkFileSize, refuseFor} from './refusals';
 import type {ZipEntry} from './zip/directory';
 import {entryProblem} from './zip/read';
@@ -22,6 +23,11 @@ interface Placed {
   path: string;
   size: number;
   isFolder: boolean;
+  isJunk: boolean;
+  /** The node_modules folder that it is in. */
+  packages?: string;
+  /** Why a project cannot hold it, or null. */
+  unfitness: string | null;
   entry: ZipEntry;
 }
 
@@ -36,6 +42,7 @@ const JUNK =
   /(^|\/)(__MACOSX|\.DS_Store|\._[^/]*|Thumbs\.db|desktop\.ini|Icon\r|\.git|\.svn|\.hg|\.idea|\.vscode)(\/|$)/i;
 const PACKAGES = /^(.*?\/)??node_modules(?=\/|$)/;
 const LONGEST_PATH = 1024;
+const ENTRIES_AT_ONCE = 100;
 
 /** The one folder that holds all of these paths, if there is one. */
 export function loneTopFolder(files: string[], folders: string[]) {
@@ -44,21 +51,7 @@ export function loneTopFolder(files: string[], folders: string[]) {
   return paths.every(path => path.startsWith(`${top}/`)) ? top : undefined;
 }
 
-function place(entry: ZipEntry): Placed {
-  const name = entry.name.normalize().replace(/\\/g, '/');
-  const segments = name.split('/').filter(part => part !== '' && part !== '.');
-  if (segments.includes('..') || /^([a-z]:)?\/./i.test(name)) {
-    throw new Error(`The path ${name} leads outside the project.`);
-  }
-  const path = segments.join('/');
-  return {path, size: entry.size, isFolder: name.endsWith('/'), entry};
-}
-
-const filesOf = (items: Placed[]) => items.filter(item => !item.isFolder);
-const foldersOf = (items: Placed[]) => items.filter(item => item.isFolder);
-const pathsOf = (items: Placed[]) => items.map(({path}) => path);
-
-function unfitness({path, isFolder, entry}: Placed): string | null {
+function unfitnessOf(entry: ZipEntry, path: string, isFolder: boolean) {
   if (entry.isLink) {
     return 'A project cannot hold symbolic links.';
   }
@@ -68,17 +61,39 @@ function unfitness({path, isFolder, entry}: Placed): string | null {
   return isFolder ? pathProblem(path) : filePathProblem(path);
 }
 
+function place(entry: ZipEntry): Placed {
+  const name = entry.name.normalize().replace(/\\/g, '/');
+  const segments = name.split('/').filter(part => part !== '' && part !== '.');
+  if (segments.includes('..') || /^([a-z]:)?\/./i.test(name)) {
+    throw new Error(`The path ${name} leads outside the project.`);
+  }
+  const path = segments.join('/');
+  const isFolder = name.endsWith('/');
+  return {
+    path,
+    size: entry.size,
+    isFolder,
+    isJunk: JUNK.test(path),
+    packages: PACKAGES.exec(path)?.[0],
+    unfitness: unfitnessOf(entry, path, isFolder),
+    entry,
+  };
+}
+
+const isFit = ({unfitness}: Placed) => unfitness === null;
+const filesOf = (items: Placed[]) => items.filter(item => !item.isFolder);
+const foldersOf = (items: Placed[]) => items.filter(item => item.isFolder);
+const pathsOf = (items: Placed[]) => items.map(({path}) => path);
+
 /** Pages may link into node_modules, so it stays for as long as it fits. */
 function withoutBulkyPackages(items: Placed[], leftOut: Remark[]) {
-  const fit = filesOf(items).filter(item => unfitness(item) === null);
-  if (limitProblem(fit) === null) {
+  if (limitProblem(filesOf(items).filter(isFit)) === null) {
     return items;
   }
-  const folders = items.flatMap(({path}) => PACKAGES.exec(path)?.[0] ?? []);
-  for (const name of new Set(folders)) {
+  for (const name of new Set(items.flatMap(({packages}) => packages ?? []))) {
     leftOut.push({name, reason: 'These packages are too large for a project.'});
   }
-  return items.filter(({path}) => !PACKAGES.test(path));
+  return items.filter(({packages}) => packages === undefined);
 }
 
 /** Letter case tells no names apart: folders merge, and the first file wins. */
@@ -103,17 +118,29 @@ function withoutClashes(items: Placed[], leftOut: Remark[]) {
   });
 }
 
+/** Windows finds Index.HTML as index.html, and so must the preview. */
+function entryPageFirst(files: Placed[]): Placed[] {
+  const page = files.find(({path}) => nameKey(path) === ENTRY_PAGE);
+  const others = files.filter(file => file !== page);
+  return page ? [{...page, path: ENTRY_PAGE}, ...others] : others;
+}
+
 /** Decides from a zip's directory alone what it becomes, or refuses it. */
-export function planImport(entries: ZipEntry[]): ImportPlan {
-  const all = entries.map(place).filter(({path}) => path !== '');
-  const wanted = all.filter(({path}) => !JUNK.test(path));
+export async function planImport(
+  entries: ZipEntry[],
+  slices: Slices,
+): Promise<ImportPlan> {
+  const all: Placed[] = [];
+  await inPieces(entries.length, ENTRIES_AT_ONCE, slices, (start, end) =>
+    all.push(...entries.slice(start, end).map(place)),
+  );
+  const wanted = all.filter(({path, isJunk}) => path !== '' && !isJunk);
   const leftOut: Remark[] = [];
   const fit = withoutBulkyPackages(wanted, leftOut).filter(item => {
-    const reason = unfitness(item);
-    if (reason !== null) {
-      leftOut.push({name: item.path, reason});
+    if (item.unfitness !== null) {
+      leftOut.push({name: item.path, reason: item.unfitness});
     }
-    return reason === null;
+    return isFit(item);
   });
   for (const {path, size, entry} of filesOf(fit)) {
     refuseFor(entryProblem(entry));
@@ -122,6 +149,7 @@ export function planImport(entries: ZipEntry[]): ImportPlan {
   refuseFor(limitProblem(filesOf(fit)));
 
   const distinct = withoutClashes(fit, leftOut);
+  await slices.breathe();
   const top = loneTopFolder(
     pathsOf(filesOf(distinct)),
     pathsOf(foldersOf(distinct)),
@@ -134,12 +162,8 @@ export function planImport(entries: ZipEntry[]): ImportPlan {
     .filter(({path}) => path !== top)
     .map(item => ({...item, path: belowTop(item.path)}));
   const filled = new Set(pathsOf(kept).flatMap(foldersAbove));
-  const files = filesOf(kept);
   return {
-    files: [
-      ...files.filter(({path}) => path === ENTRY_PAGE),
-      ...files.filter(({path}) => path !== ENTRY_PAGE),
-    ],
+    files: entryPageFirst(filesOf(kept)),
     emptyFolders: pathsOf(foldersOf(kept)).filter(path => !filled.has(path)),
     leftOut: leftOut.map(({name, reason}) => ({name: belowTop(name), reason})),
     junkCount: filesOf(all).length - filesOf(wanted).length,

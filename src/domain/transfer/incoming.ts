@@ -51,7 +51,7 @@ async function unpackZip(
   if (entries.some(({name}) => name === BACKUP_PATHS.index)) {
     throw new Error('It is a backup. Use Restore backup in Settings.');
   }
-  const {files, ...plan} = planImport(entries);
+  const {files, ...plan} = await planImport(entries, slices.part(0, 0, 1));
   await inTurn(
     files,
     slices,

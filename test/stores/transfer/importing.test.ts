@@ -51,7 +51,7 @@ test('a zip laid out as macOS does loses its junk, and its accents are composed'
 test('a zip laid out as Windows does imports, and a guessed name is pointed out', async () => {
   const raw = name => Buffer.from(name, 'latin1');
   const zip = handMadeZip([
-    {name: 'Site\\INDEX.HTM', data: '\ufeffa\r\nb'},
+    {name: 'Site\\Index.HTML', data: '\ufeffa\r\nb'},
     {name: 'Site\\img\\'},
     {name: 'Site\\img\\Thumbs.db'},
     {name: raw('Site\\css\\caf\x82.css'), data: 'c'},
@@ -62,7 +62,7 @@ test('a zip laid out as Windows does imports, and a guessed name is pointed out'
     },
   ]);
   expect(await imported(zip)).toEqual({
-    'INDEX.HTM': 'a\nb',
+    'index.html': 'a\nb',
     'css/café.css': 'c',
     'я.js': 'd',
   });

@@ -26,6 +26,9 @@ const LOADS_CODE = /(^|\.)(fetch|Worker|URL)$/;
 const escapeForPattern = (text: string) =>
   text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
 
+const anyOf = (words: string[]) =>
+  `(?:${[...new Set(words)].map(escapeForPattern).join('|')})`;
+
 const isCode = (path: string) =>
   ['html', 'js', 'php'].includes(fileTypeOf(path) ?? '');
 
@@ -35,8 +38,8 @@ const isCode = (path: string) =>
  */
 export class ScriptEmbedder {
   private readonly embedder: Embedder;
-  /** A script with none of these words names no file, and need not be parsed. */
-  private readonly hints: string[];
+  /** A script without an extension or folder of the project names no file, and need not be parsed. */
+  private readonly hint: RegExp;
 
   constructor(
     page: string,
@@ -50,20 +53,19 @@ export class ScriptEmbedder {
         return fileTypeOf(path) === 'json' ? this.inJson(content) : content;
       },
     });
-    const hints = paths
-      .filter(path => !isCode(path))
-      .flatMap(path => [
-        `.${extensionOf(path)}`,
-        ...(path.match(/[^/]+\//g) ?? []),
-      ]);
-    this.hints = [...new Set(hints), 'fetch', 'Worker'].map(hint =>
-      hint.toLowerCase(),
+    const extensions = anyOf(paths.map(extensionOf));
+    const folders = anyOf([
+      '.',
+      ...paths.flatMap(path => path.split('/').slice(0, -1)),
+    ]);
+    this.hint = new RegExp(
+      `\\.${extensions}["'\`?#)\\\\]|["'\`(/]${folders}/`,
+      'i',
     );
   }
 
   async inScript(path: string, code: string): Promise<string> {
-    const lowerCase = code.toLowerCase();
-    if (!this.hints.some(hint => lowerCase.includes(hint))) {
+    if (!this.hint.test(code)) {
       return code;
     }
     const changes: Splice[] = [];
