@@ -83,11 +83,13 @@ export function filePathProblem(path: string): string | null {
 }
 
 /** `a.png`, else `a-2.png`: a space would need escaping in an address. */
-export function freeFileName(path: string, taken: Iterable<string>): string {
-  const takenKeys = new Set(Array.from(taken, nameKey));
+export function firstFreeName(
+  path: string,
+  isTaken: (name: string) => boolean,
+) {
   const stem = withoutExtension(path);
   let name = path;
-  for (let number = 2; takenKeys.has(nameKey(name)); number++) {
+  for (let number = 2; isTaken(name); number++) {
     name = `${stem}-${number}${path.slice(stem.length)}`;
   }
   return name;

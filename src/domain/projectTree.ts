@@ -35,15 +35,22 @@ export const allFolders = ({files, folders}: ProjectTree) => [
   ]),
 ];
 
-export const allPaths = (tree: ProjectTree) => [
-  ...tree.files.map(({name}) => name),
-  ...allFolders(tree),
-];
+const indexes = new WeakMap<ProjectTree, Map<string, TreeItem>>();
 
-export function fileNamed({files}: ProjectTree, path: string) {
-  const key = nameKey(path);
-  return files.find(({name}) => nameKey(name) === key);
+/** What has this path, in any letter case. A tree never changes, so it is indexed once. */
+export function itemAt(tree: ProjectTree, path: string): TreeItem | undefined {
+  let index = indexes.get(tree);
+  if (!index) {
+    const folders = allFolders(tree).map(folder => ({path: folder}));
+    const items = [...folders, ...tree.files.map(itemOf)];
+    index = new Map(items.map(item => [nameKey(item.path), item]));
+    indexes.set(tree, index);
+  }
+  return index.get(nameKey(path));
 }
+
+export const fileNamed = (tree: ProjectTree, path: string) =>
+  itemAt(tree, path)?.file;
 
 /** The file at this path, or all that the folder at it holds. */
 export const partOf = (tree: ProjectTree, path: string): ProjectTree => ({
@@ -56,13 +63,12 @@ export const treeWithout = (tree: ProjectTree, path: string) =>
 
 /** `IMG/a.png` goes into `img` if there is one, since case tells no names apart. */
 export function inKnownFolders(tree: ProjectTree, path: string): string {
-  const known = new Map(allFolders(tree).map(name => [nameKey(name), name]));
-  const deepest = foldersAbove(path)
-    .reverse()
-    .find(folder => known.has(nameKey(folder)));
-  return deepest === undefined
-    ? path
-    : known.get(nameKey(deepest)) + path.slice(deepest.length);
+  const folder = folderOf(path);
+  const known =
+    folder === ''
+      ? ''
+      : (itemAt(tree, folder)?.path ?? inKnownFolders(tree, folder));
+  return joinPath(known, baseNameOf(path));
 }
 
 /** Why the folders of this path cannot be made, or null. */
@@ -72,8 +78,7 @@ export function parentProblem(tree: ProjectTree, path: string): string | null {
 }
 
 function placeProblem(tree: ProjectTree, path: string): string | null {
-  const key = nameKey(path);
-  const clash = allPaths(tree).find(other => nameKey(other) === key);
+  const clash = itemAt(tree, path)?.path;
   return clash === undefined
     ? parentProblem(tree, path)
     : `The name “${clash}” is already used.`;

@@ -1,5 +1,5 @@
 import {
-  freeFileName,
+  firstFreeName,
   tidyPath,
   withExtension,
 } from '../../src/domain/fileNames';
@@ -62,9 +62,10 @@ test('a rename may change case or language, but not text into a picture', () => 
 });
 
 test('a free name keeps its folder and ending', () => {
-  expect(
-    freeFileName('v1.0/A.min.js', ['v1.0/a.min.js', 'v1.0/a.min-2.js']),
-  ).toBe('v1.0/A.min-3.js');
+  const taken = ['v1.0/a.min.js', 'v1.0/a.min-2.js'];
+  expect(firstFreeName(taken[0], name => taken.includes(name))).toBe(
+    'v1.0/a.min-3.js',
+  );
 });
 
 test('the tree lists folders first, numbers in order, and only what is unfolded', () => {

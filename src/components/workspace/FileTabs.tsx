@@ -44,7 +44,9 @@ function Tab({workspace, file, closable, title, selected, onWidth}: TabProps) {
           showsClose && styles.closable,
         ]}
         {...KEEP_FOCUS}
-        onPress={() => workspace.openFile(file)}
+        onPress={() =>
+          selected ? workspace.edit(file) : workspace.openFile(file)
+        }
       >
         <View style={[styles.hue, hue]} />
         <Text

@@ -6,7 +6,7 @@ import {baseNameOf} from '../../domain/fileNames';
 import {tabsOf} from '../../domain/fileTabs';
 import {useWorkspaceState} from '../../stores/workspace/useWorkspace';
 import type {Workspace} from '../../stores/workspace/Workspace';
-import {space} from '../../theme';
+import {space, useTheme} from '../../theme';
 import {Bar, IconButton, Text} from '../common';
 import {EditActions, KEEP_FOCUS} from '../editor';
 import {SaveLabel, ViewToggle} from '../layout';
@@ -17,6 +17,11 @@ import {useSaveFailed} from './useSaveFailed';
 interface WorkspaceBarsProps {
   workspace: Workspace;
   onRun(): void;
+}
+
+function Parting() {
+  const {colors} = useTheme();
+  return <View style={[styles.parting, {backgroundColor: colors.line}]} />;
 }
 
 /**
@@ -84,7 +89,9 @@ export function WorkspaceBars({workspace, onRun}: WorkspaceBarsProps) {
       )}
       <Bar style={wide ? styles.tabs : styles.tools}>
         {wide && tabs}
+        {wide && <Parting />}
         <EditActions session={workspace.editor} onFormat={workspace.format} />
+        {wide && <Parting />}
         {!wide && (
           <Text
             variant="small"
@@ -108,6 +115,7 @@ const styles = StyleSheet.create({
   tabs: {paddingRight: 6},
   tools: {paddingHorizontal: 6},
   browse: {marginLeft: 6, marginRight: -space.xs},
+  parting: {width: 1, height: 20, marginHorizontal: space.xs},
   gap: {flex: 1, textAlign: 'right'},
   warning: {marginHorizontal: space.xs},
 });

@@ -71,6 +71,11 @@ export class Workspace {
       sidePanel: 'files',
       lowerPanel: 'console',
     }));
+    editor.store.subscribe((now, before) => {
+      if (now.finds !== before.finds) {
+        this.showEditor();
+      }
+    });
   }
 
   get state() {

@@ -1,4 +1,4 @@
-import {filePathProblem, freeFileName} from '../../domain/fileNames';
+import {filePathProblem, firstFreeName} from '../../domain/fileNames';
 import {
   newFile,
   type FileInfo,
@@ -7,14 +7,15 @@ import {
 } from '../../domain/files';
 import {isTextFile} from '../../domain/fileTabs';
 import {
-  allPaths,
   fileNamed,
   inKnownFolders,
+  itemAt,
   limitProblem,
   parentProblem,
   type ProjectTree,
 } from '../../domain/projectTree';
 import {LIMITS} from '../../domain/limits';
+import {nameKey} from '../../domain/names';
 import {countOf, describeSize} from '../../domain/wording';
 import {ask} from '../questions';
 import {repository} from '../repository';
@@ -40,11 +41,13 @@ export async function checkRoom(
 
 /** Gives each file a name that is free in the tree, and among the others. */
 export function placeFiles(tree: ProjectTree, files: ProjectFile[]) {
-  const taken = allPaths(tree);
+  const given = new Set<string>();
+  const isTaken = (path: string) =>
+    given.has(nameKey(path)) || itemAt(tree, path) !== undefined;
   return files.map(file => {
     refuse(parentProblem(tree, file.name));
-    const name = freeFileName(inKnownFolders(tree, file.name), taken);
-    taken.push(name);
+    const name = firstFreeName(inKnownFolders(tree, file.name), isTaken);
+    given.add(nameKey(name));
     return {...file, name};
   });
 }

@@ -25,7 +25,7 @@ export async function addFromDevice(workspace: Workspace, folder: string) {
     name: joinPath(folder, file.name),
   }));
   const [first, ...others] =
-    (await attempt('Nothing was added.', () =>
+    (await attempt('Could not add to the project.', () =>
       addFilesToProject(project.id, placed),
     )) ?? [];
   if (!first) {

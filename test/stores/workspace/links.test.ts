@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {allPaths} from '../../../src/domain/projectTree';
+import {allFolders} from '../../../src/domain/projectTree';
 import {nameKey} from '../../../src/domain/names';
 import {startSlices} from '../../../src/domain/slices';
 import {
@@ -12,6 +12,11 @@ import {
 } from '../../../src/stores/workspace';
 import {propertyRuns} from '../../support/property';
 import {answering, openProject} from './support';
+
+const allPaths = tree => [
+  ...tree.files.map(({name}) => name),
+  ...allFolders(tree),
+];
 
 const SITE = {
   'index.html':

@@ -1,4 +1,5 @@
 import {tabsOf} from '../../../src/domain/fileTabs';
+import {EditorSession} from '../../../src/stores/editor/EditorSession';
 import {useToast} from '../../../src/stores/toasts';
 import {createFile, deleteItem, moveItem} from '../../../src/stores/workspace';
 import {Workspace} from '../../../src/stores/workspace/Workspace';
@@ -7,7 +8,7 @@ import {answering, atEnd, openProject} from './support';
 const settled = () => new Promise(resolve => setTimeout(resolve));
 
 async function enter({project}) {
-  const workspace = new Workspace({forget() {}}, 'first');
+  const workspace = new Workspace(new EditorSession(), 'first');
   const leave = workspace.enter(project.id);
   atEnd(leave);
   await settled();
