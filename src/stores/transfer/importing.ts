@@ -72,7 +72,7 @@ async function stageProject(
 }
 
 /** One bad hand-in does not hold back the rest; Cancel or a full disk does. */
-async function stageAll(files: PickedFile[], slices: Slices) {
+async function importEach(files: PickedFile[], slices: Slices) {
   const staged: Staged[] = [];
   const refused: Remark[] = [];
   const names = projectNames();
@@ -130,7 +130,7 @@ function announce(staged: Staged[], refused: Remark[]) {
 
 export async function importPicked(files: PickedFile[]): Promise<Project[]> {
   const {staged, refused} = await withProgress('Importing', slices =>
-    stageAll(files, slices),
+    importEach(files, slices),
   );
   const [refusal] = refused;
   if (refusal && staged.length + refused.length === 1) {
