@@ -1,6 +1,5 @@
 import {extensionOf, fileTypeOf} from './fileTypes';
 import {byteLength} from './limits';
-import {nameKey} from './names';
 
 // What file systems allow, so that an exported project unpacks anywhere.
 const LONGEST_SEGMENT_BYTES = 255;
