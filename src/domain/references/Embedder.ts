@@ -25,7 +25,8 @@ export interface Source {
 
 /** What the preview does differently from an export. */
 export interface EmbedHooks {
-  prepareScript?(script: Source, isModule: boolean): string;
+  /** Changes a script or style sheet just before it is embedded. */
+  prepare?(source: Source): string;
   /** A media type parameter by which a `data:` URL recalls what it stands for. */
   label?(address: string): string;
   /** Hears of what cannot be embedded, and may give an address to put there. */
@@ -93,11 +94,8 @@ export class Embedder {
     const text = importers.includes(path)
       ? ''
       : await this.content(path, importers);
-    const prepared =
-      fileTypeOf(path) === 'js'
-        ? this.hooks.prepareScript?.({path, text}, kind === 'import')
-        : undefined;
-    return this.dataUrl(path, prepared ?? text, address);
+    const prepared = this.hooks.prepare?.({path, text}) ?? text;
+    return this.dataUrl(path, prepared, address);
   }
 
   /** One URL for each module, however it is reached, so that it runs once. */

@@ -19,7 +19,7 @@ async function writeOut(
 ): Promise<Splice | undefined> {
   const target = resolveAddress(embedder.page, address);
   const isSheet = attributeOf(tag, 'rel') === 'stylesheet';
-  const isScript = scriptKindOf(tag) === 'script' && tag.attributes.has('src');
+  const isScript = scriptKindOf(tag) === 'classic' && tag.attributes.has('src');
   if (
     !(isSheet || isScript) ||
     target.kind !== 'file' ||

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import {resolveAddress} from './addresses';
 import type {Embedder} from './Embedder';
-import {scriptKindOf, type Tag} from './tags';
+import {attributeOf, type Tag} from './tags';
 
 const WrittenMap = v.pipe(
   v.string(),
@@ -10,7 +10,9 @@ const WrittenMap = v.pipe(
 );
 
 export const findImportMap = (tags: Tag[]) =>
-  tags.find(tag => scriptKindOf(tag) === 'importmap');
+  tags.find(
+    tag => tag.name === 'script' && attributeOf(tag, 'type') === 'importmap',
+  );
 
 /**
  * The page's own import map joined with its embedded modules, as JSON; empty if

@@ -1,3 +1,4 @@
+import {scriptKind} from '../scriptKind';
 import {referencesInCss} from './inCss';
 import type {Reference, ReferenceKind} from './reference';
 
@@ -62,7 +63,7 @@ export function referencesInAttribute(
     }
   } else if (
     kind === 'script' &&
-    /^\s*module\s*$/i.test(sibling('type') ?? '')
+    scriptKind(sibling('type') ?? '') === 'module'
   ) {
     kind = 'module';
   }

@@ -42,7 +42,7 @@ export function referencesInBody(tag: Tag): Reference[] {
     return shifted(referencesInCss(text), tag.to);
   }
   const kind = scriptKindOf(tag);
-  return kind === 'script' || kind === 'module'
+  return kind === 'classic' || kind === 'module'
     ? shifted(referencesInScript(text), tag.to)
     : [];
 }

@@ -21,9 +21,8 @@ export interface Reference {
   kind: ReferenceKind;
 }
 
-export const shifted = (references: Reference[], by: number): Reference[] =>
-  references.map(found => ({
-    ...found,
-    from: found.from + by,
-    to: found.to + by,
-  }));
+export const shifted = <Range extends {from: number; to: number}>(
+  ranges: Range[],
+  by: number,
+): Range[] =>
+  ranges.map(range => ({...range, from: range.from + by, to: range.to + by}));

@@ -1,4 +1,6 @@
 import {Parser} from 'htmlparser2';
+import {matchAt} from '../checks/positions';
+import {scriptKind} from '../scriptKind';
 
 export interface Attribute {
   /** With character references decoded. */
@@ -26,19 +28,16 @@ export interface Tag {
 }
 
 const TAG_NAME = /<[^\s/>]+/y;
-const ATTRIBUTE = /(.[^\s/>=]*)(?:(\s*=\s*)("[^"]*"|'[^']*'|[^\s>]*))?/y;
-
-function matchAt(pattern: RegExp, text: string, offset: number): string[] {
-  pattern.lastIndex = offset;
-  return pattern.exec(text) ?? [];
-}
+const NAME_AND_EQUALS = /[^][^\s/>=]*(?:\s*=\s*)?/y;
+const VALUE = /"[^"]*"|'[^']*'|[^\s>]*/y;
 
 function attributeAt(html: string, from: number, value: string): Attribute {
-  const [whole = '', , , written = ''] = matchAt(ATTRIBUTE, html, from);
-  const to = from + whole.length;
+  const name = matchAt(NAME_AND_EQUALS, html, from);
+  const start = from + name.length;
+  const written = name.includes('=', 1) ? matchAt(VALUE, html, start) : '';
+  const to = start + written.length;
   const quote = /^["']/.test(written) ? 1 : 0;
-  const valueFrom = to - written.length + quote;
-  return {value, from, to, valueFrom, valueTo: to - quote};
+  return {value, from, to, valueFrom: start + quote, valueTo: to - quote};
 }
 
 /** The opening tags that are written in a page, with their offsets. */
@@ -64,7 +63,7 @@ export function scanTags(html: string): Tag[] {
           name,
           from,
           to: parser.endIndex + 1,
-          nameEnd: from + (matchAt(TAG_NAME, html, from)[0] ?? '').length,
+          nameEnd: from + matchAt(TAG_NAME, html, from).length,
           attributes,
           dormant: depth('template') + depth('noscript') > 0,
           inSvg: depth('svg') > depth('foreignObject'),
@@ -95,16 +94,6 @@ export function scanTags(html: string): Tag[] {
 export const attributeOf = (tag: Tag, name: string) =>
   tag.attributes.get(name)?.value;
 
-const CLASSIC_TYPE = /^(?:(?:text|application)\/(?:x-)?(?:java|ecma)script)?$/;
-
-/** Undefined for other tags, and for a script that only holds data. */
-export function scriptKindOf(tag: Tag) {
-  if (tag.name !== 'script') {
-    return undefined;
-  }
-  const type = attributeOf(tag, 'type')?.trim().toLowerCase() ?? '';
-  if (type === 'module' || type === 'importmap') {
-    return type;
-  }
-  return CLASSIC_TYPE.test(type) ? 'script' : undefined;
-}
+/** Undefined for any other tag. */
+export const scriptKindOf = (tag: Tag) =>
+  tag.name === 'script' ? scriptKind(attributeOf(tag, 'type')) : undefined;

@@ -82,7 +82,7 @@ export class ScriptEmbedder {
     const changes: Splice[] = [];
     for (const tag of scanTags(html)) {
       const kind = scriptKindOf(tag);
-      if (tag.body && (kind === 'script' || kind === 'module')) {
+      if (tag.body && (kind === 'classic' || kind === 'module')) {
         const insert = await this.inScript(page, tag.body.text);
         changes.push({from: tag.to, to: tag.to + tag.body.text.length, insert});
       }

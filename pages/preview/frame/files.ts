@@ -1,0 +1,43 @@
+import {describeError} from '../../../src/domain/wording';
+import {describeMissing} from '../shared/leftOut';
+import type {FileRequest} from '../shared/messages';
+import {replies, tellHost} from './host';
+import {log} from './log';
+import {callerPlace} from './places';
+
+type Kind = FileRequest['kind'];
+
+/** A file's URL, or null if it cannot be had. */
+export type FileUrl = string | null;
+
+const urls = new Map<string, FileUrl | Promise<FileUrl>>();
+
+export function keepPreloaded(preloaded: Map<string, string>) {
+  preloaded.forEach((url, path) => urls.set(`asset ${path}`, url));
+}
+
+async function askHost(path: string, kind: Kind): Promise<FileUrl> {
+  const findPlace = callerPlace();
+  let url: unknown;
+  let text = describeMissing(path);
+  try {
+    url = await replies.ask(id => tellHost({type: 'file', id, path, kind}));
+  } catch (error) {
+    text = `Could not read ${path}. ${describeError(error)}`;
+  }
+  const found = typeof url === 'string' ? url : null;
+  if (!found) {
+    log({level: 'error', text}, findPlace);
+  }
+  urls.set(`${kind} ${path}`, found);
+  return found;
+}
+
+/** A promise the first time that a file is wanted, and its URL from then on. */
+export function fileUrl(path: string, kind: Kind): FileUrl | Promise<FileUrl> {
+  const key = `${kind} ${path}`;
+  if (!urls.has(key)) {
+    urls.set(key, askHost(path, kind));
+  }
+  return urls.get(key) ?? null;
+}

@@ -1,0 +1,141 @@
+import type {GuardHooks} from '../shared/injected';
+import type {PageLoad} from '../shared/messages';
+import {serveAssets} from './assets';
+import {
+  allowElements,
+  checkCall,
+  checkLoop,
+  currentRun,
+  stopPage,
+} from './clock';
+import {captureConsole} from './console';
+import {manageDialogs} from './dialogs';
+import {disguiseChanges} from './disguise';
+import {captureErrors} from './errors';
+import {keepPreloaded} from './files';
+import {capFloods} from './floods';
+import {guardFocus} from './focus';
+import {page, tellHost} from './host';
+import {offerInspection} from './inspect';
+import {
+  assignLocation,
+  goTo,
+  locationFor,
+  standInForLocation,
+} from './location';
+import {flushLog} from './log';
+import {
+  evaluateGlobally,
+  listenFirst,
+  nextFrame,
+  startTimer,
+  stopTimer,
+} from './natives';
+import {blockNavigation} from './navigation';
+import {watchHandlers} from './places';
+import {moduleSpecifier, serveRequests} from './requests';
+import {keepScroll, restoreScroll} from './scroll';
+import {watchSound} from './sound';
+import {collectLines, collectLinesWhileParsing} from './sourceLines';
+import {flushStorage, standInForStorage} from './storage';
+
+declare const __tw: GuardHooks;
+
+/** A slow network holds back the `load` event, but not the sight of the page. */
+const LONGEST_WAIT_MS = 800;
+const LONGEST_HIDDEN_WAIT_MS = 5000;
+/** A frame that is out of sight is never painted. */
+const LONGEST_PAINT_MS = 50;
+
+function connectGuards() {
+  Object.assign(__tw, {
+    begin(site) {
+      collectLines();
+      currentRun().halted = false;
+      checkCall(site);
+    },
+    loop: checkLoop,
+    call: checkCall,
+    code: (site, code) =>
+      typeof code === 'string' ? (__tw.guardText?.(code, site) ?? code) : code,
+    specifier: moduleSpecifier,
+    location: locationFor,
+    assign: assignLocation,
+  } satisfies GuardHooks);
+}
+
+/** The map stays in force for the window after its element is gone. */
+function registerImportMap(json: string) {
+  const script = document.createElement('script');
+  document.head.append(Object.assign(script, {type: 'importmap', text: json}));
+}
+
+function announceWhenLoaded({address, scroll, mode}: PageLoad) {
+  let announced = false;
+  const announce = () => {
+    if (!announced) {
+      announced = true;
+      flushLog();
+      flushStorage();
+      tellHost({type: 'loaded'});
+    }
+  };
+  const settle = () => {
+    if (address.hash && !announced) {
+      goTo(address.hash, 'link', true);
+    }
+    if (scroll?.size) {
+      restoreScroll();
+    }
+    nextFrame(() => startTimer(announce));
+    startTimer(announce, mode === 'hidden' ? 0 : LONGEST_PAINT_MS);
+  };
+  const patience = startTimer(
+    settle,
+    mode === 'hidden' ? LONGEST_HIDDEN_WAIT_MS : LONGEST_WAIT_MS,
+  );
+  listenFirst('load', () => {
+    stopTimer(patience);
+    // The page's own listeners come first.
+    startTimer(settle);
+  });
+}
+
+/** Replaces the blank document with the user's, of which the prelude is no part. */
+export function loadPage(load: PageLoad) {
+  Object.assign(page, {path: load.address.path, mode: load.mode});
+  if (load.importMap) {
+    registerImportMap(load.importMap);
+  }
+  // This removes every listener, so they are all added after it.
+  document.open();
+
+  connectGuards();
+  allowElements(load.html.split('<').length);
+  capFloods();
+  keepPreloaded(load.preloaded);
+  standInForLocation(load.address);
+  standInForStorage(load.storage);
+  watchSound();
+  serveAssets();
+  serveRequests();
+  disguiseChanges();
+  captureConsole();
+  captureErrors();
+  watchHandlers(load.handledEvents);
+  manageDialogs(load.dialogKey);
+  offerInspection();
+  guardFocus();
+  blockNavigation();
+  keepScroll(load.scroll);
+  collectLinesWhileParsing();
+  announceWhenLoaded(load);
+  listenFirst('pagehide', ({isTrusted}) => isTrusted && stopPage('left'));
+  // No policy covers these, and they could send packets to any address.
+  Reflect.deleteProperty(window, 'RTCPeerConnection');
+  Reflect.deleteProperty(window, 'webkitRTCPeerConnection');
+  load.helpers?.forEach(helper => evaluateGlobally(helper));
+
+  document.write(load.html);
+  document.close();
+}

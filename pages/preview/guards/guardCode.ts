@@ -1,0 +1,142 @@
+import {parse, type AnyNode, type Options, type Program} from 'acorn';
+import {fullAncestor} from 'acorn-walk';
+import {siteUrl} from '../shared/siteAddress';
+import {
+  evaluatedText,
+  opensBlockingRequest,
+  redirectLocation,
+} from './redirects';
+import {Wraps} from './Wraps';
+
+/** What a script needs the page to be given ahead of time. */
+export type Need = 'parser' | 'modules' | 'data';
+
+export interface GuardedCode {
+  code: string;
+  /** It holds nothing but comments. */
+  empty: boolean;
+  needs: Need[];
+}
+
+interface GuardOptions {
+  path: string;
+  lineAt(offset: number): number;
+  /** A whole script, and not a handler or evaluated text. */
+  whole?: boolean;
+}
+
+const READINGS: Partial<Options>[] = [
+  {sourceType: 'script', allowReturnOutsideFunction: true},
+  {sourceType: 'module'},
+];
+
+/** Undefined for broken code, which the engine then reports in its own words. */
+export function parseCode(code: string): Program | undefined {
+  for (const reading of READINGS) {
+    try {
+      return parse(code, {ecmaVersion: 'latest', ...reading});
+    } catch {
+      continue;
+    }
+  }
+  return undefined;
+}
+
+/** "use strict" counts only while it comes first. */
+const afterDirectives = (statements: AnyNode[]) =>
+  statements.findLast(each => 'directive' in each)?.end;
+
+/** `continue name` needs the label to stay right before its loop. */
+function withLabels(ancestors: AnyNode[]): AnyNode | undefined {
+  const outside = ancestors
+    .slice(0, -1)
+    .findLastIndex(node => node.type !== 'LabeledStatement');
+  return ancestors[outside + 1];
+}
+
+/**
+ * Makes every loop and function count down to a look at the clock. A loop keeps
+ * its count in a variable of its own, which the engine can hold in a register.
+ * No line moves.
+ */
+export function guardCode(
+  code: string,
+  {path, lineAt, whole}: GuardOptions,
+): GuardedCode {
+  const program = parseCode(code);
+  const first = program?.body[0];
+  if (!program || !first) {
+    return {code, empty: Boolean(program), needs: []};
+  }
+  const wraps = new Wraps();
+  const needs = new Set<Need>();
+  const site = (node: AnyNode) =>
+    JSON.stringify(`${lineAt(node.start)}:${path}`);
+  let prologue = whole ? `;__tw.begin(${site(first)});` : '';
+  let readsMeta = false;
+
+  fullAncestor(program, (node, _state, ancestors) => {
+    switch (node.type) {
+      case 'WhileStatement':
+      case 'DoWhileStatement':
+      case 'ForStatement':
+      case 'ForInStatement':
+      case 'ForOfStatement':
+        wraps.add(
+          node.body,
+          `{if(--__twLeft<0)__twLeft=__tw.loop(${site(node)})|0;`,
+          '}',
+        );
+        wraps.add(
+          withLabels(ancestors) ?? node,
+          '{let __twLeft=--__twFuel|0;',
+          '}',
+        );
+        break;
+      case 'FunctionDeclaration':
+      case 'FunctionExpression':
+      case 'ArrowFunctionExpression': {
+        const check = `--__twFuel<0&&__tw.call(${site(node)})`;
+        const {body} = node;
+        if (body.type === 'BlockStatement') {
+          wraps.insert(
+            afterDirectives(body.body) ?? body.start + 1,
+            `;${check};`,
+          );
+        } else {
+          wraps.add(body, `(${check},`, ')');
+        }
+        break;
+      }
+      case 'ImportExpression':
+        if (node.source.type !== 'Literal') {
+          needs.add('modules');
+          wraps.add(
+            node.source,
+            `__tw.specifier(${JSON.stringify(path)},(`,
+            '))',
+          );
+        }
+        break;
+      case 'MetaProperty':
+        readsMeta ||= node.meta.name === 'import';
+        break;
+      default: {
+        const text = evaluatedText(node);
+        if (text) {
+          needs.add('parser');
+          wraps.add(text, `__tw.code(${site(node)},(`, '))');
+        } else if (opensBlockingRequest(node)) {
+          needs.add('data');
+        }
+        redirectLocation(node, code, wraps);
+      }
+    }
+  });
+
+  if (readsMeta) {
+    prologue += `import.meta.url=${JSON.stringify(siteUrl(path))};`;
+  }
+  wraps.insert(afterDirectives(program.body) ?? first.start, prologue);
+  return {code: wraps.applyTo(code), empty: false, needs: [...needs]};
+}

@@ -1,0 +1,119 @@
+import * as v from 'valibot';
+import {percentEncode} from '../../../src/domain/references/addresses';
+import {Replies, type Reply} from '../../../src/protocol/replies';
+import prelude from '../frame/prelude?source';
+import {GUARD_DECLARATIONS} from '../shared/injected';
+import {
+  fromFrameSchema,
+  type FrameQuestion,
+  type FromFrame,
+  type ToFrame,
+} from '../shared/messages';
+
+const SANDBOX = 'allow-scripts allow-forms allow-modals';
+const NO_FRAMES = "frame-src 'none'";
+const PAGE_POLICY = [
+  "default-src https: wss: data: blob: 'unsafe-inline' 'unsafe-eval'",
+  "form-action 'none'",
+  "object-src 'none'",
+  'base-uri about:',
+  NO_FRAMES,
+].join('; ');
+
+const policyTag = (policy: string) =>
+  `<meta http-equiv="Content-Security-Policy" content="${policy}">`;
+
+// The page inherits this base, against which only an #anchor resolves.
+const WRAPPER = `<!doctype html><html lang="en"><title>Preview</title>
+  <base href="about:srcdoc">
+  <style>iframe{position:fixed;inset:0;width:100%;height:100%;border:0}</style>
+  <body>`;
+
+const PRELUDE = `${GUARD_DECLARATIONS}${prelude}\n//# sourceURL=tagwren`;
+const BLANK_PAGE = `<!doctype html>${policyTag(PAGE_POLICY)}<script src="data:text/javascript;charset=utf-8,${percentEncode(PRELUDE)}"></script>`;
+
+export type FrameNews = Exclude<FromFrame, Reply>;
+
+/**
+ * A sandboxed frame for one load of one page. The sandbox lets a frame navigate
+ * itself, so it sits in a wrapper whose policy forbids that. It starts with only
+ * the prelude, and is sent the user's page once that policy is in force.
+ */
+export class PageFrame {
+  readonly element = document.createElement('iframe');
+  /** Settles when the prelude has answered, or the frame is closed. */
+  readonly started: Promise<void>;
+  onNews?: (news: FrameNews) => void;
+
+  private readonly inner: HTMLIFrameElement;
+  private readonly replies = new Replies();
+  private port?: MessagePort;
+  private markStarted?: () => void;
+
+  constructor(parent: Element) {
+    this.started = new Promise(resolve => (this.markStarted = resolve));
+    this.element.setAttribute('aria-hidden', 'true');
+    this.element.tabIndex = -1;
+    parent.append(this.element);
+
+    const wrapper = this.element.contentWindow!;
+    wrapper.document.write(WRAPPER);
+    wrapper.document.close();
+    wrapper.addEventListener('message', ({source, ports: [port]}) => {
+      if (port && !this.port && source === this.window) {
+        wrapper.document.head.insertAdjacentHTML(
+          'beforeend',
+          policyTag(NO_FRAMES),
+        );
+        this.port = port;
+        port.onmessage = ({data}) => this.receive(data);
+        this.markStarted?.();
+      }
+    });
+    this.inner = wrapper.document.createElement('iframe');
+    this.inner.setAttribute('sandbox', SANDBOX);
+    this.inner.srcdoc = BLANK_PAGE;
+    wrapper.document.body.append(this.inner);
+  }
+
+  get window() {
+    return this.inner.contentWindow;
+  }
+
+  bringToFront() {
+    this.element.className = 'front';
+    this.element.title = 'Page frame';
+    this.element.removeAttribute('aria-hidden');
+    this.element.removeAttribute('tabindex');
+    this.inner.title = 'Your page';
+  }
+
+  send(message: ToFrame) {
+    this.port?.postMessage(message);
+  }
+
+  /** False also if the frame is closed before it answers. */
+  async ask(question: FrameQuestion): Promise<boolean> {
+    return Boolean(
+      this.port && (await this.replies.ask(id => this.send({...question, id}))),
+    );
+  }
+
+  close() {
+    this.port?.close();
+    this.port = undefined;
+    this.onNews = undefined;
+    this.element.remove();
+    this.replies.abandon();
+    this.markStarted?.();
+  }
+
+  private receive(data: unknown) {
+    const {success, output} = v.safeParse(fromFrameSchema, data);
+    if (success && output.type === 'reply') {
+      this.replies.settle(output);
+    } else if (success && output.type !== 'reply') {
+      this.onNews?.(output);
+    }
+  }
+}
