@@ -1,9 +1,12 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {KeyRow, StatusStrip} from '../components/editor';
 import {SplitPanes} from '../components/layout';
 import {
   CodePane,
+  LowerPanel,
+  PagePane,
   SidePanel,
   TitleBar,
   useRoom,
@@ -11,6 +14,7 @@ import {
   WorkspaceSheets,
 } from '../components/workspace';
 import {saveDrafts} from '../stores/drafts';
+import {usePreviewSession} from '../stores/preview';
 import {
   useWorkspace,
   useWorkspaceState,
@@ -24,9 +28,11 @@ export default function EditorScreen({
 }: StackProps<'Editor'>) {
   const {projectId} = route.params;
   const {tablet, keyboardUp, cramped} = useRoom();
+  const inFront = useIsFocused();
   const workspace = useWorkspace(projectId, tablet ? 'both' : 'first');
   const project = useWorkspaceState(workspace, state => state.project);
   const view = useWorkspaceState(workspace, state => state.view);
+  const preview = usePreviewSession(project?.site ?? null);
 
   useEffect(() => navigation.addListener('blur', saveDrafts), [navigation]);
 
@@ -34,6 +40,7 @@ export default function EditorScreen({
     if (workspace.state.view === 'first') {
       workspace.setView('second');
     }
+    preview.run();
   }
 
   function listProblems() {
@@ -64,8 +71,15 @@ export default function EditorScreen({
                 onOpenTag={tag => navigation.navigate('Tag', {tag})}
               />
             }
-            second={null}
+            second={
+              <PagePane
+                workspace={workspace}
+                preview={preview}
+                inFront={inFront}
+              />
+            }
           />
+          {tablet && <LowerPanel workspace={workspace} preview={preview} />}
         </View>
       </View>
       {!cramped && view !== 'second' && (

@@ -1,4 +1,5 @@
 export * from './AddFileSheet';
+export * from './AssetSheet';
 export * from './FileTree';
 export * from './itemCommands';
 export type {ProjectProps} from './projectProps';

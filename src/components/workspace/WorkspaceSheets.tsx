@@ -4,6 +4,7 @@ import {Sheet} from '../common';
 import {EditingSheet} from '../editor/EditingSheet';
 import {
   AddFileSheet,
+  AssetSheet,
   FileTree,
   ProjectSearch,
   RenameDialog,
@@ -20,6 +21,7 @@ export function WorkspaceSheets({
 }: ProjectProps & {onVersions(fileId: string): void}) {
   const {workspace, project} = props;
   const sheet = useWorkspaceState(workspace, state => state.sheet);
+  const asset = useWorkspaceState(workspace, state => state.asset);
   const file = useWorkspaceState(workspace, state => state.current?.file);
   const onClose = workspace.closeSheet;
 
@@ -57,6 +59,7 @@ export function WorkspaceSheets({
           onClose={onClose}
         />
       )}
+      {asset && <AssetSheet key={asset.id} {...props} asset={asset} />}
     </>
   );
 }

@@ -1,4 +1,6 @@
 export * from './CodePane';
+export * from './LowerPanel';
+export * from './PagePane';
 export * from './SidePanel';
 export * from './TitleBar';
 export * from './useRoom';

@@ -1,0 +1,77 @@
+import Code from 'lucide-react-native/icons/code';
+import Plus from 'lucide-react-native/icons/plus';
+import {useMemo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {codeFor} from '../../domain/assets';
+import {baseNameOf} from '../../domain/fileNames';
+import type {FileInfo} from '../../domain/files';
+import {TYPE_TITLES} from '../../domain/fileTypes';
+import {describeSize} from '../../domain/wording';
+import {useWindowSize} from '../../native/keyboard';
+import {usePreviewSession} from '../../stores/preview';
+import {attempt} from '../../stores/toasts';
+import {insertAsset, viewerSite} from '../../stores/workspace/assets';
+import {useWorkspaceState} from '../../stores/workspace/useWorkspace';
+import {space, useTheme} from '../../theme';
+import {Button, Sheet, Surface, Text} from '../common';
+import {PreviewPane} from '../preview';
+import type {ProjectProps} from './projectProps';
+
+export function AssetSheet({
+  workspace,
+  asset,
+}: ProjectProps & {asset: FileInfo}) {
+  const {colors} = useTheme();
+  const height = useWindowSize().height * (asset.type === 'audio' ? 0.25 : 0.4);
+  const preview = usePreviewSession(
+    useMemo(() => viewerSite(asset, colors), [asset, colors]),
+  );
+  const target = useWorkspaceState(workspace, ({current}) =>
+    current && codeFor(asset, '', current.file.type) ? current.file : null,
+  );
+
+  return (
+    <Sheet
+      title={baseNameOf(asset.name)}
+      onClose={() => workspace.set({asset: null})}
+      footer={
+        <View style={styles.buttons}>
+          {asset.type === 'svg' && (
+            <Button
+              label="Edit code"
+              glyph={Code}
+              variant="secondary"
+              style={styles.button}
+              onPress={() => workspace.edit(asset)}
+            />
+          )}
+          {target && (
+            <Button
+              label={`Insert in ${baseNameOf(target.name)}`}
+              glyph={Plus}
+              style={styles.button}
+              onPress={() =>
+                attempt('Nothing was inserted.', () =>
+                  insertAsset(workspace, asset),
+                )
+              }
+            />
+          )}
+        </View>
+      }
+    >
+      <Surface radius="medium" style={[styles.viewer, {height}]}>
+        <PreviewPane session={preview} visible bar={false} />
+      </Surface>
+      <Text variant="small" tone="inkFaint" selectable>
+        {asset.name} · {TYPE_TITLES[asset.type]} · {describeSize(asset.size)}
+      </Text>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewer: {overflow: 'hidden'},
+  buttons: {flexDirection: 'row', gap: space.s},
+  button: {flexGrow: 1, flexShrink: 1},
+});

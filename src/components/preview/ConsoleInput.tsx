@@ -1,0 +1,77 @@
+import Ban from 'lucide-react-native/icons/ban';
+import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
+import CornerDownLeft from 'lucide-react-native/icons/corner-down-left';
+import {useState} from 'react';
+import {Platform, StyleSheet, TextInput} from 'react-native';
+import {space, TOUCH_TARGET, useTheme} from '../../theme';
+import {Bar, Icon, IconButton, LITERAL_TYPING, textStyle} from '../common';
+import type {SessionProps} from './props';
+
+export function ConsoleInput({session}: SessionProps) {
+  const theme = useTheme();
+  const [code, setCode] = useState('');
+  const [focused, setFocused] = useState(false);
+  const evaluate = () => {
+    if (code.trim()) {
+      session.evaluate(code);
+      setCode('');
+    }
+  };
+
+  return (
+    <Bar line="top" style={styles.bar}>
+      <Icon
+        glyph={ChevronsRight}
+        size={14}
+        tone={focused ? 'brand' : 'inkFaint'}
+      />
+      <TextInput
+        aria-label="Console input"
+        placeholder="Try some JavaScript"
+        placeholderTextColor={theme.colors.inkFaint}
+        cursorColor={theme.colors.brand}
+        keyboardAppearance={theme.dark ? 'dark' : 'light'}
+        // The usual keyboard on iOS curls quotation marks.
+        keyboardType={Platform.OS === 'ios' ? 'ascii-capable' : 'default'}
+        {...LITERAL_TYPING}
+        disableFullscreenUI
+        returnKeyType="go"
+        blurOnSubmit={false}
+        style={[textStyle(theme, 'code', 'ink'), styles.input]}
+        value={code}
+        onChangeText={setCode}
+        onSubmitEditing={evaluate}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+      />
+      {code ? (
+        <IconButton
+          label="Evaluate"
+          glyph={CornerDownLeft}
+          variant="selected"
+          onPress={evaluate}
+        />
+      ) : (
+        <IconButton
+          label="Clear console"
+          glyph={Ban}
+          variant="plain"
+          onPress={() => session.store.setState({entries: [], notes: []})}
+        />
+      )}
+    </Bar>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {paddingLeft: space.m, paddingRight: space.xs},
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: space.s,
+    // The prompt beside it shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

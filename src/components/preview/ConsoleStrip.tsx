@@ -1,0 +1,75 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Terminal from 'lucide-react-native/icons/terminal';
+import {useState} from 'react';
+import {Pressable, StyleSheet, View} from 'react-native';
+import {tally} from '../../stores/preview';
+import {space, useTheme} from '../../theme';
+import {Bar, Icon, Text} from '../common';
+import {ConsolePanel} from './ConsolePanel';
+import type {SessionProps} from './props';
+import {useConsoleEntries} from './useConsoleEntries';
+
+/** Goes under a preview, in the same column. */
+export function ConsoleStrip({
+  session,
+  onJump,
+  startOpen = false,
+}: SessionProps & {startOpen?: boolean}) {
+  const {colors} = useTheme();
+  const [open, setOpen] = useState(startOpen);
+  const entries = useConsoleEntries(session);
+  const summary = tally(entries);
+  const glimpse =
+    entries.find(({level}) => level === 'error') ?? entries[entries.length - 1];
+
+  return (
+    <View style={open && styles.open}>
+      <Pressable
+        role="button"
+        aria-label="Console"
+        aria-expanded={open}
+        accessibilityHint={summary?.text}
+        hitSlop={4}
+        onPress={() => setOpen(!open)}
+      >
+        {({pressed}) => (
+          <Bar
+            line="top"
+            style={[styles.bar, pressed && {backgroundColor: colors.pressed}]}
+          >
+            <Icon glyph={Terminal} size={14} tone="inkFaint" />
+            <Text variant="small" tone="inkSoft">
+              Console
+            </Text>
+            <Text
+              variant="small"
+              tone={glimpse?.level === 'error' ? 'bad' : 'inkFaint'}
+              numberOfLines={1}
+              style={styles.glimpse}
+            >
+              {!open && glimpse?.text.slice(0, 200)}
+            </Text>
+            {summary && (
+              <Text variant="small" tone={summary.tone}>
+                {summary.text}
+              </Text>
+            )}
+            <Icon
+              glyph={open ? ChevronDown : ChevronUp}
+              size={14}
+              tone="inkFaint"
+            />
+          </Bar>
+        )}
+      </Pressable>
+      {open && <ConsolePanel session={session} onJump={onJump} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  open: {height: 280, maxHeight: '65%'},
+  bar: {minHeight: 36, paddingHorizontal: space.m, gap: space.s},
+  glimpse: {flex: 1},
+});

@@ -1,0 +1,3 @@
+export * from './ConsolePanel';
+export * from './ConsoleStrip';
+export * from './PreviewPane';

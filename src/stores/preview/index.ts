@@ -1,0 +1,3 @@
+export * from './consoleLog';
+export type {PreviewSession} from './PreviewSession';
+export * from './usePreviewSession';
