@@ -1,5 +1,5 @@
-/** Tells a screen reader which button of a group is the current one. */
-export const chosenProps = (selected: boolean) => ({
-  accessibilityState: {selected},
-  'aria-pressed': selected,
-});
+import {Platform} from 'react-native';
+
+/** Marks the current button of a group: "pressed" in ARIA, "selected" on phones. */
+export const chosenProps = (chosen: boolean) =>
+  Platform.OS === 'web' ? {'aria-pressed': chosen} : {'aria-selected': chosen};
