@@ -1,13 +1,10 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Share from 'lucide-react-native/icons/share';
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../components/common';
 import {TopBar, useLayout} from '../components/layout';
-import {
-  TreeInputPanel,
-  type TreeInputHandle,
-} from '../components/tools/tree/TreeInputPanel';
+import {TreeInputPanel} from '../components/tools/tree/TreeInputPanel';
 import {TreeResult} from '../components/tools/tree/TreeResult';
 import {TYPE_TITLES} from '../domain/fileTypes';
 import {countOf} from '../domain/wording';
@@ -19,6 +16,7 @@ import {
   showTree,
   useTreeView,
 } from '../stores/tree';
+import {useTheme} from '../theme';
 import type {StackProps} from './routes';
 
 function TreeTopBar({onBack}: {onBack(): void}) {
@@ -45,9 +43,9 @@ export default function TreeViewerScreen({
 }: StackProps<'TreeViewer'>) {
   const {landscape, tablet} = useLayout();
   const beside = landscape || tablet;
-  const keyboardUp = useKeyboardUp();
-  const input = useRef<TreeInputHandle>(null);
-  const [searching, setSearching] = useState(false);
+  const cramped = useKeyboardUp() && !tablet;
+  const {colors} = useTheme();
+  const [focus, setFocus] = useState<'input' | 'search'>('input');
 
   useEffect(() => {
     showTree();
@@ -56,24 +54,25 @@ export default function TreeViewerScreen({
 
   return (
     <>
-      {(tablet || !keyboardUp) && <TreeTopBar onBack={navigation.goBack} />}
+      {!cramped && <TreeTopBar onBack={navigation.goBack} />}
       <View style={[styles.fill, beside && styles.across]}>
         <View
-          style={
-            beside ? styles.column : keyboardUp && searching && styles.away
-          }
+          style={[
+            beside ? styles.column : styles.strip,
+            !beside && cramped && focus === 'search' && styles.away,
+            {borderColor: colors.line},
+          ]}
         >
           <TreeInputPanel
-            ref={input}
             beside={beside}
-            onFocus={() => setSearching(false)}
+            cramped={cramped}
+            onFocus={() => setFocus('input')}
           />
         </View>
-        <View style={styles.fill}>
+        <View style={styles.result}>
           <TreeResult
-            onGoTo={offset => input.current?.placeCursor(offset)}
-            onSearch={() => setSearching(true)}
-            rowsOnly={keyboardUp && searching}
+            typingIn={cramped ? focus : undefined}
+            onSearch={() => setFocus('search')}
           />
         </View>
       </View>
@@ -84,6 +83,9 @@ export default function TreeViewerScreen({
 const styles = StyleSheet.create({
   fill: {flex: 1},
   across: {flexDirection: 'row'},
-  column: {width: '40%', minWidth: 290},
+  column: {width: '40%', minWidth: 290, borderRightWidth: 1},
+  // A long error scrolls before the rows run out of room.
+  strip: {flexShrink: 1},
+  result: {flex: 1, minHeight: '20%'},
   away: {display: 'none'},
 });

@@ -13,7 +13,7 @@ import {useTreeInput, useTreeView} from './state';
 
 // Half-typed text is always broken; an error after every key would be noise.
 const TYPING_PAUSE_MS = 300;
-const PERCENT_STEP = 10;
+const PROGRESS_EVERY_MS = 200;
 const NO_TREE = {
   percent: undefined,
   outline: undefined,
@@ -25,11 +25,13 @@ const NO_TREE = {
 };
 
 let typingTimer: ReturnType<typeof setTimeout> | undefined;
+let progressShownAt = 0;
 
 const reading = latestJob(done => {
-  if (useTreeView.getState().percent !== undefined) {
-    const steps = Math.floor((done * 100) / PERCENT_STEP);
-    useTreeView.setState({percent: steps * PERCENT_STEP});
+  const due = Math.abs(Date.now() - progressShownAt) >= PROGRESS_EVERY_MS;
+  if (due && useTreeView.getState().percent !== undefined) {
+    progressShownAt = Date.now();
+    useTreeView.setState({percent: done * 100});
   }
 });
 
@@ -52,6 +54,7 @@ export async function showTree() {
   stopWork();
   await reading.run(async (slices, publish) => {
     if (text.length > LONGEST_EDITABLE_INPUT) {
+      progressShownAt = Date.now();
       publish({...NO_TREE, percent: 0});
     }
     const {tree, error} = await readTree(text, mode, slices);

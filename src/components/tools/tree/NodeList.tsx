@@ -62,7 +62,7 @@ export function NodeList({outline}: {outline: Outline}) {
         keyExtractor={String}
         getItemLayout={treeRowLayout}
         initialNumToRender={14}
-        maxToRenderPerBatch={6}
+        maxToRenderPerBatch={4}
         updateCellsBatchingPeriod={16}
         windowSize={5}
         keyboardShouldPersistTaps="handled"

@@ -69,6 +69,6 @@ function Row({node, expanded, selected, pattern}: NodeRowProps) {
 export const NodeRow = memo(Row);
 
 const styles = StyleSheet.create({
-  label: {flexShrink: 1},
+  label: {flex: 1},
   count: {flexShrink: 0, marginLeft: 2},
 });

@@ -13,14 +13,15 @@ import {space} from '../../../theme';
 import {Button, EmptyState, Failure, ProgressBar, Text} from '../../common';
 import {NodeDetails} from './NodeDetails';
 import {NodeList} from './NodeList';
-import {TreeErrorBar} from './TreeErrorBar';
 import {TreeToolbar} from './TreeToolbar';
 
 function Reading() {
   const percent = useTreeView(state => state.percent ?? 100);
   return (
-    <View style={styles.reading}>
-      <Text tone="inkSoft">Reading the text…</Text>
+    <View style={styles.centre}>
+      <Text tone="inkSoft" style={styles.note}>
+        Reading the text…
+      </Text>
       <ProgressBar label="Reading the text" percent={percent} />
     </View>
   );
@@ -39,17 +40,16 @@ function NoTree() {
 }
 
 interface TreeResultProps {
-  /** Leaves out the error, when the keyboard has taken the room. */
-  rowsOnly: boolean;
-  onGoTo(offset: number): void;
+  /** The field that the keyboard is up for. Other bars give way to the rows. */
+  typingIn?: 'input' | 'search';
   /** The search field has taken the focus. */
   onSearch(): void;
 }
 
-export function TreeResult({rowsOnly, onGoTo, onSearch}: TreeResultProps) {
+export function TreeResult({typingIn, onSearch}: TreeResultProps) {
   // Deferred, so that React draws new rows in slices too.
   const outline = useDeferredValue(useTreeView(state => state.outline));
-  const error = useTreeView(state => state.error);
+  const broken = useTreeView(state => state.error && !state.outline);
   const failure = useTreeView(state => state.failure);
   const blank = useTreeInput(({text}) => isBlank(text));
   const long = useTreeInput(({text}) => text.length > LONGEST_EDITABLE_INPUT);
@@ -66,28 +66,30 @@ export function TreeResult({rowsOnly, onGoTo, onSearch}: TreeResultProps) {
       />
     );
   }
-  return (
-    <>
-      {error && !rowsOnly && (
-        <TreeErrorBar error={error} onGoTo={long ? undefined : onGoTo} />
-      )}
-      {outline ? (
-        <View style={styles.tree}>
-          <TreeToolbar onSearch={onSearch} />
-          <NodeList outline={outline} />
-          <NodeDetails />
-        </View>
-      ) : (
-        long && !error && <Reading />
-      )}
-    </>
-  );
+  if (outline) {
+    return (
+      <>
+        {typingIn !== 'input' && <TreeToolbar onSearch={onSearch} />}
+        <NodeList outline={outline} />
+        {!typingIn && <NodeDetails />}
+      </>
+    );
+  }
+  if (broken) {
+    return (
+      <View style={styles.centre}>
+        <Text tone="inkFaint" style={styles.note}>
+          The tree appears once the error is mended.
+        </Text>
+      </View>
+    );
+  }
+  return long && <Reading />;
 }
 
 const styles = StyleSheet.create({
-  // The error above it scrolls before the rows run out of room.
-  tree: {flex: 1, minHeight: '60%'},
-  reading: {
+  note: {textAlign: 'center'},
+  centre: {
     flex: 1,
     width: 220,
     alignSelf: 'center',
