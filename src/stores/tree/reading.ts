@@ -85,6 +85,14 @@ export async function setTreeText(offered: string, fileName?: string) {
   }
 }
 
+/** While long text is held outside the field, a stray key must not replace it. */
+export async function typeTreeText(typed: string) {
+  const held = useTreeInput.getState().text.length > LONGEST_EDITABLE_INPUT;
+  if (!held || typed.length > 1) {
+    await setTreeText(typed);
+  }
+}
+
 export function setTreeMode(mode: TreeMode) {
   useTreeInput.setState({mode});
   return showTree();

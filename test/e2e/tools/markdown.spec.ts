@@ -8,7 +8,7 @@ import {
   row,
   tap,
 } from '../support/app';
-import {code, expectCode, setCode, typeCode} from '../support/editor';
+import {code, expectCode, setCode, tapKeys, typeCode} from '../support/editor';
 import {createDocument, openTool, rendered, sharedBy} from '../support/tools';
 import {chooseFromMore, expectSaved, openFile} from '../support/workspace';
 
@@ -21,6 +21,10 @@ test('a document is written, previewed, kept, exported, renamed and deleted', as
   await expect(page.getByText('No documents yet')).toBeVisible();
   await createDocument(page, 'Notes');
   await expect(page.getByText('Nothing to show yet')).toBeVisible();
+  await typeCode(page, 'So ');
+  await tapKeys(page, 'Bold');
+  await typeCode(page, 'good');
+  await expect(rendered(page).locator('strong')).toHaveText('good');
   await setCode(page, text);
   await expect(rendered(page).getByRole('heading')).toHaveText('Café 🍰');
   await expect(rendered(page).getByRole('cell')).toHaveText(['1', '2']);

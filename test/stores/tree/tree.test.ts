@@ -13,6 +13,7 @@ import {
   setTreeText,
   shareTree,
   stepMatch,
+  typeTreeText,
   useTreeInput,
   useTreeView,
 } from '../../../src/stores/tree';
@@ -87,6 +88,14 @@ test('long text shows progress, and never lands on top of newer text', async () 
   await Promise.all([slow, setTreeText('["new"]')]);
   expect(rows()).toEqual(['root', '0: "new"']);
   expect(view()).toMatchObject({percent: undefined, error: undefined});
+});
+
+test('a stray key does not replace text that is too long to edit', async () => {
+  await setTreeText(`["${'x'.repeat(30_000)}"]`);
+  await typeTreeText('k');
+  expect(rows()).toHaveLength(2);
+  await typeTreeText('<p>pasted</p>');
+  expect(rows()).toEqual(['<p> pasted']);
 });
 
 test('an export holds the key typed just before it', async () => {

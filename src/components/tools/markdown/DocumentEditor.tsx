@@ -8,7 +8,13 @@ import {useUnsaved, type Draft} from '../../../stores/drafts';
 import {useEditorSession} from '../../../stores/editor';
 import {space} from '../../../theme';
 import {Bar, Button, IconButton, Notice} from '../../common';
-import {CodeEditor, EditActions, KeyRow, StatusStrip} from '../../editor';
+import {
+  CodeEditor,
+  EditActions,
+  KEEP_FOCUS,
+  KeyRow,
+  StatusStrip,
+} from '../../editor';
 import {
   SaveLabel,
   SplitPanes,
@@ -91,6 +97,7 @@ export function DocumentEditor({document, draft, onBack}: DocumentEditorProps) {
                   glyph={Play}
                   variant="tinted"
                   compact
+                  {...KEEP_FOCUS}
                   onPress={refresh}
                 />
               </Notice>

@@ -11,6 +11,7 @@ import {
   pasteTreeText,
   setTreeMode,
   setTreeText,
+  typeTreeText,
   useTreeInput,
   useTreeView,
 } from '../../../stores/tree';
@@ -92,7 +93,7 @@ export function TreeInputPanel({
             error={refusal}
             style={{height}}
             onFocus={onFocus}
-            onChangeText={typed => setTreeText(typed)}
+            onChangeText={typeTreeText}
           />
         </View>
         <View style={styles.controls}>
