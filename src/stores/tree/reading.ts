@@ -56,6 +56,8 @@ export async function showTree() {
     if (text.length > LONGEST_EDITABLE_INPUT) {
       progressShownAt = Date.now();
       publish({...NO_TREE, percent: 0});
+      // Taking the text in has already used up this slice.
+      await new Promise<void>(resolve => setTimeout(resolve, 0));
     }
     const {tree, error} = await readTree(text, mode, slices);
     publish({...NO_TREE, error, outline: tree && firstOutline(tree)});
