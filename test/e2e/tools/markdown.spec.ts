@@ -10,7 +10,10 @@ import {
 } from '../support/app';
 import {code, expectCode, setCode, tapKeys, typeCode} from '../support/editor';
 import {createDocument, openTool, rendered, sharedBy} from '../support/tools';
-import {chooseFromMore, expectSaved, openFile} from '../support/workspace';
+import {chooseFromMore, openFile} from '../support/workspace';
+
+const expectSaved = page =>
+  expect(page.getByText('Markdown · Saved')).toBeVisible();
 
 test('a document is written, previewed, kept, exported, renamed and deleted', async ({
   page,
