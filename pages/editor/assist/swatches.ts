@@ -69,10 +69,10 @@ function findSwatches({state, visibleRanges}: EditorView) {
   for (const range of visibleRanges) {
     const {tree, offset} = treeAround(state, range.from, range.to);
     const enter = ({name, from, to, node}: SyntaxNodeRef) => {
-      if (name === 'AttributeValue') {
+      if (name === 'Attribute') {
         // A style attribute's tree lies over the page's, so walking skips it.
         node
-          .enter(from + 1, 1)
+          .enter(to - 1, -1)
           ?.cursor()
           .iterate(enter);
       } else if (offset + from >= range.from && mayBeColour(node)) {

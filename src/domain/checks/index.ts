@@ -6,7 +6,7 @@ import {inspectJson} from './json';
 import {inspectReferences, type ProjectPlace} from './missingFiles';
 import {problemsOf, type Problem, type Report} from './report';
 
-export type {Fix, Problem, TextEdit} from './report';
+export type {Fix, Problem} from './report';
 
 const INSPECTORS: Partial<Record<FileType, (report: Report) => void>> = {
   html: inspectHtml,

@@ -44,7 +44,7 @@ function isJson(text: string): boolean {
 }
 
 /** JSON.parse often gives no position, so a second parser finds it. */
-function findFault(text: string): Fault {
+function findFault(text: string): Fault | undefined {
   const open: number[] = [];
   let fault: Fault | undefined;
   const enter = (offset: number) => {
@@ -72,8 +72,9 @@ function findFault(text: string): Fault {
     if (!fault && !(error instanceof RangeError)) {
       throw error;
     }
+    fault ??= {code: '<unknown ParseErrorCode>', from: 0, to: 1};
   }
-  return fault ?? {code: '<unknown ParseErrorCode>', from: 0, to: 1};
+  return fault;
 }
 
 function explainSymbol(report: Report, {from, to}: Fault): Problem {
@@ -172,10 +173,12 @@ function explain(report: Report, fault: Fault): Problem {
 export function inspectJson(report: Report) {
   const {text} = report;
   // A new, empty file is not a mistake yet.
-  if (trimBack(text, text.length) === 0 || isJson(text)) {
+  const isEmpty = trimBack(text, text.length) === 0;
+  // An engine's JSON.parse may refuse valid text for its depth alone.
+  const fault = !isEmpty && !isJson(text) && findFault(text);
+  if (!fault) {
     return;
   }
-  const fault = findFault(text);
   const {code, from, to} = fault;
   const odd =
     code === 'InvalidSymbol' ? text.slice(from, to).search(LOOK_ALIKE) : -1;

@@ -1,14 +1,9 @@
+import type {Splice} from '../references/splice';
 import {positionFinder} from './positions';
-
-export interface TextEdit {
-  from: number;
-  to: number;
-  insert: string;
-}
 
 export interface Fix {
   label: string;
-  edits: TextEdit[];
+  edits: Splice[];
 }
 
 export interface Problem {

@@ -4,8 +4,9 @@ import * as html from 'prettier/plugins/html';
 import * as markdown from 'prettier/plugins/markdown';
 import * as postcss from 'prettier/plugins/postcss';
 import {format} from 'prettier/standalone';
-import type {TextEdit} from '../../../../src/domain/checks';
+import type {Splice} from '../../../../src/domain/references/splice';
 import {describeError} from '../../../../src/domain/wording';
+import {difference} from '../../difference';
 import {followCursor} from './followCursor';
 
 const PARSERS = {
@@ -27,25 +28,7 @@ interface FormatInput {
 
 /** Null if there is nothing to change. */
 export type FormatOutcome =
-  {edit: TextEdit; cursor: number} | {error: string} | null;
-
-/** From the first line that differs to the last: many small edits would freeze the page. */
-function changedLines(before: string, after: string): TextEdit {
-  const shorter = Math.min(before.length, after.length);
-  let from = 0;
-  for (let at = 0; at < shorter && before[at] === after[at]; at++) {
-    from = before[at] === '\n' ? at + 1 : from;
-  }
-  let kept = 0;
-  for (let back = 1; back <= shorter - from; back++) {
-    if (before.at(-back) !== after.at(-back)) {
-      break;
-    }
-    kept = before.at(-back) === '\n' ? back : kept;
-  }
-  const insert = after.slice(from, after.length - kept);
-  return {from, to: before.length - kept, insert};
-}
+  {edit: Splice; cursor: number} | {error: string} | null;
 
 /** Prettier adds a position, a link and a picture of the code to its first sentence. */
 function describeFailure(error: unknown): string {
@@ -70,7 +53,8 @@ export async function formatText({
     return result === text
       ? null
       : {
-          edit: changedLines(text, result),
+          // Many small edits would freeze the page.
+          edit: difference(text, result),
           cursor: followCursor(text, result, cursor),
         };
   } catch (error) {
