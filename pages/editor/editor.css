@@ -22,8 +22,9 @@ body {
   padding: 8px 0 48px;
   caret-color: var(--brand);
 }
+/* With the gutter, this leaves a 390-wide phone 40 columns at the usual size. */
 .cm-editor .cm-line {
-  padding: 0 8px 0 2px;
+  padding: 0 2px;
 }
 .cm-editor .cm-line.hanging {
   padding-left: calc(2px + min(var(--hang), 30vw));
@@ -41,6 +42,15 @@ body {
   color: inherit;
 }
 
+/* The backdrop's rules would cross out the code, so it gets rules of its own. */
+[data-look='doodle'] .cm-editor {
+  background: var(--page);
+}
+[data-look='doodle'] .cm-editor .cm-line {
+  background-image: linear-gradient(to top, var(--pressed) 1px, transparent 0);
+  background-size: 100% var(--line-height);
+}
+
 /* Line numbers and the current line */
 
 .cm-editor .cm-scroller .cm-gutters {
@@ -56,8 +66,8 @@ body {
   box-shadow: 1px 0 var(--line);
 }
 .cm-editor .cm-lineNumbers .cm-gutterElement {
-  min-width: calc(3ch + 10px);
-  padding: 0 2px 0 8px;
+  min-width: calc(3ch + 8px);
+  padding: 0 2px 0 6px;
   font-size: max(0.9em, 10px);
 }
 .cm-editor .cm-activeLine,

@@ -29,6 +29,9 @@ import {statusOf, watchFocus} from './status';
 import {literalTyping, pressKey, typeText} from './typing';
 import './editor.css';
 
+// A screen that already has a file to show sends it sooner than this.
+const IDLE_MS = 300;
+
 const send = connectToApp<ToEditor, FromEditor>(receive);
 const requests = new Requests(send);
 const reports = new ChangeReports(send);
@@ -118,6 +121,7 @@ function prefer(changes: Partial<Preferences>) {
 
 function wear(theme: Theme) {
   applyTheme(theme);
+  document.fonts.load(`1em '${theme.fonts.code}'`);
   // CSS cannot thin a colour in the oldest web views that the app runs in.
   document.documentElement.style.setProperty(
     '--selection',
@@ -201,3 +205,4 @@ watchFocus(view, focused => send({type: 'focus', focused}));
 view.contentDOM.addEventListener('blur', () => reports.flush());
 document.fonts.addEventListener('loadingdone', () => view.requestMeasure());
 send({type: 'ready'});
+setTimeout(() => files.warmUp(), IDLE_MS);

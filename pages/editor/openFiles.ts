@@ -8,6 +8,7 @@ import {
 import {EditorView} from '@codemirror/view';
 import type {FileContent, ShownFile} from '../../src/protocol/editor';
 import {offsetOf} from './commands';
+import {holdPlace} from './cursor';
 import {languageOf} from './languages';
 
 interface OpenFile extends ShownFile {
@@ -102,7 +103,24 @@ export class OpenFiles {
       ? this.outdated(this.view.state, this.shown)
       : [];
     if (effects.length > 0) {
-      this.view.dispatch({effects});
+      this.view.dispatch({effects: [...effects, ...holdPlace(this.view)]});
+    }
+  }
+
+  /** Most of a first opening is compiling, which a page loaded ahead can do early. */
+  warmUp() {
+    if (this.files.size === 0) {
+      this.setContent({
+        fileId: '',
+        name: '',
+        fileType: 'html',
+        readOnly: false,
+        text: '<p id="a">\n  <style>a {top: 0}</style>\n  <script>a(0)</script>\n</p>',
+        epoch: 0,
+        cursor: {line: 1, column: 1},
+      });
+      this.show(null);
+      this.forgetOthers();
     }
   }
 

@@ -5,25 +5,27 @@ function spread({touches}: TouchEvent) {
 
 /** The app's own recogniser does not always see touches that land on a web view. */
 export function watchPinches(report: (scale: number, first: boolean) => void) {
-  let startingSpread = 0;
-  const passive = {passive: true};
-  document.addEventListener(
-    'touchstart',
-    event => {
-      startingSpread = spread(event);
-      if (startingSpread > 0) {
-        report(1, true);
+  let pinch: AbortController | undefined;
+
+  function start(first: TouchEvent) {
+    pinch?.abort();
+    const startingSpread = spread(first);
+    if (startingSpread === 0) {
+      return;
+    }
+    const move = (event: Event) => {
+      const scale = spread(event as TouchEvent) / startingSpread;
+      if (scale > 0) {
+        report(scale, false);
       }
-    },
-    passive,
-  );
-  document.addEventListener(
-    'touchmove',
-    event => {
-      if (startingSpread > 0 && event.touches.length > 1) {
-        report(spread(event) / startingSpread, false);
-      }
-    },
-    passive,
-  );
+    };
+    pinch = new AbortController();
+    // A line that is redrawn under a finger keeps its moves, which no longer bubble.
+    for (const {target} of Array.from(first.touches)) {
+      target.addEventListener('touchmove', move, {passive: true, signal: pinch.signal});
+    }
+    report(1, true);
+  }
+
+  document.addEventListener('touchstart', start, {passive: true});
 }

@@ -2,6 +2,7 @@ import Redo from 'lucide-react-native/icons/redo-2';
 import Search from 'lucide-react-native/icons/search';
 import Undo from 'lucide-react-native/icons/undo-2';
 import Wand from 'lucide-react-native/icons/wand-sparkles';
+import {StyleSheet, View} from 'react-native';
 import {useShallow} from 'zustand/react/shallow';
 import {useEditorState, type EditorSession} from '../../stores/editor';
 import {IconButton} from '../common';
@@ -29,13 +30,12 @@ export function EditActions({session, onFormat}: EditActionsProps) {
     }),
   );
   return (
-    <>
+    <View style={styles.row} {...KEEP_FOCUS}>
       <IconButton
         label="Undo"
         glyph={Undo}
         variant="plain"
         disabled={!undo}
-        {...KEEP_FOCUS}
         onPress={() => session.run('undo')}
       />
       <IconButton
@@ -43,7 +43,6 @@ export function EditActions({session, onFormat}: EditActionsProps) {
         glyph={Redo}
         variant="plain"
         disabled={!redo}
-        {...KEEP_FOCUS}
         onPress={() => session.run('redo')}
       />
       <IconButton
@@ -51,7 +50,6 @@ export function EditActions({session, onFormat}: EditActionsProps) {
         glyph={Wand}
         variant="plain"
         disabled={!format}
-        {...KEEP_FOCUS}
         onPress={() => (onFormat ? onFormat() : session.run('format'))}
       />
       <IconButton
@@ -60,9 +58,12 @@ export function EditActions({session, onFormat}: EditActionsProps) {
         variant={finding ? 'selected' : 'plain'}
         aria-expanded={finding}
         disabled={!find}
-        {...KEEP_FOCUS}
         onPress={() => session.run(finding ? 'closeFind' : 'find')}
       />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row'},
+});

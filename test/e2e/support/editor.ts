@@ -1,5 +1,5 @@
 import {expect} from '@playwright/test';
-import {button} from './app';
+import {dialog, field, tap} from './app';
 
 /** Screens further back in the stack keep their editors, hidden. */
 export const editorElement = page =>
@@ -60,7 +60,7 @@ export const keyRow = page => page.getByRole('toolbar', {name: 'Key row'});
 
 export async function tapKeys(page, ...names) {
   for (const name of names) {
-    await button(keyRow(page), name).tap();
+    await keyRow(page).getByLabel(name, {exact: true}).tap();
   }
 }
 
@@ -68,3 +68,20 @@ export const expectCursor = (page, line, column) =>
   expect(page.getByRole('button', {name: /^Ln \d/})).toHaveAccessibleName(
     new RegExp(`^Ln ${line}, Col ${column}\\b`),
   );
+
+/** From the sheet behind the status strip's Ln and Col. */
+export async function chooseEditing(page, name) {
+  await page.getByRole('button', {name: /^Ln \d/}).tap();
+  await tap(dialog(page), name);
+}
+
+export async function goToLine(page, line) {
+  await chooseEditing(page, 'Go to line');
+  await field(page, 'Line number').fill(String(line));
+  await tap(page, 'Go');
+}
+
+export const currentLine = page => editorFrame(page).locator('.cm-activeLine');
+
+export const currentNumber = page =>
+  editorFrame(page).locator('.cm-lineNumbers .cm-activeLineGutter');
