@@ -10,7 +10,7 @@ import type {
   FromEditor,
   ToEditor,
 } from '../../src/protocol/editor';
-import {Requests} from '../../src/protocol/requests';
+import {replyTo, Requests} from '../../src/protocol/requests';
 import {applyTheme} from '../common/applyTheme';
 import {connectToApp} from '../common/bridge';
 import {createAssist} from './assist';
@@ -33,7 +33,7 @@ import './editor.css';
 const IDLE_MS = 300;
 
 const send = connectToApp<ToEditor, FromEditor>(receive);
-const requests = new Requests(send);
+const requests = new Requests();
 const reports = new ChangeReports(send);
 const view = new EditorView({parent: document.body});
 
@@ -47,7 +47,7 @@ let query: FindQuery | null = null;
 let lastStatus = '';
 
 const loadPart = (name: EditorPart) =>
-  requests.ask(request => send({type: 'loadPart', request, name}));
+  requests.ask<string>(request => send({type: 'loadPart', request, name}));
 
 const assist = createAssist({
   loadPart,
@@ -62,9 +62,9 @@ const assist = createAssist({
 const commands = {...COMMANDS, find: openFind, showProblem: assist.showProblem};
 
 const format = () =>
-  assist.format(view, async text => {
-    await requests.ask(request => send({type: 'beforeFormat', request, text}));
-  });
+  assist.format(view, text =>
+    requests.ask(request => send({type: 'beforeFormat', request, text})),
+  );
 
 const numbers = numberedLines();
 const editing = [
@@ -177,9 +177,9 @@ function receive(message: ToEditor): unknown {
     case 'forget':
       return files.forgetOthers();
     case 'flush':
-      return requests.answer(message.request, () => reports.flush());
+      return replyTo(message, () => reports.flush()).then(send);
     case 'format':
-      return requests.answer(message.request, format);
+      return replyTo(message, format).then(send);
     case 'command':
       return commands[message.command](view);
     case 'typeText':

@@ -22,7 +22,10 @@ export function watchPinches(report: (scale: number, first: boolean) => void) {
     pinch = new AbortController();
     // A line that is redrawn under a finger keeps its moves, which no longer bubble.
     for (const {target} of Array.from(first.touches)) {
-      target.addEventListener('touchmove', move, {passive: true, signal: pinch.signal});
+      target.addEventListener('touchmove', move, {
+        passive: true,
+        signal: pinch.signal,
+      });
     }
     report(1, true);
   }

@@ -4,25 +4,23 @@ import {describeError} from '../domain/wording';
 export interface Reply {
   type: 'reply';
   request: string;
-  value?: string;
+  value?: unknown;
   error?: string;
 }
 
-type Answer = string | null | void;
-
-/** Pairs the questions that one side of a page's bridge asks with their replies. */
+/** Pairs the questions that one side of a message channel asks with their replies. */
 export class Requests {
   private readonly open = new Map<string, (reply: Partial<Reply>) => void>();
 
-  constructor(private readonly send: (reply: Reply) => void) {}
-
-  /** Gives the empty string for a reply that carries nothing. */
-  ask(post: (request: string) => void): Promise<string> {
+  ask<Value = void>(post: (request: string) => void): Promise<Value> {
     return new Promise((resolve, reject) => {
+      // Not a count, or a restarted page could take a late reply for its own.
       const request = newId();
-      this.open.set(request, ({value = '', error}) => {
+      this.open.set(request, ({value, error}) => {
         this.open.delete(request);
-        return error === undefined ? resolve(value) : reject(new Error(error));
+        return error === undefined
+          ? resolve(value as Value)
+          : reject(new Error(error));
       });
       post(request);
     });
@@ -36,12 +34,15 @@ export class Requests {
   abandon(error: string) {
     this.open.forEach(settle => settle({error}));
   }
+}
 
-  async answer(request: string, work: () => Answer | Promise<Answer>) {
-    try {
-      this.send({type: 'reply', request, value: (await work()) ?? undefined});
-    } catch (error) {
-      this.send({type: 'reply', request, error: describeError(error)});
-    }
+export async function replyTo(
+  {request}: {request: string},
+  work: () => unknown,
+): Promise<Reply> {
+  try {
+    return {type: 'reply', request, value: await work()};
+  } catch (error) {
+    return {type: 'reply', request, error: describeError(error)};
   }
 }

@@ -1,6 +1,6 @@
 import type {PageHandle} from '../../native/pageViewProps';
 import type {ToEditor} from '../../protocol/editor';
-import {Requests} from '../../protocol/requests';
+import {replyTo, Requests} from '../../protocol/requests';
 import type {PagePhase, SessionStore} from './state';
 
 const SLOW_LOAD_MS = 4000;
@@ -10,7 +10,7 @@ const RESTARTS_PER_MINUTE = 3;
 /** The line to the editor's page, which may be slow to start or die at any time. */
 export class EditorPage {
   readonly view: {current: PageHandle | null} = {current: null};
-  readonly requests = new Requests(reply => this.send(reply));
+  readonly requests = new Requests();
 
   private slowTimer?: ReturnType<typeof setTimeout>;
   private deaths: number[] = [];
@@ -29,7 +29,13 @@ export class EditorPage {
   }
 
   ask(type: 'flush' | 'format') {
-    return this.requests.ask(request => this.send({type, request}));
+    return this.requests.ask<string | null>(request =>
+      this.send({type, request}),
+    );
+  }
+
+  async answer(question: {request: string}, work: () => unknown) {
+    this.send(await replyTo(question, work));
   }
 
   /** Settles once the page has sent all that was typed, or has failed to. */

@@ -188,11 +188,9 @@ export class EditorSession {
       case 'matches':
         return store.setState({matches: message.matches});
       case 'loadPart':
-        return page.requests.answer(message.request, () =>
-          loadPart(message.name),
-        );
+        return page.answer(message, () => loadPart(message.name));
       case 'beforeFormat':
-        return page.requests.answer(message.request, async () => {
+        return page.answer(message, async () => {
           await this.formatOptions?.beforeApply?.(message.text);
         });
       case 'assist':

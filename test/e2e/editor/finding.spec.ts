@@ -1,13 +1,22 @@
 import {expect, test} from '@playwright/test';
 import {button, dialog, field, openApp, tap} from '../support/app';
-import {code, editorFrame, expectCode, expectCursor, pressKeys} from '../support/editor';
+import {
+  code,
+  editorFrame,
+  expectCode,
+  expectCursor,
+  pressKeys,
+} from '../support/editor';
 import {openFile, openProjectWith} from '../support/workspace';
 
 const PAGE = '<h1>Tea</h1>\n<p>tea, t.a\\n</p>\n<p>TEA</p>';
 
-const expectCount = (page, text) => expect(page.getByText(text, {exact: true})).toBeVisible();
+const expectCount = (page, text) =>
+  expect(page.getByText(text, {exact: true})).toBeVisible();
 
-test('Find counts and steps through matches, and Replace all is one undo step', async ({page}) => {
+test('Find counts and steps through matches, and Replace all is one undo step', async ({
+  page,
+}) => {
   await openApp(page);
   await openProjectWith(page, {'index.html': PAGE, 'style.css': '.tea {}'});
   await tap(page, 'Find');
@@ -50,7 +59,12 @@ test('a hardware keyboard has the usual shortcuts', async ({page}) => {
   await openApp(page);
   await openProjectWith(page, {'script.js': 'brew( );\npour( );'});
   await expect(code(page)).toContainText('brew');
-  await pressKeys(page, 'Alt+ArrowDown', 'Shift+Alt+ArrowDown', 'ControlOrMeta+/');
+  await pressKeys(
+    page,
+    'Alt+ArrowDown',
+    'Shift+Alt+ArrowDown',
+    'ControlOrMeta+/',
+  );
   await expectCode(page, 'pour( );\nbrew( );\n// brew( );');
   await pressKeys(page, 'Shift+Alt+F');
   await expectCode(page, 'pour();\nbrew();\n// brew( );\n');
@@ -61,29 +75,48 @@ test('a hardware keyboard has the usual shortcuts', async ({page}) => {
   await expectCursor(page, 2, 1);
   await expect(code(page)).toBeFocused();
 
-  await pressKeys(page, 'Shift+ArrowRight', 'Shift+ArrowRight', 'ControlOrMeta+f');
+  await pressKeys(
+    page,
+    'Shift+ArrowRight',
+    'Shift+ArrowRight',
+    'ControlOrMeta+f',
+  );
   await expect(field(page, 'Find text')).toHaveValue('br');
   await expect(field(page, 'Find text')).toBeFocused();
-  await page.keyboard.press('Escape');
+  await expectCount(page, '1 of 2');
+  await pressKeys(page, 'F3');
+  await expectCount(page, '2 of 2');
+  await field(page, 'Find text').press('Escape');
   await expect(field(page, 'Find text')).toBeHidden();
   await expect(code(page)).toBeFocused();
 
   await pressKeys(page, 'Alt+z');
   await expect(code(page)).toHaveCSS('white-space', 'pre');
   await pressKeys(page, 'ControlOrMeta+Enter');
-  await expect(button(page, 'Preview view')).toHaveAttribute('aria-pressed', 'true');
+  await expect(button(page, 'Preview view')).toHaveAttribute(
+    'aria-pressed',
+    'true',
+  );
 });
 
-test('the status strip counts problems, and their list jumps to each', async ({page}) => {
+test('the status strip counts problems, and their list jumps to each', async ({
+  page,
+}) => {
   await openApp(page);
   await openProjectWith(page, {
     'index.html': `<div><span></div>${'\n'.repeat(99)}  <div><b></div>`,
     'style.css': 'p {}',
   });
   await tap(page, '2 problems');
-  await dialog(page).getByRole('button', {name: /Line 100/}).tap();
-  await expect(page.getByRole('button', {name: /^Ln 100, Col \d+ HTML/})).toBeVisible();
-  await expect(editorFrame(page).getByRole('region', {name: 'Problem'})).toContainText('<b>');
+  await dialog(page)
+    .getByRole('button', {name: /Line 100/})
+    .tap();
+  await expect(
+    page.getByRole('button', {name: /^Ln 100, Col \d+ HTML/}),
+  ).toBeVisible();
+  await expect(
+    editorFrame(page).getByRole('region', {name: 'Problem'}),
+  ).toContainText('<b>');
 
   await openFile(page, 'style.css');
   await expect(button(page, 'No problems')).toBeVisible();

@@ -1,14 +1,29 @@
 import {expect, test} from '@playwright/test';
 import {button, longPress, openApp, tap} from '../support/app';
-import {code, currentLine, expectCode, expectCursor, keyRow, setCode, tapKeys} from '../support/editor';
+import {
+  code,
+  currentLine,
+  expectCode,
+  expectCursor,
+  keyRow,
+  setCode,
+  tapKeys,
+} from '../support/editor';
 import {openFile, openProjectWith} from '../support/workspace';
 
 const expectFirstKeys = (page, ...symbols) =>
-  expect.poll(async () => (await keyRow(page).getByRole('button').allInnerTexts()).slice(1, 3)).toEqual(symbols);
+  expect
+    .poll(async () =>
+      (await keyRow(page).getByRole('button').allInnerTexts()).slice(1, 3),
+    )
+    .toEqual(symbols);
 
 /** Letters and spaces come from the system's keyboard, and all else from the row. */
 async function thumb(page, text) {
-  const cursor = () => code(page).evaluate(content => content.cmTile.root.view.state.selection.main.head);
+  const cursor = () =>
+    code(page).evaluate(
+      content => content.cmTile.root.view.state.selection.main.head,
+    );
   for (const [run] of text.matchAll(/[a-z ]+|./gi)) {
     if (/[a-z ]/i.test(run)) {
       await page.keyboard.type(run);
@@ -36,10 +51,15 @@ test('a page can be written without the symbol pages', async ({page}) => {
   await thumb(page, '<style>');
   await expectFirstKeys(page, '{', '}');
   await thumb(page, 'a{color:red;}');
-  await expectCode(page, '<h1>Tea</h1><ul><li><a href="a.html">Go</a></li></ul><style>a{color:red;}</style>');
+  await expectCode(
+    page,
+    '<h1>Tea</h1><ul><li><a href="a.html">Go</a></li></ul><style>a{color:red;}</style>',
+  );
 });
 
-test('the keys move, select and edit without taking the focus', async ({page}) => {
+test('the keys move, select and edit without taking the focus', async ({
+  page,
+}) => {
   await openApp(page);
   await openProjectWith(page, {'script.js': 'js', 'notes.md': 'Tea'});
   await openFile(page, 'script.js');
@@ -51,7 +71,14 @@ test('the keys move, select and edit without taking the focus', async ({page}) =
   await longPress(page, button(keyRow(page), 'Left'));
   await expectCursor(page, 1, 1);
 
-  await tapKeys(page, 'Tab', 'Duplicate line', 'Outdent', 'Toggle comment', 'Move line down');
+  await tapKeys(
+    page,
+    'Tab',
+    'Duplicate line',
+    'Outdent',
+    'Toggle comment',
+    'Move line down',
+  );
   await expectCode(page, '  a();\nb();\n// a();');
   await tapKeys(page, 'Move line up', 'Delete line', 'Select all', '{');
   await expectCode(page, '{  a();\nb();}');
@@ -72,7 +99,9 @@ test('the keys move, select and edit without taking the focus', async ({page}) =
   await expect(keyRow(page)).toBeHidden();
 });
 
-test('the cursor and the key row stay in sight as the keyboard opens and the phone turns', async ({page}) => {
+test('the cursor and the key row stay in sight as the keyboard opens and the phone turns', async ({
+  page,
+}) => {
   const lines = Array.from({length: 120}, (_, index) => `Line ${index + 1}`);
   await openApp(page);
   await openProjectWith(page, {'index.html': lines.join('\n')});
@@ -84,7 +113,10 @@ test('the cursor and the key row stay in sight as the keyboard opens and the pho
   await code(page).getByText('Line 80').tap();
 
   // A keyboard takes about 330 from a phone that is upright, and 180 from one on its side.
-  for (const size of [{width: 390, height: 510}, {width: 844, height: 210}]) {
+  for (const size of [
+    {width: 390, height: 510},
+    {width: 844, height: 210},
+  ]) {
     await page.setViewportSize(size);
     await expect(keyRow(page)).toBeInViewport({ratio: 1});
     await expect(currentLine(page)).toHaveText('Line 80');

@@ -1,29 +1,49 @@
 import {expect, test} from '@playwright/test';
 import {field, openApp, row, tap} from '../support/app';
-import {chooseEditing, code, currentLine, currentNumber, editorElement, editorFrame, expectCursor, goToLine, pressKeys} from '../support/editor';
+import {
+  chooseEditing,
+  code,
+  currentLine,
+  currentNumber,
+  editorElement,
+  editorFrame,
+  expectCursor,
+  goToLine,
+  pressKeys,
+} from '../support/editor';
 import {openFile, openProjectWith} from '../support/workspace';
 
 const LONG = 'and so on '.repeat(8);
 
 /** Each line names its own number, and every fifth one wraps. */
 const numbered = count =>
-  Array.from({length: count}, (_, index) => `<p>${index + 1} ${index % 5 ? '' : LONG}</p>`).join('\n');
+  Array.from(
+    {length: count},
+    (_, index) => `<p>${index + 1} ${index % 5 ? '' : LONG}</p>`,
+  ).join('\n');
 
 const number = (page, line) =>
-  editorFrame(page).locator('.cm-lineNumbers').getByText(String(line), {exact: true});
+  editorFrame(page)
+    .locator('.cm-lineNumbers')
+    .getByText(String(line), {exact: true});
 
 /** The drawn lines whose own number is not level with them, or is cut short. */
 const misnumbered = page =>
   code(page).evaluate(content => {
-    const cells = [...content.parentNode.querySelectorAll('.cm-lineNumbers > *')];
+    const cells = [
+      ...content.parentNode.querySelectorAll('.cm-lineNumbers > *'),
+    ];
     return [...content.querySelectorAll('.cm-line')].flatMap(line => {
       const {top, bottom, height} = line.getBoundingClientRect();
       const [own] = line.textContent.match(/\d+/);
       const cell = cells.findLast(({textContent}) => textContent === own);
       const box = cell?.getBoundingClientRect();
-      const level = box && Math.abs(box.top - top) < 1 && Math.abs(box.height - height) < 1;
+      const level =
+        box && Math.abs(box.top - top) < 1 && Math.abs(box.height - height) < 1;
       const inSight = bottom > 0 && top < window.innerHeight;
-      return inSight && (!level || cell.scrollWidth > cell.clientWidth) ? own : [];
+      return inSight && (!level || cell.scrollWidth > cell.clientWidth)
+        ? own
+        : [];
     });
   });
 
@@ -40,7 +60,11 @@ async function pinch(page, scale) {
   const fingers = (type, ...spreads) =>
     touch.send('Input.dispatchTouchEvent', {
       type,
-      touchPoints: spreads.map((spread, id) => ({id, x: x + width / 2 + spread * 50, y: y + height / 2})),
+      touchPoints: spreads.map((spread, id) => ({
+        id,
+        x: x + width / 2 + spread * 50,
+        y: y + height / 2,
+      })),
     });
   await fingers('touchStart', -1, 1);
   for (const spread of [(1 + scale) / 2, scale]) {
@@ -49,9 +73,14 @@ async function pinch(page, scale) {
   await fingers('touchEnd');
 }
 
-test('numbers and the current line stay right past 10,000 wrapped lines, at every size', async ({page}) => {
+test('numbers and the current line stay right past 10,000 wrapped lines, at every size', async ({
+  page,
+}) => {
   await openApp(page);
-  await openProjectWith(page, {'index.html': numbered(12_000), 'style.css': 'p {}'});
+  await openProjectWith(page, {
+    'index.html': numbered(12_000),
+    'style.css': 'p {}',
+  });
   await expectOnLine(page, 1);
   await goToLine(page, '10,501');
   await expectOnLine(page, 10_501);
@@ -76,7 +105,9 @@ test('numbers and the current line stay right past 10,000 wrapped lines, at ever
   await expectOnLine(page, 10_499);
   await number(page, 10_503).tap();
   await expectOnLine(page, 10_503);
-  expect(await code(page).evaluate(() => String(document.getSelection()))).toBe('<p>10503 </p>');
+  expect(await code(page).evaluate(() => String(document.getSelection()))).toBe(
+    '<p>10503 </p>',
+  );
 
   await tap(page, 'Back');
   await row(page, 'Site').tap();
@@ -89,10 +120,13 @@ test('numbers and the current line stay right past 10,000 wrapped lines, at ever
   await expectOnLine(page, 12_000);
 });
 
-test('a fold keeps the numbers right, and outlasts a tab switch', async ({page}) => {
+test('a fold keeps the numbers right, and outlasts a tab switch', async ({
+  page,
+}) => {
   await openApp(page);
   await openProjectWith(page, {
-    'index.html': '<p>1 </p>\n<p>2 </p><p>\n  <b>3</b>\n  <b>4</b>\n</p>\n<p>6 </p>',
+    'index.html':
+      '<p>1 </p>\n<p>2 </p><p>\n  <b>3</b>\n  <b>4</b>\n</p>\n<p>6 </p>',
     'style.css': 'p {}',
   });
   await editorFrame(page).getByTitle('Fold', {exact: true}).tap();
@@ -113,15 +147,22 @@ test('a fold keeps the numbers right, and outlasts a tab switch', async ({page})
   await expect(currentLine(page)).toHaveText('<b>3</b>');
 });
 
-test('a wrapped line hangs under its indentation, until word wrap is turned off', async ({page}) => {
+test('a wrapped line hangs under its indentation, until word wrap is turned off', async ({
+  page,
+}) => {
   await openApp(page);
   await openProjectWith(page, {'index.html': `    <b>${LONG}</b>`});
   const rowStarts = () =>
     currentLine(page).evaluate(line => {
       const range = document.createRange();
       range.selectNodeContents(line);
-      range.setStart(document.createTreeWalker(line, NodeFilter.SHOW_TEXT).nextNode(), 4);
-      const rows = Map.groupBy(range.getClientRects(), ({top}) => Math.round(top));
+      range.setStart(
+        document.createTreeWalker(line, NodeFilter.SHOW_TEXT).nextNode(),
+        4,
+      );
+      const rows = Map.groupBy(range.getClientRects(), ({top}) =>
+        Math.round(top),
+      );
       return [...rows.values()].map(([{left}]) => Math.round(left));
     });
   await expect.poll(async () => (await rowStarts()).length).toBe(3);
@@ -130,6 +171,8 @@ test('a wrapped line hangs under its indentation, until word wrap is turned off'
   await chooseEditing(page, 'Turn word wrap off');
   await expect.poll(rowStarts).toHaveLength(1);
   await pressKeys(page, 'End');
-  await expect(code(page).getByText('b', {exact: true}).last()).toBeInViewport();
+  await expect(
+    code(page).getByText('b', {exact: true}).last(),
+  ).toBeInViewport();
   await expect(currentNumber(page)).toBeInViewport();
 });

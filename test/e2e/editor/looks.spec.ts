@@ -1,30 +1,61 @@
 import {expect, test} from '@playwright/test';
 import {PALETTES} from '../../../src/theme/palettes';
 import {button, openApp, openTab, row, tap} from '../support/app';
-import {code, codeText, currentLine, editorFrame, focusCode, goToLine, keyRow, pasteCode, pressKeys, typeCode} from '../support/editor';
+import {
+  code,
+  codeText,
+  currentLine,
+  editorFrame,
+  focusCode,
+  goToLine,
+  keyRow,
+  pasteCode,
+  pressKeys,
+  typeCode,
+} from '../support/editor';
 import {chooseFromMore, openProjectWith} from '../support/workspace';
 
-const rgb = hex => `rgb(${hex.match(/\w\w/g).map(pair => parseInt(pair, 16)).join(', ')})`;
+const rgb = hex =>
+  `rgb(${hex
+    .match(/\w\w/g)
+    .map(pair => parseInt(pair, 16))
+    .join(', ')})`;
 
 const expectColour = (scope, text, colour) =>
-  expect(scope.getByText(text, {exact: true}).last()).toHaveCSS('color', rgb(colour));
+  expect(scope.getByText(text, {exact: true}).last()).toHaveCSS(
+    'color',
+    rgb(colour),
+  );
 
 const SAMPLES = {
-  'index.html': ['<p id="a">x</p><script>let n = 7</script>', {id: 'attribute', let: 'keyword'}],
+  'index.html': [
+    '<p id="a">x</p><script>let n = 7</script>',
+    {id: 'attribute', let: 'keyword'},
+  ],
   'a.css': ['p { top: 0 } /* c */', {top: 'attribute', '/* c */': 'comment'}],
   'a.js': ['brew("tea")', {brew: 'callable', '"tea"': 'string'}],
   'a.json': ['{"cups": 2}', {'"cups"': 'attribute', 2: 'number'}],
-  'a.php': ['<b><?php echo "hi"; ?></b>', {b: 'keyword', echo: 'keyword', '"hi"': 'string'}],
+  'a.php': [
+    '<b><?php echo "hi"; ?></b>',
+    {b: 'keyword', echo: 'keyword', '"hi"': 'string'},
+  ],
   'a.md': ['# Tea\n```js\nlet cups = 3\n```', {Tea: 'keyword', 3: 'number'}],
   'a.xml': ['plain words', {'plain words': 'ink'}],
 };
 
-test('every language is coloured, and PHP and Markdown load only when opened', async ({page}) => {
+test('every language is coloured, and PHP and Markdown load only when opened', async ({
+  page,
+}) => {
   const parts = [];
-  page.on('request', request => parts.push(...(request.url().match(/editor-(php|md)/g) ?? [])));
+  page.on('request', request =>
+    parts.push(...(request.url().match(/editor-(php|md)/g) ?? [])),
+  );
   await openApp(page);
   const samples = Object.entries(SAMPLES);
-  await openProjectWith(page, Object.fromEntries(samples.map(([name, [text]]) => [name, text])));
+  await openProjectWith(
+    page,
+    Object.fromEntries(samples.map(([name, [text]]) => [name, text])),
+  );
   await expect(code(page)).toContainText('let');
   expect(parts).toEqual([]);
 
@@ -62,11 +93,15 @@ test('an open editor follows the theme, down to its cursor', async ({page}) => {
   await expect(cursor).toHaveCSS('width', /^8\.\d+px/);
 });
 
-test('a file over 1 MB is read-only with a warning, and coloured wherever one jumps', async ({page}) => {
+test('a file over 1 MB is read-only with a warning, and coloured wherever one jumps', async ({
+  page,
+}) => {
   const text = 'const cups = brew("tea", 2);\n'.repeat(40_000);
   await openApp(page);
   await openProjectWith(page, {'script.js': text});
-  await expect(page.getByText('larger than 1 MB, so it is read-only')).toBeVisible();
+  await expect(
+    page.getByText('larger than 1 MB, so it is read-only'),
+  ).toBeVisible();
   await goToLine(page, 30_000);
   await expect(page.getByText('Ln 30000, Col 1')).toBeVisible();
   await expectColour(currentLine(page), 'const', PALETTES.dark.keyword);

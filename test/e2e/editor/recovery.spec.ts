@@ -1,6 +1,15 @@
 import {expect, test} from '@playwright/test';
 import {field, openApp, row, tap} from '../support/app';
-import {code, codeText, editorElement, editorFrame, expectCode, expectCursor, pressKeys, typeCode} from '../support/editor';
+import {
+  code,
+  codeText,
+  editorElement,
+  editorFrame,
+  expectCode,
+  expectCursor,
+  pressKeys,
+  typeCode,
+} from '../support/editor';
 import {expectSaved, openFile, openProjectWith} from '../support/workspace';
 
 const plainInput = page => field(page, 'Plain text of index.html');
@@ -14,7 +23,9 @@ const killPage = page =>
       }),
   );
 
-test('a page that never starts leaves the file alone, and a plain input edits it', async ({page}) => {
+test('a page that never starts leaves the file alone, and a plain input edits it', async ({
+  page,
+}) => {
   await openApp(page);
   await openProjectWith(page, {'index.html': '<p>keep</p>'});
   await page.addInitScript(() => {
@@ -27,7 +38,10 @@ test('a page that never starts leaves the file alone, and a plain input edits it
   await expectSaved(page);
   await page.evaluate(() => {
     for (const value of ['hidden', 'visible']) {
-      Object.defineProperty(document, 'visibilityState', {value, configurable: true});
+      Object.defineProperty(document, 'visibilityState', {
+        value,
+        configurable: true,
+      });
       document.dispatchEvent(new Event('visibilitychange'));
     }
   });
@@ -47,7 +61,9 @@ test('a page that never starts leaves the file alone, and a plain input edits it
   await expect(plainInput(page)).toBeHidden();
 });
 
-test('a page that dies comes back with its text, cursor, theme and font size', async ({page}) => {
+test('a page that dies comes back with its text, cursor, theme and font size', async ({
+  page,
+}) => {
   const large = 'p { color: red; }\n'.repeat(5000);
   await page.emulateMedia({colorScheme: 'light'});
   await openApp(page);
@@ -58,7 +74,10 @@ test('a page that dies comes back with its text, cursor, theme and font size', a
 
   await expectCode(page, '<p>late</p>');
   await expect(code(page)).toHaveCSS('font-size', '16px');
-  await expect(editorFrame(page).locator('html')).toHaveAttribute('data-look', 'light');
+  await expect(editorFrame(page).locator('html')).toHaveAttribute(
+    'data-look',
+    'light',
+  );
   await expectCursor(page, 1, 8);
   await expect(code(page)).toBeFocused();
   await page.keyboard.type('r');
@@ -68,5 +87,7 @@ test('a page that dies comes back with its text, cursor, theme and font size', a
   await expect(code(page)).toContainText('color');
   await typeCode(page, 'b,');
   await killPage(page);
-  await expect.poll(async () => (await codeText(page)) === `b,${large}`).toBe(true);
+  await expect
+    .poll(async () => (await codeText(page)) === `b,${large}`)
+    .toBe(true);
 });

@@ -2,15 +2,29 @@ import {expect, test} from '@playwright/test';
 import fc from 'fast-check';
 import {propertyRuns} from '../../support/property';
 import {button, openApp, openTab, row, tap} from '../support/app';
-import {code, codeText, editorFrame, expectCode, focusCode, pasteCode, pressKeys, setCode, typeCode} from '../support/editor';
+import {
+  code,
+  codeText,
+  editorFrame,
+  expectCode,
+  focusCode,
+  pasteCode,
+  setCode,
+  typeCode,
+} from '../support/editor';
 import {expectSaved, openFile, openProjectWith} from '../support/workspace';
 
 test.beforeEach(async ({page}) => {
   await openApp(page);
-  await openProjectWith(page, {'index.html': '', 'script.js': 'if (a) {\n  b();\n}\n'});
+  await openProjectWith(page, {
+    'index.html': '',
+    'script.js': 'if (a) {\n  b();\n}\n',
+  });
 });
 
-test('tags and brackets close, match and indent, as the settings say', async ({page}) => {
+test('tags and brackets close, match and indent, as the settings say', async ({
+  page,
+}) => {
   await typeCode(page, '<ul>\n<li>Tea</li>\n<li>');
   await expectCode(page, '<ul>\n  <li>Tea</li>\n  <li></li>\n</ul>');
 
@@ -19,7 +33,10 @@ test('tags and brackets close, match and indent, as the settings say', async ({p
   await setCode(page, '');
   await typeCode(page, 'if (a) {\nb([1]');
   await expectCode(page, 'if (a) {\n  b([1])\n}');
-  await expect(code(page).locator('.cm-matchingBracket')).toHaveText(['[', ']']);
+  await expect(code(page).locator('.cm-matchingBracket')).toHaveText([
+    '[',
+    ']',
+  ]);
 
   await tap(page, 'Back');
   await openTab(page, 'Settings');
@@ -34,7 +51,9 @@ test('tags and brackets close, match and indent, as the settings say', async ({p
   await expectCode(page, '<p>\n    ("');
 });
 
-test('the keyboard cannot correct, capitalise or curl what is typed', async ({page}) => {
+test('the keyboard cannot correct, capitalise or curl what is typed', async ({
+  page,
+}) => {
   await expect(code(page)).toHaveAttribute('autocorrect', 'off');
   await expect(code(page)).toHaveAttribute('autocapitalize', 'off');
   await expect(code(page)).toHaveAttribute('spellcheck', 'false');
@@ -55,7 +74,11 @@ test('a word composed with a long pause arrives once', async ({page}) => {
   const keyboard = await page.context().newCDPSession(page);
   async function compose(...steps) {
     for (const text of steps) {
-      await keyboard.send('Input.imeSetComposition', {text, selectionStart: text.length, selectionEnd: text.length});
+      await keyboard.send('Input.imeSetComposition', {
+        text,
+        selectionStart: text.length,
+        selectionEnd: text.length,
+      });
     }
   }
   await compose('h', 'he');
@@ -67,7 +90,9 @@ test('a word composed with a long pause arrives once', async ({page}) => {
   await expectCode(page, '<div>header');
 });
 
-test('undoing everything restores the original, however much was done', async ({page}) => {
+test('undoing everything restores the original, however much was done', async ({
+  page,
+}) => {
   await typeCode(page, 'Mine');
   await openFile(page, 'script.js');
   await expect(code(page)).toContainText('if');
@@ -77,11 +102,16 @@ test('undoing everything restores the original, however much was done', async ({
   // Sent inside the page, since hundreds of real presses would be slow.
   const pressAll = keys =>
     code(page).evaluate((content, all) => {
-      all.forEach(key => content.dispatchEvent(new KeyboardEvent('keydown', key)));
+      all.forEach(key =>
+        content.dispatchEvent(new KeyboardEvent('keydown', key)),
+      );
     }, keys);
-  const modifier = process.platform === 'darwin' ? {metaKey: true} : {ctrlKey: true};
+  const modifier =
+    process.platform === 'darwin' ? {metaKey: true} : {ctrlKey: true};
   const edits = fc.constantFrom(
-    ...['Enter', 'Tab', 'Backspace', 'Delete', 'ArrowLeft', 'ArrowRight'].map(key => ({key})),
+    ...['Enter', 'Tab', 'Backspace', 'Delete', 'ArrowLeft', 'ArrowRight'].map(
+      key => ({key}),
+    ),
     {key: 'ArrowUp', altKey: true},
     {key: 'ArrowDown', altKey: true, shiftKey: true},
     {key: '/', ...modifier},
@@ -103,6 +133,8 @@ test('undoing everything restores the original, however much was done', async ({
   await openFile(page, 'script.js');
   await tap(page, 'Redo');
   await focusCode(page);
-  await pressAll(Array(230).fill({key: 'Z', keyCode: 90, shiftKey: true, ...modifier}));
+  await pressAll(
+    Array(230).fill({key: 'Z', keyCode: 90, shiftKey: true, ...modifier}),
+  );
   await expectCode(page, edited);
 });
