@@ -9,6 +9,7 @@ import {EditorView} from '@codemirror/view';
 import type {FileContent, ShownFile} from '../../src/protocol/editor';
 import {offsetOf} from './commands';
 import {holdPlace} from './cursor';
+import {difference} from './difference';
 import {languageOf} from './languages';
 
 interface OpenFile extends ShownFile {
@@ -28,27 +29,6 @@ export interface Features {
 const preferenceSlot = new Compartment();
 const languageSlot = new Compartment();
 const fileSlot = new Compartment();
-
-/** One change that spares the common start and end, and so most cursors and folds. */
-function difference(before: string, after: string) {
-  const shorter = Math.min(before.length, after.length);
-  let from = 0;
-  while (from < shorter && before[from] === after[from]) {
-    from++;
-  }
-  let kept = 0;
-  while (
-    kept < shorter - from &&
-    before.at(-1 - kept) === after.at(-1 - kept)
-  ) {
-    kept++;
-  }
-  return {
-    from,
-    to: before.length - kept,
-    insert: after.slice(from, after.length - kept),
-  };
-}
 
 const withText = (state: EditorState, text: string) =>
   state.update({

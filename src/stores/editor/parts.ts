@@ -1,5 +1,6 @@
 import {describeError} from '../../domain/wording';
 import type {EditorPart} from '../../protocol/editor';
+import {ASSIST_PARTS} from '../assist/parts';
 import {showToast} from '../toasts';
 
 type Source = () => Promise<{default: string}>;
@@ -7,10 +8,7 @@ type Source = () => Promise<{default: string}>;
 const PARTS: Record<EditorPart, Source> = {
   php: () => import('../../assets/generated/pages/editor-php'),
   md: () => import('../../assets/generated/pages/editor-md'),
-  checks: () => import('../../assets/generated/pages/editor-checks'),
-  format: () => import('../../assets/generated/pages/editor-format'),
-  emmet: () => import('../../assets/generated/pages/editor-emmet'),
-  suggestions: () => import('../../assets/generated/pages/editor-suggestions'),
+  ...ASSIST_PARTS,
 };
 
 export const loadEditorPage = async () =>
