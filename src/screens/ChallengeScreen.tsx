@@ -1,8 +1,10 @@
-import {TopBar} from '../components/layout';
+import {ChallengeView, LoadedItem} from '../components/learn/practice';
 import type {StackProps} from './routes';
 
-export default function ChallengeScreen({navigation}: StackProps<'Challenge'>) {
+export default function ChallengeScreen({route}: StackProps<'Challenge'>) {
   return (
-    <TopBar title="Challenge" detail="Tagwren" onBack={navigation.goBack} />
+    <LoadedItem type="challenge" id={route.params.itemId}>
+      {challenge => <ChallengeView challenge={challenge} />}
+    </LoadedItem>
   );
 }

@@ -1,6 +1,10 @@
-import {TopBar} from '../components/layout';
+import {LessonView, LoadedItem} from '../components/learn/practice';
 import type {StackProps} from './routes';
 
-export default function LessonScreen({navigation}: StackProps<'Lesson'>) {
-  return <TopBar title="Lesson" detail="Tagwren" onBack={navigation.goBack} />;
+export default function LessonScreen({route}: StackProps<'Lesson'>) {
+  return (
+    <LoadedItem type="lesson" id={route.params.itemId}>
+      {lesson => <LessonView lesson={lesson} />}
+    </LoadedItem>
+  );
 }

@@ -1,0 +1,102 @@
+import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {SAMPLE_FILES} from '../../../domain/learning/samples';
+import {useEditorState, type EditorSession} from '../../../stores/editor';
+import type {Practice} from '../../../stores/learning/usePractice';
+import {Failure} from '../../common';
+import {CodeEditor} from '../../editor';
+import {SplitPanes, useLayout} from '../../layout';
+import {ConsolePanel, ConsoleStrip, PreviewPane} from '../../preview';
+
+// Stacked in less than this, neither pane is of any use.
+const HEIGHT_FOR_BOTH = 210;
+
+/** Stays true while the keyboard slides away, after the focus has gone. */
+function useKeyboardIsEditors(editor: EditorSession, typing: boolean) {
+  const inUse = useEditorState(
+    editor,
+    ({focused, query, phase}) => focused || query !== null || phase !== 'ready',
+  );
+  const [owned, setOwned] = useState(false);
+  const owns = typing && (owned || inUse);
+  if (owns !== owned) {
+    setOwned(owns);
+  }
+  return owns;
+}
+
+interface PracticePanesProps {
+  practice: Practice;
+  typing: boolean;
+}
+
+export function PracticePanes({practice, typing}: PracticePanesProps) {
+  const {editor, preview, sample, view} = practice;
+  const navigation = useNavigation();
+  const onScreen = useIsFocused();
+  const {landscape} = useLayout();
+  const [cramped, setCramped] = useState(false);
+  const typingCode = useKeyboardIsEditors(editor, typing);
+
+  let show = view;
+  if (view === 'both' && !landscape) {
+    if (typing && !typingCode) {
+      show = 'second';
+    } else if (cramped) {
+      show = 'first';
+    }
+  }
+  const consoleOnly = sample.lang === 'js' && sample.html === undefined;
+  const Console = consoleOnly ? ConsolePanel : ConsoleStrip;
+
+  const code =
+    practice.error === undefined ? (
+      <CodeEditor
+        session={editor}
+        document={practice.document}
+        onOpenTag={tag => navigation.navigate('Tag', {tag})}
+        onRun={practice.run}
+      />
+    ) : (
+      <Failure
+        title="Your code could not be read"
+        message={practice.error}
+        onRetry={practice.retry}
+      />
+    );
+  const result = (
+    <>
+      <PreviewPane
+        session={preview}
+        visible={onScreen && show !== 'first'}
+        alone={view === 'second'}
+        bar={view === 'second'}
+        offstage={consoleOnly}
+      />
+      <Console
+        session={preview}
+        onJump={({path, line}) => {
+          if (path === SAMPLE_FILES[sample.lang]) {
+            practice.showLine(line);
+          }
+        }}
+      />
+    </>
+  );
+
+  return (
+    <View
+      style={styles.panes}
+      onLayout={({nativeEvent}) =>
+        setCramped(nativeEvent.layout.height < HEIGHT_FOR_BOTH)
+      }
+    >
+      <SplitPanes show={show} first={code} second={result} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: {flex: 1},
+});

@@ -1,0 +1,4 @@
+export * from './ChallengeView';
+export * from './LessonView';
+export * from './LoadedItem';
+export * from './TagExamples';
