@@ -11,8 +11,9 @@ import {WeekRow} from './WeekRow';
 export function StreakCard() {
   const streak = useLearning(state => state.streak);
   const done = useLearning(state => countDone(ALL_ITEMS, state.progress));
-  // An item finished just after midnight is newer than the minute's tick.
-  const now = Math.max(useMinute(), Date.now());
+  // The tick only redraws: an item finished just after midnight is newer than it.
+  useMinute();
+  const now = Date.now();
   const days = streakDays(streak, now);
 
   return (
