@@ -16,9 +16,10 @@ import {Button} from '../../common';
 import {KEEP_FOCUS} from '../../editor';
 import {Callout} from '../Callout';
 import {Prose} from '../Prose';
-import {Celebration, OnwardButton} from './Celebration';
+import {Celebration} from './Celebration';
 import {CheckResults} from './CheckResults';
 import {PracticeLayout} from './PracticeLayout';
+import {useOnward} from './useOnward';
 
 const SOLUTION = 'Solution';
 
@@ -48,6 +49,7 @@ export function ChallengeView({challenge}: {challenge: Challenge}) {
       : [],
   });
   const {verdict, checking, check, dismiss} = useChecking(challenge, practice);
+  const onward = useOnward(challenge);
 
   async function showSolution() {
     if (!solutionSeen) {
@@ -106,7 +108,7 @@ export function ChallengeView({challenge}: {challenge: Challenge}) {
                   tone="warn"
                   text="**Solved with help.** Read the solution, then see if you can write it yourself."
                 />
-                <OnwardButton item={challenge} variant="tinted" />
+                <Button {...onward} variant="tinted" />
               </>
             )}
           </>
