@@ -10,6 +10,12 @@ export const SAMPLE_FILES = {
   js: 'script.js',
 } as const;
 
+/** It has no page to show, only a console. */
+export const isOnlyScript = ({lang, code, html}: Sample) =>
+  lang === 'js'
+    ? html === undefined
+    : /^<script>((?!<\/script>)[^])*<\/script>$/.test(code.trim());
+
 const STYLE_LINK = `<link rel="stylesheet" href="${SAMPLE_FILES.css}">`;
 const SCRIPT_LINK = `<script src="${SAMPLE_FILES.js}"></script>`;
 

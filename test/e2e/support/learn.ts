@@ -1,4 +1,5 @@
 import {expect} from '@playwright/test';
+import {courseDriverScript} from '../../support/courseCases';
 import {button, dialog, openApp, openTab, row, tap} from './app';
 import {code} from './editor';
 
@@ -39,3 +40,17 @@ export const checkRows = (page, outcome) =>
   page
     .getByRole('listitem')
     .filter({has: page.getByRole('img', {name: outcome})});
+
+/** The real preview page and checker, without the app around them. */
+export async function startCourseDriver(page) {
+  const body = '<!doctype html><meta name="viewport" content="width=device-width"><body>';
+  await page.route('/driver', route =>
+    route.fulfill({contentType: 'text/html', body}),
+  );
+  await page.goto('/driver');
+  await page.unrouteAll();
+  await page.evaluate(courseDriverScript());
+  const call = method => argument =>
+    page.evaluate(([name, value]) => window.courseDriver[name](value), [method, argument]);
+  return {check: call('check'), complaints: call('complaints')};
+}

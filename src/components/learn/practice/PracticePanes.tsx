@@ -1,10 +1,12 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
+import Terminal from 'lucide-react-native/icons/terminal';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {SAMPLE_FILES} from '../../../domain/learning/samples';
+import {isOnlyScript, SAMPLE_FILES} from '../../../domain/learning/samples';
 import {useEditorState, type EditorSession} from '../../../stores/editor';
 import type {Practice} from '../../../stores/learning/usePractice';
-import {Failure} from '../../common';
+import {space} from '../../../theme';
+import {Bar, Failure, Icon, Text} from '../../common';
 import {CodeEditor} from '../../editor';
 import {SplitPanes, useLayout} from '../../layout';
 import {ConsolePanel, ConsoleStrip, PreviewPane} from '../../preview';
@@ -47,7 +49,7 @@ export function PracticePanes({practice, typing}: PracticePanesProps) {
       show = 'first';
     }
   }
-  const consoleOnly = sample.lang === 'js' && sample.html === undefined;
+  const consoleOnly = isOnlyScript(sample);
   const Console = consoleOnly ? ConsolePanel : ConsoleStrip;
 
   const code =
@@ -74,6 +76,14 @@ export function PracticePanes({practice, typing}: PracticePanesProps) {
         bar={view === 'second'}
         offstage={consoleOnly}
       />
+      {consoleOnly && (
+        <Bar style={styles.consoleTitle}>
+          <Icon glyph={Terminal} size={14} tone="inkFaint" />
+          <Text variant="small" tone="inkSoft">
+            Console
+          </Text>
+        </Bar>
+      )}
       <Console
         session={preview}
         onJump={({path, line}) => {
@@ -99,4 +109,5 @@ export function PracticePanes({practice, typing}: PracticePanesProps) {
 
 const styles = StyleSheet.create({
   panes: {flex: 1},
+  consoleTitle: {paddingHorizontal: space.m, paddingBottom: 6, gap: space.s},
 });
