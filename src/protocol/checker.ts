@@ -6,7 +6,7 @@ const remark = v.pipe(
   v.transform(text => text.slice(0, 300)),
 );
 
-export const checkResultSchema = v.object({
+const checkResultSchema = v.object({
   passed: v.boolean(),
   /** For a failure, what was found instead. It may be empty. */
   found: remark,

@@ -25,6 +25,14 @@ test('nor has the project that is made from it', () => {
   expect(found).toEqual([]);
 });
 
+test('a sample that is there to show a marker has one', () => {
+  const teaching = allSamples().filter(({teaches}) => teaches === 'marker');
+  expect(teaching).not.toEqual([]);
+  for (const {name, lang, code} of teaching) {
+    expect(markers(name, lang, code)).not.toEqual([]);
+  }
+});
+
 test('no solution has a marker, nor any starter that has no bug to find', () => {
   const found = readCourse()
     .flatMap(({items}) => items)

@@ -8,12 +8,16 @@ const answersIn = name =>
     readFileSync(fromRoot(`test/fixtures/answers/${name}.json`), 'utf8'),
   );
 
-/** Every lesson step and tag example, as {name, group, lang, code, html?, showsError?, blocked?}. */
+const faultOf = ({lang, code}) =>
+  lang === 'js' || code.includes('<script>') ? 'console error' : 'marker';
+
+/** Every lesson step and tag example, as {name, group, lang, code, html?, teaches?, blocked?}. */
 export const allSamples = () => [
   ...readCourse().flatMap(({title, items}) =>
     items.flatMap(({id, steps = []}) =>
       steps.map((step, index) => ({
         ...step,
+        teaches: step.showsError && faultOf(step),
         name: `${id}, step ${index + 1}`,
         group: title,
       })),
@@ -97,3 +101,14 @@ export function courseDriverScript() {
   const driver = readFileSync(fromRoot('test/support/courseDriver.js'), 'utf8');
   return `${driver}\nwindow.startCourseDriver(${JSON.stringify(options)});`;
 }
+
+/** Right in every engine, though the values are written or computed differently. */
+export const EQUIVALENT_STYLES = {
+  code: '<style>p{color:#008080;font-weight:700;width:50%;opacity:.3}</style><p>Hi',
+  checks: Object.entries({
+    color: 'teal',
+    'font-weight': 'bold',
+    width: '50%',
+    opacity: '0.3',
+  }).map(([property, expect]) => ({selector: 'p', property, expect})),
+};

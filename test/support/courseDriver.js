@@ -48,9 +48,14 @@ window.startCourseDriver = async ({pageHtml, token, media}) => {
     });
   }
 
+  // As the visible page does in the app, this keeps the sandbox's process alive.
+  const resident = document.createElement('iframe');
+  resident.setAttribute('sandbox', 'allow-scripts');
+  resident.srcdoc = '<p>';
+
   frame.style.cssText = 'width:375px;height:600px;border:0';
   frame.srcdoc = pageHtml;
-  document.body.append(frame);
+  document.body.append(frame, resident);
   await messagesUntil(({type}) => type === 'ready');
 
   window.courseDriver = {

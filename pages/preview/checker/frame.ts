@@ -8,8 +8,6 @@ import {findingsFor} from './findings';
 import {trackFocus} from './focus';
 import type {Errand} from './messages';
 
-const host = window.parent;
-
 async function run({actions, check}: Errand): Promise<CheckResult> {
   try {
     await perform(actions);
@@ -28,10 +26,9 @@ async function run({actions, check}: Errand): Promise<CheckResult> {
 
 trackFocus();
 
-window.addEventListener('message', async event => {
-  const errand: Errand | undefined = event.data?.checker;
-  if (event.source === host && errand) {
-    event.stopImmediatePropagation();
-    host.postMessage({checker: await run(errand)}, '*');
+window.addEventListener('message', async ({data, ports: [host]}) => {
+  const errand: Errand | undefined = data?.checker;
+  if (host && errand) {
+    host.postMessage(await run(errand));
   }
 });

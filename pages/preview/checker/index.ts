@@ -28,24 +28,22 @@ function canCarryOn({setting, done}: Visit, check: Check): boolean {
   );
 }
 
-function send(page: HiddenPage, errand: Errand): Promise<CheckResult> {
+async function send(page: HiddenPage, errand: Errand): Promise<CheckResult> {
+  if (page.failure()) {
+    return {passed: false, found: ''};
+  }
   return new Promise(resolve => {
-    const settle = (result: CheckResult) => {
-      clearTimeout(timer);
-      window.removeEventListener('message', listen);
-      resolve(result);
-    };
-    const listen = ({source, data}: MessageEvent) => {
-      if (source === page.window && data?.checker) {
-        settle(data.checker);
-      }
-    };
-    const timer = setTimeout(settle, ANSWER_LIMIT_MS, {
+    const {port1, port2} = new MessageChannel();
+    const timer = setTimeout(resolve, ANSWER_LIMIT_MS, {
       passed: false,
       found: 'The page stopped answering',
     });
-    window.addEventListener('message', listen);
-    page.window.postMessage({checker: errand}, '*');
+    port1.onmessage = ({data}) => {
+      clearTimeout(timer);
+      port1.close();
+      resolve(data);
+    };
+    page.window.postMessage({checker: errand}, '*', [port2]);
   });
 }
 

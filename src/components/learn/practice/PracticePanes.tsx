@@ -50,6 +50,7 @@ export function PracticePanes({practice, typing}: PracticePanesProps) {
     }
   }
   const consoleOnly = isOnlyScript(sample);
+  const scripted = sample.lang === 'js' || sample.code.includes('<script');
   const Console = consoleOnly ? ConsolePanel : ConsoleStrip;
 
   const code =
@@ -84,14 +85,16 @@ export function PracticePanes({practice, typing}: PracticePanesProps) {
           </Text>
         </Bar>
       )}
-      <Console
-        session={preview}
-        onJump={({path, line}) => {
-          if (path === SAMPLE_FILES[sample.lang]) {
-            practice.showLine(line);
-          }
-        }}
-      />
+      {(!typing || scripted) && (
+        <Console
+          session={preview}
+          onJump={({path, line}) => {
+            if (path === SAMPLE_FILES[sample.lang]) {
+              practice.showLine(line);
+            }
+          }}
+        />
+      )}
     </>
   );
 
