@@ -27,7 +27,9 @@ export function CategoryMeter({category, label}: CategoryMeterProps) {
             {percent}%
           </Text>
         </View>
-        <ProgressBar label={category.title} percent={percent} />
+        <View aria-hidden>
+          <ProgressBar label={category.title} percent={percent} />
+        </View>
       </View>
     </View>
   );

@@ -39,7 +39,8 @@ function filesOf(
 }
 
 /** For the preview. Nothing goes above the learner's code, so errors name its lines. */
-export const sampleFiles = (sample: Sample) => filesOf(sample, joinLines);
+export const sampleFiles = (sample: Sample) =>
+  filesOf({...sample, html: sample.html ?? '<body>'}, joinLines);
 
 /** For a new project, where a fragment gets the skeleton of a whole page. */
 export const projectFiles = (sample: Sample, title: string) =>

@@ -74,6 +74,7 @@ test('a challenge gives hints, explains failures, and is done once it passes', a
   await tap(dialog(page), 'Show');
   await expect(button(page, 'Solution')).toBeVisible();
   await tap(page, 'Back');
+  await row(page, 'HTML Basics').tap();
   await expect(row(page, 'Say hello')).toHaveText(/Done$/);
 });
 

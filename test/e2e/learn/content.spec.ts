@@ -3,6 +3,9 @@ import {sampleFiles} from '../../../src/domain/learning/samples';
 import {allAnswers, allSamples} from '../../support/courseCases';
 import {startCourseDriver} from '../support/learn';
 
+// Each test loads up to 200 pages.
+test.slow();
+
 const inGroups = cases =>
   [...new Set(cases.map(({group}) => group))].map(group => [
     group,
@@ -18,19 +21,6 @@ for (const [group, answers] of inGroups(allAnswers())) {
       if (passes !== Boolean(verdict.results?.every(({passed}) => passed))) {
         misjudged.push(`${name}: ${JSON.stringify(verdict)}`);
       }
-      if (process.env.SAY)
-        require('fs').appendFileSync(
-          '/tmp/learn-scratch/said.txt',
-          verdict.results
-            ? verdict.results
-                .map((r, i) =>
-                  r.passed
-                    ? ''
-                    : `${checks[i].label} -> ${checks[i].otherwise ?? r.found}\n`,
-                )
-                .join('')
-            : `${name} !! ${verdict.failure} @${verdict.line}\n`,
-        ); // SCRATCH
     }
     expect(misjudged).toEqual([]);
   });

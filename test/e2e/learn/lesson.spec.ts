@@ -48,6 +48,7 @@ test('a lesson keeps its step and code, and leads on to the next item', async ({
   await tap(page, 'Up next: Paint the poster');
   await expect(button(page, 'Check')).toBeVisible();
   await tap(page, 'Back');
+  await row(page, 'CSS Basics').tap();
   await expect(row(page, 'Your first rule')).toContainText('Done');
   await expect(row(page, 'Paint the poster')).not.toContainText('In progress');
 });
