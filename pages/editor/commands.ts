@@ -17,6 +17,7 @@ import {EditorView, type Command} from '@codemirror/view';
 import type {PageCommand, Place} from '../../src/protocol/editor';
 import {FIND_COMMANDS} from './find';
 import {MARKDOWN_COMMANDS} from './markdownCommands';
+import {scrollExactly} from './scrolling';
 
 const clamp = (value: number, least: number, most: number) =>
   Math.max(least, Math.min(most, value));
@@ -35,8 +36,8 @@ export function reveal(view: EditorView, place: Place) {
       anchor,
       head: Math.min(doc.length, anchor + (place.length ?? 0)),
     },
-    effects: EditorView.scrollIntoView(anchor, {y: 'center'}),
   });
+  scrollExactly(view, EditorView.scrollIntoView(anchor, {y: 'center'}));
   view.focus();
 }
 

@@ -1,4 +1,4 @@
-import type {Extension, StateEffect} from '@codemirror/state';
+import type {Extension} from '@codemirror/state';
 import {EditorView, layer, RectangleMarker} from '@codemirror/view';
 
 /**
@@ -35,20 +35,4 @@ export function keepCursorInSight(view: EditorView) {
       view.dispatch({scrollIntoView: true});
     }
   });
-}
-
-/**
- * Effects that keep the reader's place while every line changes height: the
- * cursor stays where it is on the screen or, if it is out of sight, the top line.
- */
-export function holdPlace(view: EditorView): StateEffect<unknown>[] {
-  const {head} = view.state.selection.main;
-  const {top, bottom, height} = view.scrollDOM.getBoundingClientRect();
-  if (height === 0 || view.scrollDOM.scrollTop === 0) {
-    return [];
-  }
-  const cursor = view.coordsAtPos(head);
-  return cursor && cursor.top >= top && cursor.bottom <= bottom
-    ? [EditorView.scrollIntoView(head, {y: 'start', yMargin: cursor.top - top})]
-    : [view.scrollSnapshot()];
 }

@@ -1,22 +1,22 @@
 import {isolateHistory} from '@codemirror/commands';
-import {
-  Compartment,
-  EditorState,
-  type Extension,
-  type StateEffect,
-} from '@codemirror/state';
+import {Compartment, EditorState, type Extension} from '@codemirror/state';
 import {EditorView} from '@codemirror/view';
 import type {FileContent, ShownFile} from '../../src/protocol/editor';
 import {offsetOf} from './commands';
-import {holdPlace} from './cursor';
 import {difference} from './difference';
 import {languageOf} from './languages';
+import {
+  currentScroll,
+  keepPlace,
+  scrollExactly,
+  type ScrollEffect,
+} from './scrolling';
 
 interface OpenFile extends ShownFile {
   epoch: number;
   /** While the file is shown, the view has newer ones than these two. */
   state: EditorState;
-  scroll: StateEffect<unknown>;
+  scroll: ScrollEffect;
 }
 
 export interface Features {
@@ -30,11 +30,13 @@ const preferenceSlot = new Compartment();
 const languageSlot = new Compartment();
 const fileSlot = new Compartment();
 
-const withText = (state: EditorState, text: string) =>
-  state.update({
+function withText({state, scroll}: OpenFile, text: string) {
+  const edit = state.update({
     changes: difference(state.doc.toString(), state.toText(text).toString()),
     annotations: isolateHistory.of('full'),
-  }).state;
+  });
+  return {state: edit.state, scroll: scroll.map(edit.changes) ?? scroll};
+}
 
 /**
  * Each file's text, cursor, folds and undo history, shown in turn in one view.
@@ -56,7 +58,7 @@ export class OpenFiles {
     this.putAway();
     const known = this.files.get(file.fileId);
     if (known && !known.readOnly && !file.readOnly) {
-      Object.assign(known, {epoch, state: withText(known.state, text)});
+      Object.assign(known, {epoch}, withText(known, text));
     } else {
       this.files.set(file.fileId, this.create(file, {text, epoch, cursor}));
     }
@@ -83,7 +85,7 @@ export class OpenFiles {
       ? this.outdated(this.view.state, this.shown)
       : [];
     if (effects.length > 0) {
-      this.view.dispatch({effects: [...effects, ...holdPlace(this.view)]});
+      keepPlace(this.view, () => this.view.dispatch({effects}));
     }
   }
 
@@ -150,7 +152,7 @@ export class OpenFiles {
       shown.state = view.state;
       // A hidden view has no scroll position worth keeping.
       if (view.scrollDOM.clientHeight > 0) {
-        shown.scroll = view.scrollSnapshot();
+        shown.scroll = currentScroll(view);
       }
       this.shown = undefined;
     }
@@ -175,7 +177,7 @@ export class OpenFiles {
     view.setState(
       effects.length > 0 ? open.state.update({effects}).state : open.state,
     );
-    view.dispatch({effects: open.scroll});
+    scrollExactly(view, open.scroll);
     if (midWord) {
       view.focus();
     }
