@@ -180,10 +180,14 @@ export class TagChanges {
     }
     const text = await this.embedBody(tag);
     const code = scripts.guardScript({path, text}, this.placeOf(tag.to).line);
+    // These mean nothing without a `src`, so they wait in its fragment until it goes.
+    const idle = (kind === 'classic' ? ['defer', 'async'] : []).filter(name =>
+      tag.attributes.has(name),
+    );
+    const url = [INLINE_SCRIPT + percentEncode(code), ...idle].join('#');
     return [
-      addAttribute(tag, `src="${INLINE_SCRIPT}${percentEncode(code)}"`),
-      // These mean nothing without a `src`, and must not start to now.
-      ...(kind === 'classic' ? removeAttributes(tag, 'defer', 'async') : []),
+      addAttribute(tag, `src="${url}"`),
+      ...removeAttributes(tag, ...idle),
     ];
   }
 }

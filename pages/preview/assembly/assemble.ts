@@ -3,6 +3,7 @@ import {buildImportMap} from '../../../src/domain/references/importMap';
 import {splice} from '../../../src/domain/references/splice';
 import {scanTags} from '../../../src/domain/references/tags';
 import type {ConsoleEntry} from '../../../src/protocol/previewReports';
+import {PARSER_BREAK} from '../shared/injected';
 import type {PageLoad, PageStart} from '../shared/messages';
 import type {Memo} from './Memo';
 import {PageParts, type PageFiles} from './PageParts';
@@ -56,6 +57,13 @@ export async function assemble(
   await parts.embedder.imports();
   const preloaded = await preload(parts, files);
   const importMap = await buildImportMap(parts.embedder, tags);
+  const {fingerprint} = parts.scripts;
+  const first = tags.find(
+    tag => tag.name === 'script' && !tag.dormant && !tag.inSvg,
+  );
+  if (first && fingerprint) {
+    changes.push({from: first.from, to: first.from, insert: PARSER_BREAK});
+  }
   return {
     path,
     content: {
@@ -69,7 +77,7 @@ export async function assemble(
       text,
       changes.map(change => (change.sheet ? {...change, insert: ''} : change)),
     ),
-    fingerprint: parts.scripts.fingerprint,
+    fingerprint,
     scriptsReadStyles: parts.scripts.readStyles,
     needsParser: parts.scripts.needs.has('parser'),
     notes: [...parts.notes.values()],

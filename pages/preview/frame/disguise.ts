@@ -56,10 +56,11 @@ export function disguiseChanges() {
 
 /** A script that is written in the page needs its `src` only until it has run. */
 export function forgetScriptUrl(script: unknown) {
-  if (
-    script instanceof HTMLScriptElement &&
-    readAttribute(script, 'src')?.startsWith(INLINE_SCRIPT)
-  ) {
+  const url =
+    script instanceof HTMLScriptElement && readAttribute(script, 'src');
+  if (url && url.startsWith(INLINE_SCRIPT)) {
+    const [, ...idle] = url.split('#');
     script.removeAttribute('src');
+    idle.forEach(name => script.toggleAttribute(name));
   }
 }

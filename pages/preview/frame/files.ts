@@ -1,5 +1,4 @@
 import {describeError} from '../../../src/domain/wording';
-import {describeMissing} from '../shared/leftOut';
 import type {FileRequest} from '../shared/messages';
 import {replies, tellHost} from './host';
 import {log} from './log';
@@ -18,17 +17,12 @@ export function keepPreloaded(preloaded: Map<string, string>) {
 
 async function askHost(path: string, kind: Kind): Promise<FileUrl> {
   const findPlace = callerPlace();
-  let url: unknown;
-  let text = describeMissing(path);
-  try {
-    url = await replies.ask(id => tellHost({type: 'file', id, path, kind}));
-  } catch (error) {
-    text = `Could not read ${path}. ${describeError(error)}`;
-  }
+  const url = await replies
+    .ask(id => tellHost({type: 'file', id, path, kind}))
+    .catch(error =>
+      log({level: 'error', text: describeError(error)}, findPlace),
+    );
   const found = typeof url === 'string' ? url : null;
-  if (!found) {
-    log({level: 'error', text}, findPlace);
-  }
   urls.set(`${kind} ${path}`, found);
   return found;
 }

@@ -29,6 +29,8 @@ const HIDDEN = [
   'touchend',
 ] as const;
 
+const ROOM_ABOVE_CARD = 24;
+
 let inspecting = false;
 let chosen: Element | undefined;
 
@@ -98,7 +100,14 @@ export function offerInspection() {
       }
     });
   }
-  listenFirst('resize', reportInspected);
+  listenFirst('resize', () => {
+    // The card that describes an element takes room, and may have covered it.
+    const top = chosen?.getBoundingClientRect().top ?? 0;
+    if (top > Math.max(0, innerHeight - ROOM_ABOVE_CARD)) {
+      scrollBy({top: top - innerHeight / 3, behavior: 'instant'});
+    }
+    reportInspected();
+  });
   listenFirst('scroll', () => {
     if (chosen) {
       tellHost({type: 'outline', box: boxOf(chosen)});

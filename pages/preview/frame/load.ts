@@ -1,4 +1,4 @@
-import type {GuardHooks} from '../shared/injected';
+import {PARSER_BREAK, type GuardHooks} from '../shared/injected';
 import type {PageLoad} from '../shared/messages';
 import {serveAssets} from './assets';
 import {
@@ -10,7 +10,7 @@ import {
 } from './clock';
 import {captureConsole} from './console';
 import {manageDialogs} from './dialogs';
-import {disguiseChanges} from './disguise';
+import {disguiseChanges, forgetScriptUrl} from './disguise';
 import {captureErrors} from './errors';
 import {keepPreloaded} from './files';
 import {capFloods} from './floods';
@@ -51,6 +51,7 @@ function connectGuards() {
   Object.assign(__tw, {
     begin(site) {
       collectLines();
+      forgetScriptUrl(document.currentScript);
       currentRun().halted = false;
       checkCall(site);
     },
@@ -70,6 +71,17 @@ function registerImportMap(json: string) {
   document.head.append(Object.assign(script, {type: 'importmap', text: json}));
 }
 
+/**
+ * Chromium would run the page's scripts inside `document.write`, where promises
+ * cannot settle between them. A script that takes a moment to load prevents that.
+ */
+function withParserBreak(html: string): string {
+  return html.replace(PARSER_BREAK, () => {
+    const url = URL.createObjectURL(new Blob([], {type: 'text/javascript'}));
+    return `<script src="${url}" onload="this.remove()" onerror="this.remove()"></script>`;
+  });
+}
+
 function announceWhenLoaded({address, scroll, mode}: PageLoad) {
   let announced = false;
   const announce = () => {
@@ -87,7 +99,7 @@ function announceWhenLoaded({address, scroll, mode}: PageLoad) {
     if (scroll?.size) {
       restoreScroll();
     }
-    nextFrame(() => startTimer(announce));
+    nextFrame(announce);
     startTimer(announce, mode === 'hidden' ? 0 : LONGEST_PAINT_MS);
   };
   const patience = startTimer(
@@ -136,6 +148,6 @@ export function loadPage(load: PageLoad) {
   Reflect.deleteProperty(window, 'webkitRTCPeerConnection');
   load.helpers?.forEach(helper => evaluateGlobally(helper));
 
-  document.write(load.html);
+  document.write(withParserBreak(load.html));
   document.close();
 }

@@ -132,10 +132,12 @@ export class Presenter {
     if (mustRun || !(await page?.update(assembly))) {
       return false;
     }
-    page?.frame.send({
-      type: 'mode',
-      mode: cause === 'open' ? 'attended' : 'quiet',
-    });
+    if (cause !== 'change') {
+      page?.frame.send({
+        type: 'mode',
+        mode: cause === 'open' ? 'attended' : 'quiet',
+      });
+    }
     this.announce(assembly, false);
     return true;
   }

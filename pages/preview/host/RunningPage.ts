@@ -3,6 +3,7 @@ import {replyWith} from '../../../src/protocol/replies';
 import type {Assembly} from '../assembly/assemble';
 import {PageParts} from '../assembly/PageParts';
 import guardsInFrame from '../guards/inFrame?source';
+import {describeMissing} from '../shared/leftOut';
 import type {
   FileRequest,
   FrameQuestion,
@@ -146,7 +147,14 @@ export class RunningPage {
 
   private async embed({path, kind}: FileRequest): Promise<string | null> {
     this.fetched.set(path, this.files.stampOf(path));
-    const {embedder} = new PageParts(this.assembly.path, this.files);
-    return this.files.has(path) ? embedder.fileUrl(path, kind, '') : null;
+    if (this.files.has(path)) {
+      const {embedder} = new PageParts(this.assembly.path, this.files);
+      return embedder.fileUrl(path, kind, '');
+    }
+    const missing = describeMissing(path);
+    if (this.assembly.notes.some(({text}) => text === missing)) {
+      return null;
+    }
+    throw new Error(missing);
   }
 }

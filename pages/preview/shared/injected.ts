@@ -1,6 +1,9 @@
 /** Holds an element's line from the parser until just before a script runs. */
 export const LINE_ATTRIBUTE = 'data-tagwren-line';
 
+/** Marks where the parser takes a break: just before the page's first script. */
+export const PARSER_BREAK = '<!--tagwren-break-->';
+
 /** What guarded code calls. A site is a place in a file, as in `12:app.js`. */
 export interface GuardHooks {
   begin(site: string): void;
@@ -23,7 +26,7 @@ export const GUARD_DECLARATIONS = 'let __twFuel=0;const __tw={};';
 export const injected = (code: string) => `/*tw(*/${code}/*)tw*/`;
 
 export const removeInjected = (text: string) =>
-  text.replace(/\/\*tw\(\*\/.*?\/\*\)tw\*\//g, '');
+  text.replace(/\/\*tw\(\*\/.*?(?:\/\*\)tw\*\/|$)/g, '');
 
 /** Undefined for code typed into the console, whose path is empty. */
 export function placeOfSite(site: string) {

@@ -11,13 +11,9 @@ import type {SessionProps} from './props';
 import {useConsoleEntries} from './useConsoleEntries';
 
 /** Goes under a preview, in the same column. */
-export function ConsoleStrip({
-  session,
-  onJump,
-  startOpen = false,
-}: SessionProps & {startOpen?: boolean}) {
+export function ConsoleStrip({session, onJump}: SessionProps) {
   const {colors} = useTheme();
-  const [open, setOpen] = useState(startOpen);
+  const [open, setOpen] = useState(false);
   const entries = useConsoleEntries(session);
   const summary = tally(entries);
   const glimpse =

@@ -86,7 +86,7 @@ export class Embedder {
     importers: string[] = [],
   ): Promise<string> {
     if (kind === 'module') {
-      return this.moduleUrl(path);
+      return this.moduleUrl(path, address);
     }
     if (kind === 'asset') {
       return this.dataUrl(path, await this.files.read(path), address);
@@ -99,10 +99,11 @@ export class Embedder {
   }
 
   /** One URL for each module, however it is reached, so that it runs once. */
-  moduleUrl(path: string): Promise<string> {
-    const url =
-      this.modules.get(path) ??
-      this.fileUrl(path, 'import', relativeAddress(this.page, path));
+  moduleUrl(
+    path: string,
+    address = relativeAddress(this.page, path),
+  ): Promise<string> {
+    const url = this.modules.get(path) ?? this.fileUrl(path, 'import', address);
     this.modules.set(path, url);
     return url;
   }
