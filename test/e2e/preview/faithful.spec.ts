@@ -1,0 +1,39 @@
+import {expect} from '@playwright/test';
+import {previewPage} from '../support/preview';
+import {PROGRAMS} from './programs';
+import {test} from './rig';
+
+for (const [topic, programs] of Object.entries(PROGRAMS)) {
+  test(`programs give the same DOM, styles and console as when served plainly: ${topic}`, async ({
+    rig,
+    server,
+  }) => {
+    for (const [name, files] of Object.entries(programs)) {
+      server.files = files;
+      const {previewed, plain} = await test.step(name, () =>
+        rig.probeBoth(files),
+      );
+      expect(plain.elements.length).toBeGreaterThan(3);
+      expect.soft(previewed, name).toEqual(plain);
+    }
+  });
+}
+
+test('names what scripts cannot get, and the line of a failing handler', async ({
+  rig,
+  page,
+}) => {
+  await rig.show({
+    'index.html': `<script src="app.js"></script>\n\n<button onclick="nothing()">Go</button>`,
+    'app.js': `\nfetch('gone.json').then(({status}) => console.log(status))`,
+  });
+  await expect.poll(rig.consoleLines).toHaveLength(2);
+  await previewPage(page).getByText('Go').tap();
+  await expect
+    .poll(rig.consoleLines)
+    .toEqual([
+      'error app.js:2 Missing file: gone.json is not in this project.',
+      'log app.js:2 404',
+      'error index.html:3 ReferenceError: nothing is not defined',
+    ]);
+});

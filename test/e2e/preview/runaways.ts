@@ -1,0 +1,120 @@
+import {expect} from '@playwright/test';
+import {button, row, tap} from '../support/app';
+import {expectCode, setCode, typeCode} from '../support/editor';
+import {previewPage, previewProject, stoppedMessage} from '../support/preview';
+import {expectSaved, openFile} from '../support/workspace';
+
+export const withScript = script => ({
+  'index.html': '<h1>Here</h1><script src="script.js"></script>',
+  'script.js': script,
+});
+
+/** Each with the reasons that it may be stopped for, and the line to blame. */
+export const RUNAWAYS = [
+  [
+    'a loop around busy ones',
+    'function f() { for (let n = 0; n < 1e4; n++); }\nwhile (true) try { f() } catch {}',
+    /loop/,
+    2,
+  ],
+  [
+    'recursion',
+    '\nconst fib = n => n < 2 ? n : fib(n - 1) + fib(n - 2);\nfib(99)',
+    /calls/,
+    2,
+  ],
+  [
+    'promises',
+    '\nfunction f() { Promise.resolve().then(f); Promise.resolve().then(f) }\nf()',
+    /promises|calls/,
+    2,
+  ],
+  [
+    'timers',
+    '\nfunction f() { setInterval(f); setInterval(f) }\nf()',
+    /timers/,
+    2,
+  ],
+  [
+    'elements',
+    "\nfor (;;) document.body.insertAdjacentHTML('beforeend', '<br>'.repeat(50))",
+    /elements|loop/,
+    2,
+  ],
+];
+
+export const TYPED_LOOPS = [
+  '<script>(async () => { while (true) await 0 })()</script>',
+  '<script>eval("for (;;);")</script>',
+  '<script>Function("do {} while (1)")()</script>',
+  '<script type="module">for (;;) alert(1)</script>',
+  '<body onload="while (true) {}">',
+];
+
+/** Declared by two spec files, which start Chromium in different ways. */
+export function testGuards(test) {
+  test('runaway code is stopped, and its line is named', async ({rig}) => {
+    for (const [name, script, reason, line] of RUNAWAYS) {
+      await rig.show(withScript(script));
+      expect.soft((await rig.next('stopped')).stop, name).toEqual({
+        reason: expect.stringMatching(reason),
+        place: {path: 'script.js', line},
+      });
+    }
+  });
+
+  test('while typing, an endless loop leaves the last good page showing', async ({
+    rig,
+    page,
+  }) => {
+    await rig.show(withScript(''));
+    for (const html of TYPED_LOOPS) {
+      expect(await rig.edit({'index.html': html}, 'typing'), html).toEqual({
+        type: 'overran',
+      });
+    }
+    await expect(previewPage(page).locator('h1')).toHaveText('Here');
+  });
+
+  test('a typed endless loop loses no text, and does not run again after a restart', async ({
+    page,
+  }) => {
+    const loop = 'for(let k=0;k<5;){console.log(k)}';
+    const blame = page.getByText(
+      'A loop at script.js:1 ran for over 3 seconds.',
+    );
+    await previewProject(page, withScript(''));
+    await openFile(page, 'script.js');
+    await typeCode(page, loop);
+    await typeCode(page, ' // on');
+    await expect(stoppedMessage(page)).toBeVisible();
+    await expect(blame).toBeVisible();
+    await expectSaved(page);
+
+    await page.reload();
+    await row(page, 'Site').tap();
+    await tap(page, 'Split view');
+    await expect(blame).toBeVisible();
+    await expect(button(page, 'Console')).toHaveText('Console');
+    await openFile(page, 'script.js');
+    await expectCode(page, `${loop} // on`);
+    await setCode(page, "document.querySelector('h1').append(' again')");
+    await expect(previewPage(page).locator('h1')).toHaveText('Here again');
+    await expect(stoppedMessage(page)).toBeHidden();
+  });
+
+  test('time in a dialog does not count as running', async ({page}) => {
+    const answers = ['plum', 'fig'];
+    page.on('dialog', dialog => {
+      const answer = answers.shift();
+      setTimeout(() => dialog.accept(answer), answer === 'plum' ? 10_000 : 0);
+    });
+    const script =
+      'let w; while(w!=="fig") w=prompt("Fruit?"); document.body.append(w)';
+    await previewProject(page, withScript(script), 'Preview view');
+    await expect(previewPage(page).locator('body')).toContainText('fig', {
+      timeout: 30_000,
+    });
+    await expect(stoppedMessage(page)).toBeHidden();
+  });
+}
