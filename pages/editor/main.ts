@@ -26,16 +26,33 @@ import {watchPinches} from './pinch';
 import {preferred, type Preferences} from './preferences';
 import {shortcuts} from './shortcuts';
 import {statusOf, watchFocus} from './status';
-import {literalTyping, pressKey, typeText} from './typing';
+import {
+  createView,
+  finishWord,
+  literalTyping,
+  pressKey,
+  typeText,
+} from './typing';
 import './editor.css';
 
 // A screen that already has a file to show sends it sooner than this.
 const IDLE_MS = 300;
 
+const INTERRUPTIONS: ToEditor['type'][] = [
+  'setContent',
+  'show',
+  'format',
+  'command',
+  'typeText',
+  'pressKey',
+  'insert',
+  'reveal',
+];
+
 const send = connectToApp<ToEditor, FromEditor>(receive);
 const requests = new Requests();
 const reports = new ChangeReports(send);
-const view = new EditorView({parent: document.body});
+const view = createView(document.body);
 
 const preferences: Preferences = {
   ...DEFAULT_SETTINGS,
@@ -163,6 +180,9 @@ function find(next: FindQuery | null) {
 }
 
 function receive(message: ToEditor): unknown {
+  if (INTERRUPTIONS.includes(message.type)) {
+    finishWord(view);
+  }
   switch (message.type) {
     case 'theme':
       return wear(message.theme);

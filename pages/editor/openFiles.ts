@@ -160,9 +160,7 @@ export class OpenFiles {
 
   private display(open: OpenFile | undefined) {
     const {view} = this;
-    // Otherwise the keyboard would finish its word in the next file.
-    const midWord = view.composing;
-    if (midWord || !open) {
+    if (!open) {
       view.contentDOM.blur();
     }
     this.shown = open;
@@ -178,8 +176,5 @@ export class OpenFiles {
       effects.length > 0 ? open.state.update({effects}).state : open.state,
     );
     scrollExactly(view, open.scroll);
-    if (midWord) {
-      view.focus();
-    }
   }
 }

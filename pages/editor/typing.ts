@@ -4,6 +4,26 @@ import {EditorView, runScopeHandlers} from '@codemirror/view';
 import type {NamedKey} from '../../src/protocol/editor';
 import {closesAutomatically} from './autoClosing';
 
+/**
+ * On Android CodeMirror would take input through an EditContext, which keeps
+ * the last file's text after `setState`, so keys would land in the wrong place.
+ */
+export function createView(parent: Element) {
+  Object.assign(EditorView, {EDIT_CONTEXT: false});
+  return new EditorView({parent});
+}
+
+/**
+ * Call before the app moves the cursor or changes the text. Otherwise the
+ * keyboard goes on with the word that it was composing, and writes over it.
+ */
+export function finishWord(view: EditorView) {
+  if (view.compositionStarted) {
+    view.contentDOM.blur();
+    view.focus();
+  }
+}
+
 /** Enters text as the keyboard would, so pairs close and lines reindent. */
 export function typeText(view: EditorView, text: string) {
   for (const character of view.state.readOnly ? '' : text) {
