@@ -1,6 +1,10 @@
 import type {SiteFile} from '../domain/site';
+import type {Reply} from './requests';
 
-export type AssistPart = 'checks' | 'format' | 'emmet' | 'suggestions';
+export type FormatPlugin = 'babel' | 'estree' | 'html' | 'markdown' | 'postcss';
+
+export type AssistPart =
+  'checks' | 'emmet' | 'suggestions' | 'format' | `format-${FormatPlugin}`;
 
 export interface ListedProblem {
   line: number;
@@ -27,13 +31,8 @@ export interface AssistAnswers {
 export type AssistTopic = keyof AssistAnswers;
 
 export type FromAssist =
-  | {type: 'ask'; id: number; topic: AssistTopic; subject: string}
+  | {type: 'ask'; request: string; topic: AssistTopic; subject: string}
   | {type: 'openTag'; tag: string};
 
-/** The outcome of a numbered request, from the app or from a worker. */
-export type Reply = {id: number; value: unknown} | {id: number; error: string};
-
 export type ToAssist =
-  | ({type: 'reply'} & Reply)
-  | {type: 'configured'; opensTags: boolean}
-  | {type: 'filesChanged'};
+  Reply | {type: 'configured'; opensTags: boolean} | {type: 'filesChanged'};

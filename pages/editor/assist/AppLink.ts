@@ -4,7 +4,7 @@ import type {
   FromAssist,
   ToAssist,
 } from '../../../src/protocol/assist';
-import {Requests} from './parts/Requests';
+import {Requests} from '../../../src/protocol/requests';
 
 /** The page's way to the tag reference and to the project's other files. */
 export class AppLink {
@@ -16,8 +16,8 @@ export class AppLink {
   constructor(private readonly send: (message: FromAssist) => void) {}
 
   ask<Topic extends AssistTopic>(topic: Topic, subject = '') {
-    return this.requests.make<AssistAnswers[Topic]>(id =>
-      this.send({type: 'ask', id, topic, subject}),
+    return this.requests.ask<AssistAnswers[Topic]>(request =>
+      this.send({type: 'ask', request, topic, subject}),
     );
   }
 

@@ -106,10 +106,39 @@
 }
 .card-button-main {
   flex: none;
+  max-width: 100%;
 }
 .card-button-main > span {
   background: var(--tint);
   color: var(--onTint);
+}
+
+/* Above a keyboard, in split view or a lesson, the two halves sit side by side. */
+@media (max-height: 170px) {
+  .card:not([hidden]) {
+    flex-direction: row;
+    max-height: calc(100vh - 34px);
+    margin: 2px 4px 4px;
+  }
+  .card-body {
+    flex: 1;
+    margin: 6px 0 6px 10px;
+  }
+  .card-actions {
+    align-items: center;
+    max-width: 42%;
+    padding: 0 0 0 6px;
+  }
+  .card pre {
+    max-height: calc(100vh - 48px);
+  }
+  .card-close {
+    position: static;
+  }
+  .card-button:not(:last-child),
+  .card pre + .card-button {
+    display: none;
+  }
 }
 
 [data-look='neon'] .card {

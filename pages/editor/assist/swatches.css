@@ -23,3 +23,7 @@
   opacity: 0;
   cursor: pointer;
 }
+
+.unbroken {
+  white-space: pre;
+}

@@ -16,6 +16,9 @@ import './swatches.css';
 const REDRAW_DELAY_MS = 250;
 const LONGEST_COLOUR = 60;
 
+// Keeps a swatch on the same row as the start of its colour.
+const TOGETHER = Decoration.mark({class: 'unbroken', inclusiveStart: true});
+
 const mayBeColour = (node: SyntaxNode) =>
   node.to - node.from <= LONGEST_COLOUR &&
   (node.name === 'ColorLiteral' ||
@@ -81,7 +84,11 @@ function findSwatches({state, visibleRanges}: EditorView) {
         if (value) {
           const widget = new Swatch(colour, value);
           found.push(
-            Decoration.widget({widget, side: -1}).range(offset + from),
+            Decoration.widget({widget, side: 1}).range(offset + from),
+            TOGETHER.range(
+              offset + from,
+              offset + (node.firstChild ?? node).to,
+            ),
           );
         }
       }

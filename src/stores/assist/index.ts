@@ -1,11 +1,11 @@
 import type {Site} from '../../domain/site';
-import {describeError} from '../../domain/wording';
 import type {
   AssistAnswers,
   AssistTopic,
   FromAssist,
   ToAssist,
 } from '../../protocol/assist';
+import {replyTo} from '../../protocol/requests';
 import {summariseTag} from './tagSummary';
 
 export interface AssistSetup {
@@ -52,10 +52,8 @@ export function connectAssist(send: (message: ToAssist) => void) {
         setup.onOpenTag?.(message.tag);
         return;
       }
-      const {id, topic, subject} = message;
-      answerers[topic](subject).then(
-        value => send({type: 'reply', id, value}),
-        error => send({type: 'reply', id, error: describeError(error)}),
+      replyTo(message, () => answerers[message.topic](message.subject)).then(
+        send,
       );
     },
   };

@@ -8,9 +8,9 @@ export const mended = (text, problem) => splice(text, problem.fix.edits);
 
 /** Rows of: code with ⟦the marked part⟧, words of its one message, and the code once fixed. */
 export const testMistakes = (type, rows) =>
-  test.each(rows.map(([code, words, fixed]) => ({code, words, fixed})))(
-    '$code',
-    ({code, words, fixed}) => {
+  test.each(rows.map(([code, words, fixed]) => [code, words, fixed]))(
+    '%j',
+    (code, words, fixed) => {
       const text = code.replace(/[⟦⟧]/g, '');
       const problems = checkText(type, text);
       expect(problems.map(({message}) => message)).toEqual([

@@ -80,8 +80,9 @@ export function expand(place: Place): Expansion | undefined {
     if (!code || (isCss && !CSS.supports(code.split(':')[0]!, 'inherit'))) {
       return undefined;
     }
+    const typedBracket = Number(place.before.endsWith(`<${found}`));
     // The last Tab leaves the cursor after the new code.
-    return {length: found.length, template: `${code}#{}`};
+    return {length: found.length + typedBracket, template: `${code}#{}`};
   } catch {
     // Emmet throws at text that it cannot read, which is then just text.
     return undefined;

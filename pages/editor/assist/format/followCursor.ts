@@ -52,9 +52,21 @@ function stepOver(character: string, text: string, from: number): number {
   return from;
 }
 
+/** For a cursor that had white space before it, and `next` after it. */
+function stepIntoSpace(text: string, from: number, next = ''): number {
+  let at = text[from] === ';' && next !== ';' ? from + 1 : from;
+  if (SPACE.test(next)) {
+    return text.startsWith('\n\n', at) ? at + 1 : at;
+  }
+  while (SPACE.test(text[at] ?? '')) {
+    at++;
+  }
+  return at;
+}
+
 /**
- * The cursor's place in the formatted text. Prettier's own tracking compares
- * the texts, in a time that grows with the square of a long list or page.
+ * The cursor's place in the formatted text. It takes one pass over each text,
+ * where Prettier's own tracking compares them character by character.
  */
 export function followCursor(before: string, after: string, cursor: number) {
   let {from, moved} = findAnchor(before, after, cursor);
@@ -63,9 +75,6 @@ export function followCursor(before: string, after: string, cursor: number) {
       moved = stepOver(before[from]!, after, moved);
     }
   }
-  const leadsCode = /^\s\S?$/.test(before.slice(cursor - 1, cursor + 1));
-  while (leadsCode && SPACE.test(after[moved] ?? '')) {
-    moved++;
-  }
-  return moved;
+  const followsSpace = SPACE.test(before[cursor - 1] ?? '');
+  return followsSpace ? stepIntoSpace(after, moved, before[cursor]) : moved;
 }

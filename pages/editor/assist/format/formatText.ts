@@ -1,23 +1,10 @@
-import * as babel from 'prettier/plugins/babel';
-import * as estree from 'prettier/plugins/estree';
-import * as html from 'prettier/plugins/html';
-import * as markdown from 'prettier/plugins/markdown';
-import * as postcss from 'prettier/plugins/postcss';
 import {format} from 'prettier/standalone';
 import type {Splice} from '../../../../src/domain/references/splice';
 import {describeError} from '../../../../src/domain/wording';
 import {difference} from '../../difference';
 import {followCursor} from './followCursor';
-
-const PARSERS = {
-  html: 'html',
-  css: 'css',
-  js: 'babel',
-  json: 'json',
-  md: 'markdown',
-};
-
-export type FormatType = keyof typeof PARSERS;
+import {FORMATTERS, type FormatType} from './formatters';
+import {loadedPlugins} from './loadedPlugins';
 
 interface FormatInput {
   type: FormatType;
@@ -44,10 +31,11 @@ export async function formatText({
   cursor,
   tabSize,
 }: FormatInput): Promise<FormatOutcome> {
+  const {parser, plugins} = FORMATTERS[type];
   try {
     const result = await format(text, {
-      parser: PARSERS[type],
-      plugins: [babel, estree, html, markdown, postcss],
+      parser,
+      plugins: plugins.map(name => loadedPlugins[name]!),
       tabWidth: tabSize,
     });
     return result === text

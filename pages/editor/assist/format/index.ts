@@ -1,18 +1,15 @@
 import {isolateHistory} from '@codemirror/commands';
 import type {EditorView} from '@codemirror/view';
-import {TYPE_TITLES, type FileType} from '../../../../src/domain/fileTypes';
+import {TYPE_TITLES} from '../../../../src/domain/fileTypes';
 import {assistedFile, type Services} from '../services';
-import type {FormatOutcome, FormatType} from './formatText';
+import {isFormatType, type FormatType} from './formatters';
+import type {FormatOutcome} from './formatText';
 
 /** Stores the text as it is. If it rejects, nothing is changed. */
 export type BeforeApply = (text: string) => Promise<void>;
 
 const MOST_TRIES = 3;
 const TYPING_PAUSE_MS = 400;
-const FORMAT_TYPES: FormatType[] = ['html', 'css', 'js', 'json', 'md'];
-
-const isFormatType = (type: FileType): type is FormatType =>
-  FORMAT_TYPES.some(formatType => formatType === type);
 
 async function typingPause(view: EditorView) {
   for (let doc; doc !== view.state.doc;) {
@@ -22,7 +19,7 @@ async function typingPause(view: EditorView) {
 }
 
 async function formatted(
-  {checks, format}: Services,
+  {checks, formatter}: Services,
   {state}: EditorView,
   type: FormatType,
   text: string,
@@ -33,7 +30,12 @@ async function formatted(
   const cursor = state.selection.main.head;
   return error
     ? {error}
-    : format.run('formatText', {type, text, cursor, tabSize: state.tabSize});
+    : formatter(type).run('formatText', {
+        type,
+        text,
+        cursor,
+        tabSize: state.tabSize,
+      });
 }
 
 /** Formats as one undo step. Gives what the writer should be told, if anything. */

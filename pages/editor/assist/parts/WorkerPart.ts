@@ -1,7 +1,6 @@
-import type {Reply} from '../../../../src/protocol/assist';
+import {Requests, type Reply} from '../../../../src/protocol/requests';
 import type {JobRequest, Jobs} from './offer';
 import {runOnPage} from './PagePart';
-import {Requests} from './Requests';
 
 const START_LIMIT_MS = 10_000;
 // A parser's heap is worth giving back on a phone with little memory.
@@ -13,9 +12,9 @@ interface Runner {
 }
 
 /** Rejects if the worker won't start. `onEnd` hears when a started one is gone. */
-function startWorker(source: string, onEnd: () => void): Promise<Runner> {
+function startWorker(sources: string[], onEnd: () => void): Promise<Runner> {
   const address = URL.createObjectURL(
-    new Blob([source], {type: 'text/javascript'}),
+    new Blob(sources, {type: 'text/javascript'}),
   );
   return new Promise<Runner>((resolve, reject) => {
     const worker = new Worker(address);
@@ -28,15 +27,15 @@ function startWorker(source: string, onEnd: () => void): Promise<Runner> {
       worker.terminate();
       if (started) {
         onEnd();
-        requests.failAll('The work was interrupted. Try again.');
+        requests.abandon('The work was interrupted. Try again.');
       } else {
         reject(new Error('The worker did not start.'));
       }
     }
 
     const run: Runner['run'] = (job, input) =>
-      requests.make(id =>
-        worker.postMessage({id, job, input} satisfies JobRequest),
+      requests.ask<unknown>(request =>
+        worker.postMessage({request, job, input} satisfies JobRequest),
       );
 
     worker.onerror = stop;
@@ -58,14 +57,14 @@ export class WorkerPart<Offered extends Jobs> {
   private running = 0;
   private idleTimer?: ReturnType<typeof setTimeout>;
 
-  constructor(private readonly loadSource: () => Promise<string>) {}
+  constructor(private readonly loadSources: () => Promise<string[]>) {}
 
   async run<Job extends keyof Offered & string>(
     job: Job,
     input: Parameters<Offered[Job]>[0],
   ) {
-    const runner = await (this.runner ??= this.start());
     clearTimeout(this.idleTimer);
+    const runner = await (this.runner ??= this.start());
     this.running++;
     try {
       return (await runner.run(job, input)) as Awaited<
@@ -81,9 +80,9 @@ export class WorkerPart<Offered extends Jobs> {
   private async start(): Promise<Runner> {
     const forget = () => (this.runner = undefined);
     try {
-      const source = await this.loadSource();
-      return await startWorker(source, forget).catch((): Runner => {
-        const jobs = runOnPage(source);
+      const sources = await this.loadSources();
+      return await startWorker(sources, forget).catch((): Runner => {
+        const jobs = runOnPage(sources.join(''));
         return {run: (job, input) => jobs[job]!(input as never)};
       });
     } catch (error) {

@@ -1,10 +1,9 @@
-import {describeError} from '../../../../src/domain/wording';
-import type {Reply} from '../../../../src/protocol/assist';
+import {replyTo} from '../../../../src/protocol/requests';
 
 export type Jobs = Record<string, (input: never) => unknown>;
 
 export interface JobRequest {
-  id: number;
+  request: string;
   job: string;
   input: unknown;
 }
@@ -16,14 +15,10 @@ export function offer(jobs: Jobs) {
     document.currentScript?.dispatchEvent(event);
     return;
   }
-  const reply = (message: Reply | 'started') => postMessage(message);
-  addEventListener('message', async ({data}: MessageEvent<JobRequest>) => {
-    const {id, job, input} = data;
-    try {
-      reply({id, value: await jobs[job]!(input as never)});
-    } catch (error) {
-      reply({id, error: describeError(error)});
-    }
-  });
-  reply('started');
+  addEventListener('message', async ({data}: MessageEvent<JobRequest>) =>
+    postMessage(
+      await replyTo(data, () => jobs[data.job]!(data.input as never)),
+    ),
+  );
+  postMessage('started');
 }

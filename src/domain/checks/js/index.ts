@@ -10,6 +10,7 @@ import {explainReason} from './reasons';
 import {explainUnexpected} from './unexpected';
 
 const MODULE_SYNTAX = /^(import|export)\b/m;
+const SPACES = / */y;
 const CULPRIT = /["'].*|[\w$]+|\/\*|[^]/uy;
 
 /** A file may be loaded either way, so it fails only if both do. */
@@ -39,9 +40,10 @@ export function inspectJs(report: Report, kind?: JsKind) {
   ) {
     reportCurlyQuotes(report, at);
   } else {
+    const from = at + matchAt(SPACES, text, at).length;
     report.add({
-      from: at,
-      to: at + matchAt(CULPRIT, text, at).length,
+      from,
+      to: from + matchAt(CULPRIT, text, from).length,
       message: explainReason(reason, report.line(at)),
     });
   }

@@ -1,0 +1,4 @@
+import * as plugin from 'prettier/plugins/babel';
+import {loadedPlugins} from './assist/format/loadedPlugins';
+
+loadedPlugins.babel = plugin;

@@ -1,0 +1,4 @@
+import * as plugin from 'prettier/plugins/markdown';
+import {loadedPlugins} from './assist/format/loadedPlugins';
+
+loadedPlugins.markdown = plugin;
