@@ -3,11 +3,13 @@ import {dirname, join} from 'node:path';
 
 export const fromRoot = (...parts: string[]) => join(__dirname, '..', ...parts);
 
-export function writeGenerated(name: string, content: string | Uint8Array) {
-  const path = fromRoot('src/assets/generated', name);
+export function writeOutput(path: string, content: string | Uint8Array) {
   mkdirSync(dirname(path), {recursive: true});
   writeFileSync(path, content);
 }
+
+export const writeGenerated = (name: string, content: string | Uint8Array) =>
+  writeOutput(fromRoot('src/assets/generated', name), content);
 
 /** The type goes in a declaration file, so that tsc never reads the data. */
 export function writeDataModule(name: string, type: string, data: unknown) {

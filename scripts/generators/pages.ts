@@ -25,7 +25,7 @@ export async function bundle(entry: string, options?: BuildOptions) {
     bundle: true,
     minify: true,
     format: 'iife',
-    target: ['chrome100', 'safari16'],
+    target: ['chrome100', 'safari16.4'],
     legalComments: 'none',
     loader: {'.woff2': 'dataurl'},
     plugins: [sourceImports],
