@@ -16,8 +16,13 @@ export default defineConfig({
     ...phoneScreen,
     baseURL: `http://127.0.0.1:${port}`,
     actionTimeout: 20_000,
+    // Or each test would fetch the whole app. Tests of offline use allow it.
+    serviceWorkers: 'block',
     launchOptions: chromiumLaunch,
     contextOptions: {reducedMotion: 'reduce'},
   },
-  webServer: {command: `npx vite preview --port ${port}`, port},
+  webServer: {
+    command: `node --import tsx scripts/serve.ts --port ${port}`,
+    port,
+  },
 });

@@ -1,6 +1,8 @@
 import {defineConfig} from 'vite';
 
 const endings = ['.tsx', '.ts', '.mjs', '.js', '.json'];
+// On a busy computer, the bundler would report its own timings.
+const quiet = {bundlerTimings: false};
 
 export default defineConfig(({mode}) => ({
   root: 'web',
@@ -12,7 +14,7 @@ export default defineConfig(({mode}) => ({
     alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
     extensions: [...endings.map(ending => `.web${ending}`), ...endings],
   },
-  worker: {format: 'es'},
+  worker: {format: 'es', rolldownOptions: {checks: quiet}},
   build: {
     outDir: '../dist/web',
     emptyOutDir: true,
@@ -23,8 +25,7 @@ export default defineConfig(({mode}) => ({
       // Some React Native packages ship JSX in .js files.
       moduleTypes: {'.js': 'jsx'},
       // Their "use client" lines mean nothing without a server.
-      checks: {moduleLevelDirective: false},
+      checks: {...quiet, moduleLevelDirective: false},
     },
   },
-  preview: {host: '127.0.0.1', port: 4747, strictPort: true},
 }));

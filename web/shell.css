@@ -23,6 +23,16 @@
   src: url('../src/assets/fonts/VT323-Regular.ttf');
 }
 
+html {
+  background: var(--window-dark);
+}
+
+@media (prefers-color-scheme: light) {
+  html {
+    background: var(--window-light);
+  }
+}
+
 html,
 body,
 #root {

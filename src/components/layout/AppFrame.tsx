@@ -16,6 +16,7 @@ import {
   THEMES,
 } from '../../theme';
 import {QuestionDialog, Toasts} from '../common';
+import {useWindowColors} from './useWindowColors';
 
 function useSystemReducedMotion() {
   const [reduced, setReduced] = useState(false);
@@ -35,6 +36,7 @@ export function AppFrame({children}: PropsWithChildren) {
   const systemIsLight = useColorScheme() === 'light';
   const theme =
     THEMES[useSettings(settings => chooseLook(settings, systemIsLight))];
+  useWindowColors();
   const reducedMotion = useSystemReducedMotion();
   const paper = useMemo(
     () => paperTheme(theme, reducedMotion),
