@@ -13,7 +13,7 @@ import {attempt} from '../../stores/toasts';
 import {insertAsset, viewerSite} from '../../stores/workspace/assets';
 import {useWorkspaceState} from '../../stores/workspace/useWorkspace';
 import {space, useTheme} from '../../theme';
-import {Button, Sheet, Surface, Text} from '../common';
+import {Button, Sheet, Text} from '../common';
 import {PreviewPane} from '../preview';
 import type {ProjectProps} from './projectProps';
 
@@ -60,9 +60,9 @@ export function AssetSheet({
         </View>
       }
     >
-      <Surface radius="medium" style={[styles.viewer, {height}]}>
+      <View style={{height}}>
         <PreviewPane session={preview} visible bar={false} />
-      </Surface>
+      </View>
       <Text variant="small" tone="inkFaint" selectable>
         {asset.name} · {TYPE_TITLES[asset.type]} · {describeSize(asset.size)}
       </Text>
@@ -71,7 +71,6 @@ export function AssetSheet({
 }
 
 const styles = StyleSheet.create({
-  viewer: {overflow: 'hidden'},
   buttons: {flexDirection: 'row', gap: space.s},
   button: {flexGrow: 1, flexShrink: 1},
 });

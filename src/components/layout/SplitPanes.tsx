@@ -32,7 +32,8 @@ export function SplitPanes({show, first, second}: SplitPanesProps) {
   const {landscape, tablet} = useLayout();
   const across = landscape || tablet;
   const [share, setShare] = useState(0.5);
-  const [grab, setGrab] = useState<{at: number; share: number} | null>(null);
+  const [dragging, setDragging] = useState(false);
+  const grabOffset = useRef(0);
   const size = useRef({width: 1, height: 1});
 
   const positionOf = ({nativeEvent}: GestureResponderEvent) =>
@@ -49,7 +50,7 @@ export function SplitPanes({show, first, second}: SplitPanesProps) {
         show === 'both' && {flex: part},
         hidden && styles.hidden,
         // A frame under the pointer would swallow the rest of a drag.
-        (hidden || grab) && styles.untouchable,
+        (hidden || dragging) && styles.untouchable,
       ]}
     >
       {content}
@@ -78,12 +79,15 @@ export function SplitPanes({show, first, second}: SplitPanesProps) {
           hitSlop={REACH}
           onStartShouldSetResponder={() => true}
           onResponderTerminationRequest={() => false}
-          onResponderGrant={event => setGrab({at: positionOf(event), share})}
+          onResponderGrant={event => {
+            grabOffset.current = share - positionOf(event);
+            setDragging(true);
+          }}
           onResponderMove={event =>
-            grab && setShare(bounded(grab.share + positionOf(event) - grab.at))
+            setShare(bounded(grabOffset.current + positionOf(event)))
           }
-          onResponderRelease={() => setGrab(null)}
-          onResponderTerminate={() => setGrab(null)}
+          onResponderRelease={() => setDragging(false)}
+          onResponderTerminate={() => setDragging(false)}
           style={[
             styles.divider,
             across ? styles.upright : styles.level,
@@ -94,7 +98,7 @@ export function SplitPanes({show, first, second}: SplitPanesProps) {
             style={[
               across ? styles.uprightGrip : styles.levelGrip,
               {
-                backgroundColor: grab ? colors.brand : colors.edge,
+                backgroundColor: dragging ? colors.brand : colors.edge,
                 borderRadius: radius.small,
               },
             ]}

@@ -1,9 +1,8 @@
 import type {PreviewSession} from '../../stores/preview';
 import {useWorkspaceState} from '../../stores/workspace/useWorkspace';
 import type {Workspace} from '../../stores/workspace/Workspace';
-import {useLayout} from '../layout';
 import {ConsoleStrip, PreviewPane} from '../preview';
-import {useTypingCode} from './useRoom';
+import {useRoom, useTypingCode} from './useRoom';
 
 interface PagePaneProps {
   workspace: Workspace;
@@ -13,23 +12,23 @@ interface PagePaneProps {
 }
 
 export function PagePane({workspace, preview, inFront}: PagePaneProps) {
-  const {tablet} = useLayout();
+  const {tablet, cramped} = useRoom();
   const typing = useTypingCode(workspace.editor);
   const view = useWorkspaceState(workspace, state => state.view);
-  const php = useWorkspaceState(
-    workspace,
-    state => state.current?.file.type === 'php',
-  );
+  const type = useWorkspaceState(workspace, state => state.current?.file.type);
+  // Beside the keyboard, only a script's output is worth the page's room.
+  const consoleFits = !typing || (type === 'js' && !cramped);
   return (
     <>
       <PreviewPane
         session={preview}
         visible={inFront && view !== 'first'}
         alone={view === 'second'}
-        php={php}
+        bar={!(typing && cramped)}
+        php={type === 'php'}
         onJump={workspace.jumpTo}
       />
-      {!tablet && !typing && (
+      {!tablet && consoleFits && (
         <ConsoleStrip session={preview} onJump={workspace.jumpTo} />
       )}
     </>
