@@ -77,6 +77,8 @@ export function SplitPanes({show, first, second}: SplitPanesProps) {
             setShare(bounded(share + sign * SCREEN_READER_STEP));
           }}
           hitSlop={REACH}
+          // Unless it can take focus, Chromium hands its touches to a nearby button.
+          tabIndex={-1}
           onStartShouldSetResponder={() => true}
           onResponderTerminationRequest={() => false}
           onResponderGrant={event => {

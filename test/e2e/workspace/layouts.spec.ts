@@ -15,10 +15,13 @@ const sideOfEditor = (page, side) =>
   expect.poll(async () => (await boxOfEditor(page))[side]);
 
 async function dragDividerTo(page, to) {
-  const {y} = await page.getByRole('slider', {name: 'Divider'}).boundingBox();
+  const divider = page.getByRole('slider', {name: 'Divider'});
+  await divider.tap({trial: true});
+  const {y} = await divider.boundingBox();
   const touch = await page.context().newCDPSession(page);
   for (const [type, touchPoints] of [
     ['touchStart', [{x: 195, y: y + 7}]],
+    ['touchMove', [{x: 195, y: (y + to) / 2}]],
     ['touchMove', [{x: 195, y: to}]],
     ['touchEnd', []],
   ]) {
@@ -54,11 +57,8 @@ test('the web views that were loaded ahead last through every view and layout', 
   await expect(editorElement(page)).toBeHidden();
   await markFrame(page, 'Preview');
   await tap(page, 'Split view');
-  // Until the new layout is painted, a raw touch still goes to the preview's frame.
-  await expect(async () => {
-    await dragDividerTo(page, 580);
-    expect((await boxOfEditor(page)).height).toBeGreaterThan(400);
-  }).toPass();
+  await dragDividerTo(page, 580);
+  await sideOfEditor(page, 'height').toBeGreaterThan(400);
 
   await page.evaluate(() => document.activeElement.blur());
   await page.setViewportSize({width: 844, height: 390});
