@@ -15,7 +15,7 @@ import {attemptJob, withProgress} from '../transfer/jobs';
 import {refuse} from './addFiles';
 import {canRefer} from './linking';
 import type {OpenProject} from './OpenProject';
-import {readLatest} from './projectSite';
+import {readerOf} from './readAhead';
 
 const MOST_NAMED = 3;
 
@@ -72,9 +72,10 @@ async function updateReferences(project: OpenProject, {to, pathsAfter}: Move) {
   await flushEditors();
   const sources =
     pathsBefore.size > 0 ? project.tree.getState().files.filter(canRefer) : [];
+  const read = readerOf(sources);
   const broken = await withProgress('Looking for links', slices =>
-    inTurn(sources, slices, async file => {
-      const text = await readLatest(file);
+    inTurn(sources, slices, async (file, _part, index) => {
+      const text = await read(index);
       return mended(file, text) === text ? [] : [file];
     }),
   ).then(found => found.flat());
@@ -86,8 +87,12 @@ async function updateReferences(project: OpenProject, {to, pathsAfter}: Move) {
       message: `Some addresses in ${listOf(broken)} no longer lead to the right file.`,
       verb: 'Update',
     }));
-  for (const file of confirmed ? broken : []) {
-    await project.rewrite(file, text => mended(file, text));
+  if (confirmed) {
+    await withProgress('Updating links', slices =>
+      inTurn(broken, slices, file =>
+        project.rewrite(file, text => mended(file, text)),
+      ),
+    );
   }
 }
 

@@ -3,7 +3,7 @@ import {isTextFile} from '../../domain/fileTabs';
 import {findMatches, type TextMatch} from '../../domain/search';
 import type {Slices} from '../../domain/slices';
 import {flushEditors} from '../drafts';
-import {readLatest} from './projectSite';
+import {readerOf} from './readAhead';
 
 export const MOST_MATCHES = 500;
 
@@ -13,7 +13,7 @@ export interface SearchOutcome {
   cut: boolean;
 }
 
-/** Holds one file's text at a time, and stops reading once it has enough. */
+/** Holds a few files' text at a time, and stops reading once it has enough. */
 export async function searchProject(
   files: FileInfo[],
   query: string,
@@ -21,10 +21,12 @@ export async function searchProject(
 ): Promise<SearchOutcome> {
   await flushEditors();
   const matches: SearchOutcome['matches'] = [];
-  for (const file of query === '' ? [] : files.filter(isTextFile)) {
+  const texts = query === '' ? [] : files.filter(isTextFile);
+  const read = readerOf(texts);
+  for (const [index, file] of texts.entries()) {
     await slices.breathe();
     const room = MOST_MATCHES + 1 - matches.length;
-    for (const match of findMatches(await readLatest(file), query, room)) {
+    for (const match of findMatches(await read(index), query, room)) {
       matches.push({...match, file});
     }
     if (matches.length > MOST_MATCHES) {
