@@ -26,10 +26,12 @@ function gather(node: Node, standIn?: StandIn): string {
 export const textOf = (element: Element) =>
   fold(element.closest('head') ? (element.textContent ?? '') : gather(element));
 
-const spoken: StandIn = element =>
-  element.matches('select, textarea, [aria-hidden=true]')
-    ? ''
-    : (element.getAttribute('alt') ?? undefined);
+const spoken: StandIn = element => {
+  if (element.matches('select, textarea, [aria-hidden=true]')) {
+    return '';
+  }
+  return element instanceof HTMLImageElement ? element.alt : undefined;
+};
 
 /** What a screen reader calls it. A placeholder is no name, as the course teaches. */
 export function nameOf(element: Element): string {
