@@ -62,6 +62,7 @@ export function usePractice(exercise: Exercise) {
   const editor = useEditorSession();
   const preview = usePreviewSession(site);
 
+  const [cramped, setCramped] = useState(false);
   const [latest, setChoice] = useState<Choice>({id, view: 'both'});
   const choice: Choice = latest.id === id ? latest : {id, view: 'both'};
   const choose = (change: Partial<Choice>) => setChoice({...choice, ...change});
@@ -112,6 +113,9 @@ export function usePractice(exercise: Exercise) {
     error,
     retry,
     view: choice.view,
+    /** There is no room for a split, so it shows the editor alone. */
+    cramped,
+    setCramped,
     setView: (view: Choice['view']) => choose({view}),
     showExhibit,
     /** Goes to a line of the code that the preview is running. */
@@ -121,7 +125,12 @@ export function usePractice(exercise: Exercise) {
       editor.reveal({line}, label ? `${id}:${label}` : id);
     },
     run() {
-      choose({view: choice.view === 'first' ? 'both' : choice.view});
+      if (cramped) {
+        editor.run('blur');
+        choose({view: 'second'});
+      } else if (choice.view === 'first') {
+        choose({view: 'both'});
+      }
       preview.run();
     },
     /** What the preview is running, up to the last key. */

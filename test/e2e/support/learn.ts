@@ -43,7 +43,8 @@ export const checkRows = (page, outcome) =>
 
 /** The real preview page and checker, without the app around them. */
 export async function startCourseDriver(page) {
-  const body = '<!doctype html><meta name="viewport" content="width=device-width"><body>';
+  const body =
+    '<!doctype html><meta name="viewport" content="width=device-width"><body>';
   await page.route('/driver', route =>
     route.fulfill({contentType: 'text/html', body}),
   );
@@ -51,6 +52,9 @@ export async function startCourseDriver(page) {
   await page.unrouteAll();
   await page.evaluate(courseDriverScript());
   const call = method => argument =>
-    page.evaluate(([name, value]) => window.courseDriver[name](value), [method, argument]);
+    page.evaluate(
+      ([name, value]) => window.courseDriver[name](value),
+      [method, argument],
+    );
   return {check: call('check'), complaints: call('complaints')};
 }

@@ -51,6 +51,11 @@ export function ChallengeView({challenge}: {challenge: Challenge}) {
   const {verdict, checking, check, dismiss} = useChecking(challenge, practice);
   const onward = useOnward(challenge);
 
+  function showHint() {
+    dismiss();
+    noteProgress(challenge, {hintsUsed: hintsUsed + 1});
+  }
+
   async function showSolution() {
     if (!solutionSeen) {
       const outcome =
@@ -130,9 +135,7 @@ export function ChallengeView({challenge}: {challenge: Challenge}) {
               glyph={Lightbulb}
               variant="secondary"
               disabled={hintsUsed >= hints.length}
-              onPress={() =>
-                noteProgress(challenge, {hintsUsed: hintsUsed + 1})
-              }
+              onPress={showHint}
             />
             <Button
               label="Show Solution"

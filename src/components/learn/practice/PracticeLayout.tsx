@@ -120,7 +120,7 @@ const styles = StyleSheet.create({
   across: {flexDirection: 'row'},
   above: {maxHeight: '42%', borderBottomWidth: 1},
   aboveShort: {maxHeight: 136},
-  beside: {width: '30%', minWidth: 310, borderRightWidth: 1},
+  beside: {width: '30%', minWidth: 321, borderRightWidth: 1},
   foot: {
     paddingHorizontal: space.m,
     paddingVertical: space.s,

@@ -11,8 +11,8 @@ import {CodeEditor} from '../../editor';
 import {SplitPanes, useLayout} from '../../layout';
 import {ConsolePanel, ConsoleStrip, PreviewPane} from '../../preview';
 
-// Stacked in less than this, neither pane is of any use.
-const HEIGHT_FOR_BOTH = 210;
+// With less than this to share, neither pane is of any use.
+const ROOM_FOR_BOTH = {height: 210, width: 420};
 
 /** Stays true while the keyboard slides away, after the focus has gone. */
 function useKeyboardIsEditors(editor: EditorSession, typing: boolean) {
@@ -34,20 +34,17 @@ interface PracticePanesProps {
 }
 
 export function PracticePanes({practice, typing}: PracticePanesProps) {
-  const {editor, preview, sample, view} = practice;
+  const {editor, preview, sample, view, cramped} = practice;
   const navigation = useNavigation();
   const onScreen = useIsFocused();
-  const {landscape} = useLayout();
-  const [cramped, setCramped] = useState(false);
+  const shared = useLayout().landscape ? 'width' : 'height';
   const typingCode = useKeyboardIsEditors(editor, typing);
 
   let show = view;
-  if (view === 'both' && !landscape) {
-    if (typing && !typingCode) {
-      show = 'second';
-    } else if (cramped) {
-      show = 'first';
-    }
+  if (view === 'both' && typing && !typingCode) {
+    show = 'second';
+  } else if (view === 'both' && cramped) {
+    show = 'first';
   }
   const consoleOnly = isOnlyScript(sample);
   const scripted = sample.lang === 'js' || sample.code.includes('<script');
@@ -102,7 +99,7 @@ export function PracticePanes({practice, typing}: PracticePanesProps) {
     <View
       style={styles.panes}
       onLayout={({nativeEvent}) =>
-        setCramped(nativeEvent.layout.height < HEIGHT_FOR_BOTH)
+        practice.setCramped(nativeEvent.layout[shared] < ROOM_FOR_BOTH[shared])
       }
     >
       <SplitPanes show={show} first={code} second={result} />
