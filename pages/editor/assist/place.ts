@@ -30,7 +30,8 @@ export function placeAt(state: EditorState, at: number): Place | undefined {
     return undefined;
   }
   const {tree, offset} = treeAround(state, at, at);
-  const node = tree.resolveInner(at - offset, -1);
+  // The tree itself would start from its last answer, and can miss a style attribute.
+  const node = tree.topNode.resolveInner(at - offset, -1);
   let top: SyntaxNode = node;
   while (top.parent && !top.type.isTop) {
     top = top.parent;
