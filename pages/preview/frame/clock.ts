@@ -39,9 +39,8 @@ class Run {
   halted = false;
   /** Grows while the code is quick, and shrinks when it is slow. */
   stride = 0;
-  /** Work that it has left for later, and dialogs that it has opened. */
+  /** Work that it has left for later. */
   queued = 0;
-  dialogs = 0;
   /** When each loop was last seen, in the order that they were first seen. */
   readonly loops = new Map<string, number>();
   lastLoop = '';

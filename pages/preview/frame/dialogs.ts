@@ -1,6 +1,7 @@
 import {currentRun, stopPage, takeBreak, throwIfHalted} from './clock';
 import {page, tellHost} from './host';
 import {flushLog, log} from './log';
+import {listenFirst, now} from './natives';
 import {patchMethod} from './patch';
 import {callerPlace} from './places';
 
@@ -13,9 +14,14 @@ interface Bridge {
 /** After this many in a row with no answer, the user is offered a way out. */
 const MOST_UNANSWERED = 12;
 
+/** A gap this long lets the user reach the app's own controls. */
+const ESCAPABLE_GAP_MS = 2500;
+
 const askUser = window.confirm.bind(window);
 
 let hasWithheld = false;
+let unanswered = 0;
+let closedAt = 0;
 
 function phoneBridge(): Bridge | undefined {
   const {webkit} = window as {
@@ -63,6 +69,7 @@ export function manageDialogs(dialogKey?: string) {
     } finally {
       announce(false);
       takeBreak();
+      closedAt = now();
     }
   };
 
@@ -74,11 +81,11 @@ export function manageDialogs(dialogKey?: string) {
       }
       // Turning a value into text can run the page's code, which must be timed.
       const texts = args.map(arg => (arg === undefined ? arg : String(arg)));
+      const inARow = now() - closedAt < ESCAPABLE_GAP_MS ? unanswered : 0;
       const answer = show(() => open(...texts));
-      const run = currentRun();
-      run.dialogs = answer ? 0 : run.dialogs + 1;
-      if (run.dialogs >= MOST_UNANSWERED) {
-        run.dialogs = 0;
+      unanswered = answer ? 0 : inARow + 1;
+      if (unanswered >= MOST_UNANSWERED) {
+        unanswered = 0;
         if (
           !show(() => askUser('This page keeps opening dialogs. Let it go on?'))
         ) {
@@ -89,6 +96,7 @@ export function manageDialogs(dialogKey?: string) {
       return answer;
     });
   }
+  listenFirst('pointerdown', () => (unanswered = 0));
   patchMethod(window, 'print', print => {
     if (page.mode === 'attended') {
       show(print);

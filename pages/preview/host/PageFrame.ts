@@ -29,7 +29,13 @@ const WRAPPER = `<!doctype html><html lang="en"><title>Preview</title>
   <style>iframe{position:fixed;inset:0;width:100%;height:100%;border:0}</style>
   <body>`;
 
-const PRELUDE = `${GUARD_DECLARATIONS}${prelude}\n//# sourceURL=tagwren`;
+// A page's own `class Node` or `let history` must not replace the prelude's.
+const KEPT_NAMES =
+  'Array,Date,Element,Error,Event,FormData,JSON,Map,Math,Node,Number,Object,' +
+  'Promise,Request,Response,Set,String,Symbol,Text,URL,' +
+  'dispatchEvent,getComputedStyle,history,parent,scrollBy';
+
+const PRELUDE = `${GUARD_DECLARATIONS}{const{${KEPT_NAMES}}=window;${prelude}}\n//# sourceURL=tagwren`;
 const BLANK_PAGE = `<!doctype html>${policyTag(PAGE_POLICY)}<script src="data:text/javascript;charset=utf-8,${percentEncode(PRELUDE)}"></script>`;
 
 export type FrameNews = Exclude<FromFrame, Reply>;

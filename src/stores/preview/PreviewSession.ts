@@ -1,8 +1,6 @@
-import {fileTypeOf} from '../../domain/fileTypes';
 import type {Check} from '../../domain/learning/course';
-import {strongerCause, type RefreshCause} from '../../domain/previewRules';
+import type {RefreshCause} from '../../domain/previewRules';
 import type {Site, SiteChange} from '../../domain/site';
-import {describeError} from '../../domain/wording';
 import type {FromPreview, PageAddress} from '../../protocol/preview';
 import type {PageStorage, Stop} from '../../protocol/previewReports';
 import {replyWith} from '../../protocol/replies';
@@ -10,8 +8,8 @@ import {allDrafts, flushEditors} from '../drafts';
 import {useSettings} from '../settings';
 import {appendEntries} from './consoleLog';
 import {HangMarks} from './HangMarks';
+import {pathsOf, Refresher} from './Refresher';
 import {applyReport} from './reports';
-import {SiteFeed} from './SiteFeed';
 import {
   addressOf,
   createPreviewStore,
@@ -40,10 +38,10 @@ export class PreviewSession {
   });
 
   private open?: {site: Site; marks: HangMarks; storage?: PageStorage};
-  private feed = new SiteFeed();
+  private readonly refresher = new Refresher(this.store, this.link);
   private presence: Presence = 'hidden';
-  private due?: RefreshCause;
-  private sending: Promise<unknown> = Promise.resolve();
+  /** A web view has been replaced for hanging, and nothing has changed since. */
+  private retried = false;
   private lostAt = -Infinity;
   private unsubscribe?: () => void;
   private readonly typing = new TypingTimer(cause => this.refresh(cause));
@@ -59,7 +57,7 @@ export class PreviewSession {
       // The app outlived these scripts, so they are no hard hang.
       this.open?.marks.prove();
       this.open = site ? {site, marks: new HangMarks(site.id)} : undefined;
-      this.due = undefined;
+      this.refresher.due = undefined;
       this.store.setState(NEW_SITE);
       this.introduceSite();
     }
@@ -111,7 +109,9 @@ export class PreviewSession {
     this.link.replaceIfHung();
     await flushEditors();
     await Promise.all([saveBeforeScripts(), this.link.whenReady()]);
-    await this.inTurn(() => this.sendFiles());
+    if (this.open) {
+      await this.refresher.bringUpToDate(this.open.site);
+    }
     return this.link.ask(id => ({type: 'check', id, checks}));
   }
 
@@ -127,7 +127,19 @@ export class PreviewSession {
     }
   };
 
+  private onViewReady() {
+    const stopped = this.store.getState().stop !== null;
+    const hungAgain = stopped && this.retried;
+    this.retried = stopped;
+    this.introduceSite();
+    // Markup alone can hang a web view, and no mark would keep that from running.
+    if (!hungAgain || this.refresher.due) {
+      this.refresh('change');
+    }
+  }
+
   private onSiteChange(change: SiteChange) {
+    this.retried = false;
     if (!useSettings.getState().livePreview) {
       this.store.setState({outdated: true});
     } else if (change === 'typing') {
@@ -139,74 +151,18 @@ export class PreviewSession {
 
   private introduceSite() {
     const {dialogKey} = this.link;
-    this.feed = new SiteFeed();
+    this.refresher.startOver();
     this.link.send({type: 'site', storage: this.open?.storage, dialogKey});
     this.setView({});
   }
 
-  private inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    const result = this.sending.then(work, work);
-    this.sending = result;
-    return result;
-  }
-
   private refresh(cause: RefreshCause) {
-    this.due = strongerCause(cause, this.due);
-    if (this.open && this.presence !== 'hidden') {
-      this.listPages();
-      this.link.need();
-      this.inTurn(() => this.sendDue()).catch(error =>
-        this.store.setState({failure: describeError(error)}),
-      );
-    }
-  }
-
-  private readonly paths = () =>
-    this.open?.site.files().map(({path}) => path) ?? [];
-
-  private listPages() {
-    const pages = this.paths().filter(path => fileTypeOf(path) === 'html');
-    if (pages.join('\n') !== this.store.getState().pages?.join('\n')) {
-      this.store.setState(({address}) => ({
-        pages,
-        address: pages.includes(address.path) ? address : NEW_SITE.address,
-      }));
-    }
-  }
-
-  private async sendDue() {
-    const cause = this.due;
-    if (!cause || !this.link.ready) {
-      return;
-    }
-    this.due = undefined;
-    if (cause === 'run') {
-      await flushEditors();
-      this.typing.cancel();
-    }
-    this.store.setState({outdated: false});
-    if (await this.sendFiles()) {
-      const {address, pages} = this.store.getState();
-      this.link.send(
-        pages?.includes(address.path)
-          ? {type: 'render', address, cause}
-          : {type: 'clear'},
-      );
-    }
-  }
-
-  /** False if the site or the web view was replaced meanwhile. */
-  private async sendFiles(): Promise<boolean> {
-    const {feed, open} = this;
-    const changes = open && (await feed.changes(open.site));
-    if (changes && feed === this.feed) {
-      this.link.send({type: 'files', ...changes});
-    }
-    return feed === this.feed;
+    const inSight = this.presence !== 'hidden';
+    this.refresher.request(cause, inSight ? this.open?.site : undefined);
   }
 
   private receive(message: FromPreview) {
-    const {open, feed} = this;
+    const {open, refresher} = this;
     const answer = async (id: number, work: Promise<unknown>) => {
       const {viewNumber} = this.store.getState();
       const reply = await replyWith(id, work);
@@ -215,15 +171,14 @@ export class PreviewSession {
       }
     };
     if (message.type === 'ready') {
-      this.introduceSite();
-      return this.refresh('change');
+      return this.onViewReady();
     }
     if (!open) {
       return;
     }
     switch (message.type) {
       case 'read':
-        return answer(message.id, feed.read(open.site, message.path));
+        return answer(message.id, refresher.feed.read(open.site, message.path));
       case 'permit':
         return answer(
           message.id,
@@ -246,7 +201,7 @@ export class PreviewSession {
         return this.run();
       default:
         return this.store.setState(state =>
-          applyReport(state, message, this.paths),
+          applyReport(state, message, () => pathsOf(open.site)),
         );
     }
   }

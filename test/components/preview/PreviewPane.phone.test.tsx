@@ -163,6 +163,16 @@ test('3 s of silence stops the preview, and Reload starts a new renderer', async
   expect(stopped()).toBe(false);
 });
 
+test('a page that hangs a second web view is not tried on a third', async () => {
+  for (const renders of [1, 0]) {
+    await pass(5000);
+    await pass(0);
+    await say({type: 'ready'});
+    expect(sent('render')).toHaveLength(renders);
+  }
+  expect(stopped()).toBe(true);
+});
+
 test('silence in a dialog or in the background does not count', async () => {
   const {dialogKey} = sent('site')[0];
   const fromFrame = data => view().props.onMessage({nativeEvent: {data}});

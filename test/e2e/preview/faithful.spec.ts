@@ -37,3 +37,22 @@ test('names what scripts cannot get, and the line of a failing handler', async (
       'error index.html:3 ReferenceError: nothing is not defined',
     ]);
 });
+
+test('values are logged readably, whatever names the page takes for itself', async ({
+  rig,
+}) => {
+  await rig.show({
+    'index.html': `<p id="a">Hi</p><script>
+      class Node { constructor() { this.next = this } }
+      let history = [new Map([['a', 1n]]), new Set('b'), -0, () => {}];
+      console.log(new Node(), history, document.querySelector('p'));
+      console.log('%c%s is %d', 'color: red', 'Ada', 36.6, '%s');
+    </script>`,
+  });
+  await expect
+    .poll(rig.consoleLines)
+    .toEqual([
+      'log index.html:4 Node {next: Node {next: Node {…}}} [Map(1) {"a" => 1n}, Set(1) {"b"}, -0, ƒ ()] <p id="a">Hi</p>',
+      'log index.html:5 Ada is 36 %s',
+    ]);
+});

@@ -19,3 +19,14 @@ test('the heartbeat catches what no guard can, and the preview recovers', async 
   await expect(previewPage(page).locator('h1')).toHaveText('Back');
   await expect(stoppedMessage(page)).toBeHidden();
 });
+
+test('endless dialogs offer a way out', async ({rig, page}) => {
+  page.on('dialog', dialog => dialog.dismiss());
+  for (const script of [
+    'while (true) alert(1)',
+    'setInterval(() => alert(1))',
+  ]) {
+    await rig.show({'index.html': `<script>${script}</script>`});
+    expect((await rig.next('stopped')).stop.reason).toBe('dialogs');
+  }
+});
