@@ -21,6 +21,8 @@ test('the command prints a loopback address that serves the build and nothing ab
     const [output] = await once(server.stdout, 'data');
     const [url] = /http:\/\/127\.0\.0\.1:\d+\//.exec(output);
     expect(await (await request.get(url)).text()).toContain('<title>Tagwren');
+    const headers = {range: 'bytes=5-2'};
+    expect((await request.get(url, {headers})).status()).toBe(200);
     for (const path of ['..%2f..%2fpackage.json', '%', '%00', 'gone.js']) {
       expect((await request.get(url + path)).status()).toBe(404);
     }
