@@ -2,7 +2,7 @@ import {expect, test} from '@playwright/test';
 import {field, row, tap} from '../support/app';
 import {codeText} from '../support/editor';
 import {openLearn, words} from '../support/learn';
-import {previewPage} from '../support/preview';
+import {inPreview, previewPage} from '../support/preview';
 
 test('a tag is found by purpose, and its example opens in a scratch project', async ({
   page,
@@ -27,6 +27,11 @@ test('a tag is found by purpose, and its example opens in a scratch project', as
   await expect(picture).toHaveJSProperty('naturalWidth', 120);
   await tap(page, 'Example 2');
   await expect(picture).toHaveJSProperty('naturalWidth', 640);
+
+  await tap(page, 'Taller preview');
+  await expect
+    .poll(() => inPreview(page, root => root.clientHeight))
+    .toBeGreaterThan(600);
 
   await tap(page, 'Open in a scratch project');
   await expect(page.getByRole('heading', {name: 'Scratch: img'})).toBeVisible();

@@ -3,6 +3,8 @@ import {
   useIsFocused,
   useNavigation,
 } from '@react-navigation/native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import {useMemo, useState} from 'react';
@@ -10,10 +12,12 @@ import {StyleSheet, View} from 'react-native';
 import {ENTRY_PAGE} from '../../../domain/files';
 import type {TagEntry} from '../../../domain/learning/tags';
 import type {Site} from '../../../domain/site';
+import {useWindowSize} from '../../../native/keyboard';
 import {useEditorSession} from '../../../stores/editor';
 import {SampleSite} from '../../../stores/learning/SampleSite';
 import {usePreviewSession} from '../../../stores/preview';
 import {useSettings} from '../../../stores/settings';
+import {CONTENT_WIDTH} from '../../../theme';
 import {Button, Choices, Surface} from '../../common';
 import {CodeEditor} from '../../editor';
 import {ConsoleStrip, PreviewPane} from '../../preview';
@@ -21,13 +25,24 @@ import {Callout} from '../Callout';
 import {useOpenAsProject} from './useOpenAsProject';
 
 const LINE_HEIGHT = 1.55;
-const MOST_LINES_SHOWN = 14;
+const LETTER_WIDTH = 0.6;
+const GUTTER_AND_MARGINS = 96;
+
+/** Room for all the code, as on Android a web view cannot scroll inside a page that does. */
+function useCodeHeight(code: string) {
+  const fontSize = useSettings(settings => settings.fontSize);
+  const width = Math.min(useWindowSize().width, CONTENT_WIDTH);
+  const columns = (width - GUTTER_AND_MARGINS) / (fontSize * LETTER_WIDTH);
+  const rows = code
+    .split('\n')
+    .reduce((sum, line) => sum + (Math.ceil(line.length / columns) || 1), 0);
+  return (rows + 2) * fontSize * LINE_HEIGHT;
+}
 
 export function TagExamples({entry}: {entry: TagEntry}) {
   const {tag, examples, blocked} = entry;
   const navigation = useNavigation();
   const editor = useEditorSession();
-  const fontSize = useSettings(settings => settings.fontSize);
   const [index, setIndex] = useState(0);
   const id = `tag:${tag}/${index}`;
   const code = examples[index] ?? '';
@@ -36,7 +51,7 @@ export function TagExamples({entry}: {entry: TagEntry}) {
     [id, code],
   );
   const openAsProject = useOpenAsProject(`Scratch: ${tag}`, () => site.sample);
-  const lines = Math.min(code.split('\n').length + 2, MOST_LINES_SHOWN);
+  const height = useCodeHeight(code);
 
   return (
     <>
@@ -52,7 +67,7 @@ export function TagExamples({entry}: {entry: TagEntry}) {
         />
       )}
       <Surface style={styles.card}>
-        <View style={{height: lines * fontSize * LINE_HEIGHT}}>
+        <View style={{height}}>
           <CodeEditor
             session={editor}
             document={{id, name: ENTRY_PAGE, type: 'html', text: code}}
@@ -78,15 +93,26 @@ export function TagExamples({entry}: {entry: TagEntry}) {
 
 function Rendered({site, logs}: {site: Site; logs: boolean}) {
   const preview = usePreviewSession(site);
+  const [tall, setTall] = useState(false);
   return (
-    <View style={styles.preview}>
-      <PreviewPane session={preview} visible={useIsFocused()} bar={false} />
-      {logs && <ConsoleStrip session={preview} />}
-    </View>
+    <>
+      <View style={tall ? styles.tall : styles.short}>
+        <PreviewPane session={preview} visible={useIsFocused()} bar={false} />
+        {logs && <ConsoleStrip session={preview} />}
+      </View>
+      <Button
+        compact
+        label={tall ? 'Shorter preview' : 'Taller preview'}
+        glyph={tall ? ChevronUp : ChevronDown}
+        variant="quiet"
+        onPress={() => setTall(!tall)}
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   card: {overflow: 'hidden'},
-  preview: {height: 220},
+  short: {height: 200},
+  tall: {height: 640},
 });
