@@ -17,7 +17,7 @@ import {useEditorSession} from '../../../stores/editor';
 import {SampleSite} from '../../../stores/learning/SampleSite';
 import {usePreviewSession} from '../../../stores/preview';
 import {useSettings} from '../../../stores/settings';
-import {CONTENT_WIDTH} from '../../../theme';
+import {CONTENT_WIDTH, space} from '../../../theme';
 import {Button, Choices, Surface} from '../../common';
 import {CodeEditor} from '../../editor';
 import {ConsoleStrip, PreviewPane} from '../../preview';
@@ -112,7 +112,7 @@ function Rendered({site, logs}: {site: Site; logs: boolean}) {
 }
 
 const styles = StyleSheet.create({
-  card: {overflow: 'hidden'},
+  card: {padding: space.xs},
   short: {height: 200},
   tall: {height: 640},
 });
