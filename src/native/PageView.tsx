@@ -1,12 +1,16 @@
-import {useImperativeHandle, useMemo, useRef} from 'react';
-import {StyleSheet} from 'react-native';
+import {useEffect, useImperativeHandle, useMemo, useRef} from 'react';
+import {Platform, StyleSheet} from 'react-native';
 import {WebView} from 'react-native-webview';
+import {onHideKeyboard} from './keyboard';
 import type {PageViewProps} from './pageViewProps';
 import {usePageEnvelope} from './usePageEnvelope';
 
 // An address outside this list would skip the handler and open in the browser.
 const EVERY_ORIGIN = ['*'];
 const BLANK_FRAME = /^about:(blank|srcdoc)(#|%23|$)/;
+// iOS warns whenever it gets another array.
+const NO_DETECTORS: ['none'] = ['none'];
+const DROP_FOCUS = 'document.activeElement?.blur(); true';
 
 const refuseWindow = () => {};
 
@@ -15,6 +19,7 @@ export function PageView({
   title,
   html,
   profile,
+  isField = false,
   onMessage,
   onUnsealed,
   onLost,
@@ -34,6 +39,11 @@ export function PageView({
     focus,
   }));
 
+  useEffect(
+    () => onHideKeyboard(() => view.current?.injectJavaScript(DROP_FOCUS)),
+    [],
+  );
+
   return (
     <WebView
       ref={view}
@@ -52,7 +62,8 @@ export function PageView({
       onError={onLost}
       onRenderProcessGone={onLost}
       onContentProcessDidTerminate={onLost}
-      onTouchStart={focus}
+      // Anywhere else, a touch that only scrolls would take the editor's keyboard.
+      onTouchStart={isField && Platform.OS === 'android' ? focus : undefined}
       javaScriptEnabled
       allowFileAccess={false}
       allowFileAccessFromFileURLs={false}
@@ -62,9 +73,16 @@ export function PageView({
       mediaCapturePermissionGrantType="deny"
       allowsInlineMediaPlayback
       allowsLinkPreview={false}
-      dataDetectorTypes={['none']}
+      dataDetectorTypes={NO_DETECTORS}
       keyboardDisplayRequiresUserAction={false}
-      hideKeyboardAccessoryView
+      // The editor has the key row. A previewed form needs iOS's Done button.
+      hideKeyboardAccessoryView={isField}
+      // The app makes room for the keyboard, so iOS must not shift the page too.
+      removeIosKeyboardObserver
+      scrollEnabled={!isField}
+      // It would put back an earlier theme's status bar as the keyboard opens.
+      autoManageStatusBarEnabled={false}
+      contentMode="mobile"
       automaticallyAdjustContentInsets={false}
       bounces={false}
       overScrollMode="never"

@@ -1,5 +1,5 @@
 import type {PropsWithChildren} from 'react';
-import {Dimensions, View} from 'react-native';
+import {Dimensions, Keyboard, View} from 'react-native';
 import {create} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
 
@@ -33,6 +33,9 @@ export const useWindowSize = () =>
 
 export const useKeyboardUp = () =>
   useViewport(({height, visibleHeight}) => visibleHeight < height);
+
+/** A frame needs no telling: it lost the focus to the button that was pressed. */
+export const hideKeyboard = () => Keyboard.dismiss();
 
 export function AboveKeyboard({children}: PropsWithChildren) {
   const height = useViewport(({visibleHeight}) => visibleHeight);

@@ -15,6 +15,8 @@ export interface PageViewProps {
   html: string;
   /** Android gives each profile a renderer of its own. */
   profile?: string;
+  /** The page is one big text field, which keeps its own cursor in sight. */
+  isField?: boolean;
   onMessage(message: unknown): void;
   /** Raw data without the token, which on a phone any inner frame can send. */
   onUnsealed?(data: unknown): void;

@@ -44,7 +44,12 @@ export function AppNavigator() {
     <NavigationContainer theme={colors} documentTitle={{enabled: false}}>
       <Stack.Navigator
         screenLayout={screenLayout}
-        screenOptions={{headerShown: false, animation}}
+        screenOptions={{
+          headerShown: false,
+          animation,
+          // From iOS 26 any sideways drag would go back, even one on the code.
+          fullScreenGestureEnabled: false,
+        }}
       >
         <Stack.Screen name="Home" component={HomeTabs} />
         <Stack.Screen name="Editor" component={Editor} />

@@ -12,7 +12,7 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Settings from 'lucide-react-native/icons/settings';
 import Wrench from 'lucide-react-native/icons/wrench';
 import {useCallback, type PropsWithChildren} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {CrashGuard, TabBar} from '../components/layout';
 import ProjectsScreen from '../screens/ProjectsScreen';
 import type {StackProps, TabRoutes} from '../screens/routes';
@@ -89,6 +89,7 @@ export function HomeTabs({navigation}: StackProps<'Home'>) {
 
 const styles = StyleSheet.create({
   shown: {flex: 1},
-  hidden: {display: 'none'},
+  // Phones detach the other tabs, and iOS would destroy these views.
+  hidden: Platform.OS === 'web' ? {display: 'none'} : {flex: 1},
   clear: {backgroundColor: CLEAR},
 });

@@ -13,6 +13,7 @@ import {
   WorkspaceBars,
   WorkspaceSheets,
 } from '../components/workspace';
+import {hideKeyboard} from '../native/keyboard';
 import {saveDrafts} from '../stores/drafts';
 import {usePreviewSession} from '../stores/preview';
 import {
@@ -38,6 +39,7 @@ export default function EditorScreen({
 
   function run() {
     if (workspace.state.view === 'first') {
+      hideKeyboard();
       workspace.setView('second');
     }
     preview.run();

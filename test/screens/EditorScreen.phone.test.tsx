@@ -6,13 +6,13 @@ import {
   userEvent,
   waitFor,
 } from '@testing-library/react-native';
-import {DeviceEventEmitter} from 'react-native';
 import App from '../../App';
 import {createProject} from '../../src/stores/projects';
 import {repository} from '../../src/stores/repository';
 import {useStartup} from '../../src/stores/startup';
 import {useWorkspaceState} from '../../src/stores/workspace/useWorkspace';
 import {useTheme} from '../../src/theme/context';
+import {setKeyboardHeight} from '../support/phoneKeyboard';
 import {findWebView} from '../support/webView';
 
 // Every part of the screen calls the first, and everything that is drawn the second.
@@ -27,13 +27,6 @@ jest.mock('../../src/theme/context', () => {
 
 // A screen's first use compiles its modules.
 configure({asyncUtilTimeout: 60_000});
-
-const keyboard = event =>
-  act(() =>
-    DeviceEventEmitter.emit(event, {
-      endCoordinates: {screenX: 0, screenY: 500, width: 390, height: 344},
-    }),
-  );
 
 async function openProject() {
   useStartup.setState(useStartup.getInitialState(), true);
@@ -83,14 +76,14 @@ test('"Not saved" stays in sight with the keyboard up, until a save works', asyn
     .mockRejectedValue(new Error('Full.'));
   type('kept');
   await screen.findByText('Not saved');
-  keyboard('keyboardDidShow');
+  await setKeyboardHeight(344);
   expect(screen.queryByRole('button', {name: 'More'})).toBeNull();
   expect(screen.getByRole('button', {name: 'Run'})).toBeOnTheScreen();
   expect(screen.getByText('Not saved')).toBeOnTheScreen();
 
   save.mockRestore();
   type('kept too');
-  keyboard('keyboardDidHide');
+  await setKeyboardHeight(0);
   await screen.findByText('Saved');
   expect(await stored()).toBe('kept too');
 });

@@ -16,6 +16,7 @@ export class WebView extends Component {
   /** The messages that the app has sent to the page. */
   received = [];
   requestFocus = jest.fn();
+  injectJavaScript = jest.fn();
 
   get token() {
     return /data-token="([^"]+)"/.exec(this.props.source.html)[1];

@@ -1,4 +1,4 @@
-import {useEffect, useState, type ReactNode} from 'react';
+import {useEffect, useLayoutEffect, useState, type ReactNode} from 'react';
 import {
   Animated,
   Easing,
@@ -8,7 +8,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 import {Modal, Portal} from 'react-native-paper';
-import {useReducedMotion} from '../../theme';
+import {hideKeyboard, useWindowSize} from '../../native/keyboard';
+import {space, useReducedMotion} from '../../theme';
 
 interface OverlayProps {
   title: string;
@@ -29,6 +30,12 @@ export function Overlay({
   onClose,
   children,
 }: OverlayProps) {
+  // On iOS Paper centres one view and would give `maxWidth` to another.
+  const roomy = useWindowSize().width > maxWidth + 2 * space.page;
+  const width = roomy ? maxWidth : '100%';
+  // Runs before the portal mounts, so a field in here can still take the focus.
+  useLayoutEffect(() => hideKeyboard(), []);
+
   return (
     <Portal>
       <Modal
@@ -37,7 +44,7 @@ export function Overlay({
         onDismiss={onClose}
         overlayAccessibilityLabel="Dismiss"
         style={placement}
-        contentContainerStyle={[styles.container, {maxWidth}]}
+        contentContainerStyle={[styles.container, {width}]}
       >
         <Rising title={title} rise={rise}>
           {children}
@@ -80,7 +87,6 @@ function Rising({
 
 const styles = StyleSheet.create({
   container: {
-    width: '100%',
     maxHeight: '100%',
     alignSelf: 'center',
     shadowOpacity: 0,

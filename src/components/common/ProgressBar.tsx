@@ -12,6 +12,7 @@ export function ProgressBar({
   const {colors, radius} = useTheme();
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

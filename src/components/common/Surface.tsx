@@ -47,7 +47,12 @@ export function Surface({
     opacity: pressed && kind === 'button' ? 0.8 : 1,
   };
   return (
-    <View {...rest} style={[painted, style]}>
+    <View
+      // Else its opacity would move its children to another native view at each press.
+      collapsable={kind !== 'button'}
+      {...rest}
+      style={[painted, style]}
+    >
       <SurfaceFinish kind={kind} radius={painted.borderRadius} />
       {children}
     </View>

@@ -1,5 +1,10 @@
-import type {ReactNode} from 'react';
-import type {TextProps, TextStyle} from 'react-native';
+import {useEffect, type ReactNode} from 'react';
+import {
+  AccessibilityInfo,
+  Platform,
+  type TextProps,
+  type TextStyle,
+} from 'react-native';
 import {Text as PaperText} from 'react-native-paper';
 import type {ColorName, Theme} from '../../domain/appearance';
 import {useTheme} from '../../theme';
@@ -40,10 +45,21 @@ export function textStyle(
     lineHeight: leading,
     ...(glows && {
       textShadowColor: `${colors.brand}99`,
+      // iOS draws no shadow without an offset.
+      textShadowOffset: {width: 0, height: 0},
       textShadowRadius: size > 14 ? 10 : 4,
     }),
   };
 }
+
+/** Given a line height, iOS sets a one-line field's text off centre. */
+export const fieldTextStyle = (
+  theme: Theme,
+  variant: TextVariant,
+): TextStyle => ({
+  ...textStyle(theme, variant, 'ink'),
+  lineHeight: undefined,
+});
 
 export function Text({
   variant = 'body',
@@ -51,9 +67,21 @@ export function Text({
   style,
   ...rest
 }: AppTextProps) {
+  const {role, children} = rest;
+  // Only a browser speaks these roles by itself.
+  const live =
+    Platform.OS === 'android' && (role === 'alert' || role === 'status');
+  const alert = role === 'alert' && typeof children === 'string' && children;
+  useEffect(() => {
+    if (alert && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(alert);
+    }
+  }, [alert]);
+
   return (
     <PaperText
       maxFontSizeMultiplier={2}
+      accessibilityLiveRegion={live ? 'polite' : undefined}
       {...rest}
       style={[textStyle(useTheme(), variant, tone), style]}
     />

@@ -1,9 +1,15 @@
 import {useState, type ReactNode, type Ref} from 'react';
-import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  View,
+  type TextInputProps,
+} from 'react-native';
 import {space, TOUCH_TARGET, useTheme} from '../../theme';
 import {Icon, type Glyph} from './Icon';
 import {Surface} from './Surface';
-import {Text, textStyle} from './Text';
+import {fieldTextStyle, Text, textStyle} from './Text';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -25,6 +31,10 @@ export const LITERAL_TYPING = {
   smartInsertDelete: false,
 } as const;
 
+/** iOS's other keyboards curl quotation marks. This one has only Latin letters. */
+export const STRAIGHT_QUOTES: Pick<TextInputProps, 'keyboardType'> =
+  Platform.OS === 'ios' ? {keyboardType: 'ascii-capable'} : {};
+
 export function TextField({
   label,
   hideLabel,
@@ -39,6 +49,7 @@ export function TextField({
 }: TextFieldProps) {
   const theme = useTheme();
   const [focused, setFocused] = useState(false);
+  const variant = code ? 'code' : 'body';
   const focusBorder = focused ? 'brand' : undefined;
   return (
     <View style={styles.field}>
@@ -67,7 +78,9 @@ export function TextField({
           {...(code && LITERAL_TYPING)}
           {...rest}
           style={[
-            textStyle(theme, code ? 'code' : 'body', 'ink'),
+            rest.multiline
+              ? textStyle(theme, variant, 'ink')
+              : fieldTextStyle(theme, variant),
             styles.input,
             style,
           ]}

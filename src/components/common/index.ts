@@ -6,6 +6,7 @@ export * from './chosen';
 export * from './Dialog';
 export * from './EmptyState';
 export * from './Failure';
+export * from './HideKeyboardButton';
 export * from './Icon';
 export * from './IconButton';
 export * from './IconTile';

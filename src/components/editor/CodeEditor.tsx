@@ -60,7 +60,7 @@ export function CodeEditor({
       {shown?.tooLarge && <Notice tone="warn" message={TOO_LARGE} />}
       {ready && shown && <FindBar session={session} />}
       <View style={styles.fill}>
-        <View aria-hidden={!ready} style={styles.fill}>
+        <View collapsable={false} aria-hidden={!ready} style={styles.fill}>
           {phase !== 'failed' && <Page key={starts} session={session} />}
         </View>
         {!ready && shown && (
@@ -101,6 +101,7 @@ function Page({session}: {session: EditorSession}) {
             name="editor"
             title="Code editor"
             html={html}
+            isField
             onMessage={session.receive}
             onLost={session.lost}
           />

@@ -4,7 +4,13 @@ import {LIMITS} from '../../domain/limits';
 import type {EditorSession, ShownDocument} from '../../stores/editor';
 import {useSettings} from '../../stores/settings';
 import {space, useTheme} from '../../theme';
-import {Button, LITERAL_TYPING, Notice} from '../common';
+import {
+  Button,
+  HideKeyboardButton,
+  LITERAL_TYPING,
+  Notice,
+  STRAIGHT_QUOTES,
+} from '../common';
 
 interface PlainEditorProps {
   session: EditorSession;
@@ -27,6 +33,7 @@ export function PlainEditor({session, document}: PlainEditorProps) {
           compact
           onPress={() => session.page.restart()}
         />
+        <HideKeyboardButton />
       </Notice>
       <PlainInput
         key={`${id} ${draft?.epoch}`}
@@ -70,6 +77,7 @@ function PlainInput({
       readOnly={!editable}
       defaultValue={given.text}
       {...LITERAL_TYPING}
+      {...STRAIGHT_QUOTES}
       disableFullscreenUI
       cursorColor={colors.brand}
       keyboardAppearance={dark ? 'dark' : 'light'}

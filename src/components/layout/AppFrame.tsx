@@ -9,6 +9,7 @@ import {
 import {chooseLook} from '../../domain/appearance';
 import {AboveKeyboard} from '../../native/keyboard';
 import {useSettings} from '../../stores/settings';
+import {useStartup} from '../../stores/startup';
 import {
   paperTheme,
   ReducedMotionContext,
@@ -37,6 +38,9 @@ export function AppFrame({children}: PropsWithChildren) {
   const theme =
     THEMES[useSettings(settings => chooseLook(settings, systemIsLight))];
   useWindowColors();
+  const themeKnown = useStartup(({phase}) => phase !== 'opening');
+  // Shows behind the keyboard, where the window has the system's colour.
+  const ground = themeKnown && {backgroundColor: theme.colors.page};
   const reducedMotion = useSystemReducedMotion();
   const paper = useMemo(
     () => paperTheme(theme, reducedMotion),
@@ -45,7 +49,7 @@ export function AppFrame({children}: PropsWithChildren) {
 
   return (
     <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics} style={ground}>
         <ThemeContext value={theme}>
           <ReducedMotionContext value={reducedMotion}>
             <StatusBar

@@ -123,7 +123,8 @@ const styles = StyleSheet.create({
     opacity: 0,
     ...Platform.select({web: {visibility: 'hidden'}}),
   },
-  untouchable: {pointerEvents: 'none'},
+  // iOS would end the typing in such a pane, and never touches an unseen one anyway.
+  untouchable: {pointerEvents: Platform.OS === 'ios' ? 'auto' : 'none'},
   divider: {
     zIndex: 1,
     alignItems: 'center',

@@ -2,6 +2,7 @@ import Code from 'lucide-react-native/icons/code';
 import Columns from 'lucide-react-native/icons/columns-2';
 import Eye from 'lucide-react-native/icons/eye';
 import Rows from 'lucide-react-native/icons/rows-2';
+import {hideKeyboard} from '../../native/keyboard';
 import {chosenProps, IconButton} from '../common';
 import type {PanesShown} from './SplitPanes';
 import {useLayout} from './useLayout';
@@ -27,7 +28,11 @@ export function ViewToggle({view, onChange}: ViewToggleProps) {
       {...button}
       {...chosenProps(value === view)}
       variant={value === view ? 'selected' : 'plain'}
-      onPress={() => onChange(value)}
+      onPress={() => {
+        // A hidden pane would keep the keyboard, and take what is typed.
+        hideKeyboard();
+        onChange(value);
+      }}
     />
   ));
 }

@@ -2,9 +2,17 @@ import Ban from 'lucide-react-native/icons/ban';
 import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import CornerDownLeft from 'lucide-react-native/icons/corner-down-left';
 import {useState} from 'react';
-import {Platform, StyleSheet, TextInput} from 'react-native';
+import {StyleSheet, TextInput} from 'react-native';
 import {space, TOUCH_TARGET, useTheme} from '../../theme';
-import {Bar, Icon, IconButton, LITERAL_TYPING, textStyle} from '../common';
+import {
+  Bar,
+  fieldTextStyle,
+  HideKeyboardButton,
+  Icon,
+  IconButton,
+  LITERAL_TYPING,
+  STRAIGHT_QUOTES,
+} from '../common';
 import type {SessionProps} from './props';
 
 export function ConsoleInput({session}: SessionProps) {
@@ -31,13 +39,12 @@ export function ConsoleInput({session}: SessionProps) {
         placeholderTextColor={theme.colors.inkFaint}
         cursorColor={theme.colors.brand}
         keyboardAppearance={theme.dark ? 'dark' : 'light'}
-        // The usual keyboard on iOS curls quotation marks.
-        keyboardType={Platform.OS === 'ios' ? 'ascii-capable' : 'default'}
+        {...STRAIGHT_QUOTES}
         {...LITERAL_TYPING}
         disableFullscreenUI
         returnKeyType="go"
         blurOnSubmit={false}
-        style={[textStyle(theme, 'code', 'ink'), styles.input]}
+        style={[fieldTextStyle(theme, 'code'), styles.input]}
         value={code}
         onChangeText={setCode}
         onSubmitEditing={evaluate}
@@ -59,6 +66,7 @@ export function ConsoleInput({session}: SessionProps) {
           onPress={() => session.store.setState({entries: [], notes: []})}
         />
       )}
+      {focused && <HideKeyboardButton />}
     </Bar>
   );
 }

@@ -1,5 +1,5 @@
 import {useId, useState, type PropsWithChildren, type ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View, type LayoutChangeEvent} from 'react-native';
 import Svg, {G} from 'react-native-svg';
 
 export interface Size {
@@ -10,17 +10,30 @@ export interface Size {
 /** An id for a gradient or pattern, unique in the browser's one document. */
 export const usePaintId = () => `paint${useId().replace(/\W/g, '')}`;
 
+function useSize() {
+  const [size, setSize] = useState<Size>();
+  const onLayout = ({nativeEvent: {layout}}: LayoutChangeEvent) =>
+    layout.width > 0 && setSize(layout);
+  return {size, onLayout};
+}
+
 /** A drawing that fills its parent, behind the content. */
 export function Layer({
   radius = 0,
   children,
 }: PropsWithChildren<{radius?: number}>) {
+  // Phones work out percentages in a drawing again only when these props change.
+  const {size, onLayout} = useSize();
   return (
     <View
       aria-hidden
       style={[styles.layer, styles.clipped, {borderRadius: radius}]}
+      onLayout={Platform.OS === 'web' ? undefined : onLayout}
     >
-      <Svg width="100%" height="100%">
+      <Svg
+        width={size ? Math.ceil(size.width) : '100%'}
+        height={size ? Math.ceil(size.height) : '100%'}
+      >
         {children}
       </Svg>
     </View>
@@ -35,15 +48,9 @@ export function OutlineLayer({
 }: {
   renderOutline(size: Size): ReactNode;
 }) {
-  const [size, setSize] = useState<Size>();
+  const {size, onLayout} = useSize();
   return (
-    <View
-      aria-hidden
-      style={styles.layer}
-      onLayout={({nativeEvent: {layout}}) =>
-        layout.width > 0 && setSize(layout)
-      }
-    >
+    <View aria-hidden style={styles.layer} onLayout={onLayout}>
       {size && (
         <View style={styles.overhang}>
           <Svg

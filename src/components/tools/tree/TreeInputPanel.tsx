@@ -1,8 +1,7 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Eraser from 'lucide-react-native/icons/eraser';
-import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
 import {useEffect, useRef, useState} from 'react';
-import {Keyboard, StyleSheet, View, type TextInput} from 'react-native';
+import {StyleSheet, View, type TextInput} from 'react-native';
 import {LONGEST_EDITABLE_INPUT} from '../../../domain/tree/input';
 import {divertLongPastes} from '../../../native/clipboard';
 import {useKeyboardUp} from '../../../native/keyboard';
@@ -16,7 +15,14 @@ import {
   useTreeView,
 } from '../../../stores/tree';
 import {space} from '../../../theme';
-import {Bar, Choices, IconButton, TextField} from '../../common';
+import {
+  Bar,
+  Choices,
+  HideKeyboardButton,
+  IconButton,
+  STRAIGHT_QUOTES,
+  TextField,
+} from '../../common';
 import {TreeErrorBar} from './TreeErrorBar';
 
 const MODES = [
@@ -82,6 +88,7 @@ export function TreeInputPanel({
             hideLabel
             code
             multiline
+            {...STRAIGHT_QUOTES}
             textAlignVertical="top"
             placeholder={
               long
@@ -114,12 +121,7 @@ export function TreeInputPanel({
             />
           )}
           {keyboardUp ? (
-            <IconButton
-              label="Hide keyboard"
-              glyph={KeyboardOff}
-              variant="plain"
-              onPress={() => Keyboard.dismiss()}
-            />
+            <HideKeyboardButton />
           ) : (
             text !== '' && (
               <IconButton
