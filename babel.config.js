@@ -2,9 +2,5 @@ module.exports = {
   presets: ['module:@react-native/babel-preset'],
   // htmlparser2 uses `export * as`.
   plugins: ['@babel/plugin-transform-export-namespace-from'],
-  env: {
-    test: {plugins: ['@babel/plugin-transform-dynamic-import']},
-    // Metro does not shake trees, so this leaves out Paper's unused components.
-    production: {plugins: ['react-native-paper/babel']},
-  },
+  env: {test: {plugins: ['@babel/plugin-transform-dynamic-import']}},
 };
