@@ -30,6 +30,8 @@ export const useSaveState = () =>
     return states.includes('failed') ? 'failed' : (states[0] ?? 'saved');
   });
 
+export const hasUnsaved = () => Object.keys(useUnsaved.getState()).length > 0;
+
 export const findDraft = (id: string) => entries.get(id)?.draft;
 
 export const allDrafts = () =>

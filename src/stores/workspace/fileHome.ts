@@ -8,12 +8,19 @@ import {repository} from '../repository';
 
 /** Saves a project file's draft, with an autosave snapshot when one is due. */
 export function fileHome({id, projectId, cursorLine}: FileInfo): DraftHome {
-  let versions: VersionInfo[] | undefined;
+  let versions: VersionInfo[] = [];
   return {
-    load: async () => ({text: await repository().files.read(id), cursorLine}),
+    // A save is then one write, which can be sent as the app closes.
+    async load() {
+      const [text, listed] = await Promise.all([
+        repository().files.read(id),
+        repository().versions.list(id),
+      ]);
+      versions = listed;
+      return {text, cursorLine};
+    },
     saveCursor: line => repository().files.saveCursor(id, line),
     async save(draft) {
-      versions ??= await repository().versions.list(id);
       const snapshot = isSnapshotDue(versions, Date.now())
         ? newSnapshot(id, 'autosave')
         : undefined;
