@@ -38,6 +38,7 @@ export class Draft {
   private lastWrite = Promise.resolve(true);
   private idleTimer?: ReturnType<typeof setTimeout>;
   private deadlineTimer?: ReturnType<typeof setTimeout>;
+  private collectKeys?: () => void;
   private ended = false;
 
   constructor(
@@ -52,13 +53,36 @@ export class Draft {
 
   /** Text from an editor, which counts only if it was given this epoch's. */
   type(text: string, epoch: number) {
-    if (epoch === this.epoch && text !== this.text) {
+    if (epoch !== this.epoch) {
+      return;
+    }
+    const expected = this.collectKeys !== undefined;
+    this.collectKeys = undefined;
+    if (text !== this.text) {
+      if (!expected) {
+        this.saveSoon();
+      }
       this.setText(text, 'typed');
     }
   }
 
+  /** A key whose text comes later. `collect` must `type` that text at once. */
+  expectText(epoch: number, collect: () => void) {
+    if (epoch === this.epoch) {
+      this.collectKeys = collect;
+      this.saveSoon();
+    }
+  }
+
+  catchUp() {
+    this.collectKeys?.();
+    this.collectKeys = undefined;
+  }
+
   replace(text: string) {
     this.epoch = ++lastRevision;
+    this.collectKeys = undefined;
+    this.saveSoon();
     this.setText(text, 'replaced');
   }
 
@@ -85,19 +109,23 @@ export class Draft {
   private setText(text: string, cause: 'typed' | 'replaced') {
     this.text = text;
     this.revision = ++lastRevision;
+    this.events.onText(cause);
+  }
+
+  private saveSoon() {
     clearTimeout(this.idleTimer);
     this.idleTimer = setTimeout(() => this.save(), IDLE_SAVE_MS);
     this.saveWithin(UNBROKEN_TYPING_SAVE_MS);
     if (this.saveState === 'saved') {
       this.setSaveState('waiting');
     }
-    this.events.onText(cause);
   }
 
   private async write(): Promise<boolean> {
     if (this.ended) {
       return true;
     }
+    this.catchUp();
     const {text, revision} = this;
     const cursorLine = this.cursor.line;
     const textChanged = revision !== this.savedRevision;
@@ -117,7 +145,8 @@ export class Draft {
     }
     this.savedRevision = revision;
     this.savedLine = cursorLine;
-    this.setSaveState(revision === this.revision ? 'saved' : 'waiting');
+    const isLatest = revision === this.revision && !this.collectKeys;
+    this.setSaveState(isLatest ? 'saved' : 'waiting');
     return true;
   }
 

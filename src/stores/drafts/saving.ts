@@ -1,7 +1,9 @@
 import type {Draft} from './Draft';
 import {allDrafts} from './openDrafts';
 
-/** Must settle even if the editor's page is dead. */
+const FLUSH_WAIT_MS = 1000;
+
+/** Settles once the editor's page has sent all that was typed, or is gone. */
 type EditorFlush = () => Promise<void>;
 
 const editorFlushes = new Set<EditorFlush>();
@@ -12,8 +14,19 @@ export function registerEditorFlush(flush: EditorFlush): () => void {
   return () => editorFlushes.delete(flush);
 }
 
+/** Waits however long a page is frozen, since its last keys come when it thaws. */
+export const lastKeys = () =>
+  Promise.all([...editorFlushes].map(flush => flush()));
+
+/** Goes on without a frozen page, with the keys that it had sent. */
 export async function flushEditors() {
-  await Promise.all([...editorFlushes].map(flush => flush()));
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  await new Promise<unknown>(resolve => {
+    timer = setTimeout(() => resolve(null), FLUSH_WAIT_MS);
+    lastKeys().then(resolve);
+  });
+  clearTimeout(timer);
+  allDrafts().forEach(draft => draft.catchUp());
 }
 
 const saveEach = () => Promise.all(allDrafts().map(draft => draft.save()));
@@ -23,6 +36,13 @@ export async function saveDrafts(): Promise<boolean> {
   // The app may be suspended before a page answers, so what is here goes first.
   await Promise.all([saveEach(), flushEditors()]);
   return (await saveEach()).every(Boolean);
+}
+
+/** For work that goes by what is stored, and would be wrong without the rest. */
+export async function requireSaved() {
+  if (!(await saveDrafts())) {
+    throw new Error('The latest changes are not saved yet.');
+  }
 }
 
 /**

@@ -2,7 +2,7 @@ import {useCallback, useEffect, useState} from 'react';
 import {describeError} from '../../domain/wording';
 import type {Draft, DraftHome} from './Draft';
 import {holdDraft} from './openDrafts';
-import {flushEditors} from './saving';
+import {lastKeys} from './saving';
 
 interface Outcome {
   id: string;
@@ -33,7 +33,9 @@ export function useDraft(id: string, home: DraftHome) {
     );
     return () => {
       shown = false;
-      Promise.all([holding, flushEditors()]).then(([hold]) => hold?.release());
+      // A draft that is let go stores nothing more, so it must not be shown again.
+      setOutcome(undefined);
+      Promise.all([holding, lastKeys()]).then(([hold]) => hold?.release());
     };
   }, [id, home, tries]);
 

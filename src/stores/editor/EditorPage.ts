@@ -4,7 +4,6 @@ import {replyTo, Requests} from '../../protocol/requests';
 import type {PagePhase, SessionStore} from './state';
 
 const SLOW_LOAD_MS = 4000;
-const FLUSH_WAIT_MS = 1000;
 const RESTARTS_PER_MINUTE = 3;
 
 /** The line to the editor's page, which may be slow to start or die at any time. */
@@ -38,19 +37,11 @@ export class EditorPage {
     this.send(await replyTo(question, work));
   }
 
-  /** Settles once the page has sent all that was typed, or has failed to. */
-  flush(): Promise<void> {
-    return new Promise(resolve => {
-      if (!this.ready) {
-        return resolve();
-      }
-      const timer = setTimeout(resolve, FLUSH_WAIT_MS);
-      const done = () => {
-        clearTimeout(timer);
-        resolve();
-      };
-      this.ask('flush').then(done, done);
-    });
+  /** Settles once the page has sent all that was typed, or is gone. */
+  async flush() {
+    if (this.ready) {
+      await Promise.allSettled([this.ask('flush')]);
+    }
   }
 
   /** Starts the wait. A page that is loaded ahead, with nothing to show, is never late. */

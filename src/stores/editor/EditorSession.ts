@@ -217,9 +217,11 @@ export class EditorSession {
     }
   }
 
-  private flush() {
-    this.texts.catchUp();
-    return this.page.flush();
+  private async flush() {
+    if (this.texts.hasDrafts) {
+      this.texts.catchUp();
+      await this.page.flush();
+    }
   }
 
   private openFind(selected: string) {

@@ -33,6 +33,11 @@ export class TextFlow {
     return !this.writing;
   }
 
+  /** False while the page has nothing that anyone could have typed into. */
+  get hasDrafts() {
+    return [...this.given.values()].some(({document}) => document.draft);
+  }
+
   /** A file that grows past the limit while open stays editable, so that Undo works. */
   measure(document: EditorDocument): ShownDocument {
     const {id, draft} = document;
@@ -80,6 +85,7 @@ export class TextFlow {
       this.accept(given, message.text);
     } else {
       given.splices = given.splices.concat(message.splices);
+      given.document.draft?.expectText(given.epoch, () => this.catchUp());
     }
   }
 

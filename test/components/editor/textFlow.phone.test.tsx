@@ -87,6 +87,22 @@ test('text replaced from outside is not overwritten by an older change', async (
   });
 });
 
+test('a large file is unsaved from its first key, and saved a second after its last', async () => {
+  const file = await openFile('tea');
+  await readyEditor(file);
+  await say(edit(file, [3, 3, 's']));
+  expect(file.draft.saveState).toBe('waiting');
+  await wait(300);
+  await say(change(file, 'teas'));
+  await wait(700);
+  expect(file.saved).toEqual(['teas']);
+
+  await say(edit(file, [4, 4, '!']));
+  await wait(1000);
+  expect(file.saved).toEqual(['teas', 'teas!']);
+  expect(file.draft.saveState).toBe('saved');
+});
+
 test('the last keys in a large file are saved though the page hangs', async () => {
   const file = await openFile('tea');
   await readyEditor(file);
