@@ -79,7 +79,9 @@ export class OpenProject {
     file: FileInfo,
     edit: (text: string) => string | Promise<string>,
   ) {
-    await rewriteDraft(await this.draftOf(file), edit);
+    // With a hold of its own, since the project may close before this is done.
+    const {draft, release} = await holdDraft(file.id, fileHome(file));
+    await rewriteDraft(draft, edit).finally(release);
   }
 
   /** Keeps the present text as a version first, and changes nothing if it cannot. */

@@ -6,11 +6,9 @@ import {
 } from '../../domain/projectTree';
 import {checkRoom, refuse} from './addFiles';
 import type {OpenProject} from './OpenProject';
+import {withProject} from './openProjects';
 
-export async function createFile(
-  project: OpenProject,
-  path: string,
-): Promise<FileInfo> {
+async function addEmptyFile(project: OpenProject, path: string) {
   const tree = project.tree.getState();
   refuse(newFileProblem(tree, path));
   const name = inKnownFolders(tree, path);
@@ -19,6 +17,12 @@ export async function createFile(
   await project.change({add: [file]});
   return file;
 }
+
+/** Holds the project, so that leaving and coming back meanwhile finds the file. */
+export const createFile = (
+  {id}: OpenProject,
+  path: string,
+): Promise<FileInfo> => withProject(id, project => addEmptyFile(project, path));
 
 export async function createFolder(project: OpenProject, path: string) {
   const tree = project.tree.getState();

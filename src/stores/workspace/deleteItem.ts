@@ -11,11 +11,13 @@ import {
   planRemoval,
   type TreeItem,
 } from '../../domain/projectTree';
+import {inTurn, type Slices} from '../../domain/slices';
 import {countOf, describeError} from '../../domain/wording';
-import {findDraft, saveDrafts} from '../drafts';
+import {findDraft, saveDrafts, type Draft} from '../drafts';
 import {confirmAction} from '../questions';
 import {repository} from '../repository';
-import {attempt, showToast} from '../toasts';
+import {showToast} from '../toasts';
+import {attemptJob, withProgress} from '../transfer/jobs';
 import {checkRoom, placeFiles} from './addFiles';
 import type {OpenProject} from './OpenProject';
 import {withProject} from './openProjects';
@@ -27,30 +29,44 @@ interface Removed {
   folders: string[];
 }
 
-async function remove(project: OpenProject, path: string): Promise<Removed> {
+async function readHistory({id}: FileInfo, slices: Slices) {
+  return inTurn(
+    await repository().versions.list(id),
+    slices,
+    async version => ({
+      ...version,
+      content: await repository().versions.read(version.id),
+    }),
+  );
+}
+
+function asLastTyped(file: ProjectFile, draft?: Draft): ProjectFile {
+  draft?.catchUp();
+  const content = draft?.text ?? file.content;
+  const cursorLine = draft?.cursor.line ?? file.cursorLine;
+  return {...file, content, cursorLine, size: contentSize(file.type, content)};
+}
+
+async function remove(
+  project: OpenProject,
+  path: string,
+  slices: Slices,
+): Promise<Removed> {
   await saveDrafts();
   const tree = project.tree.getState();
   const {files, folders} = partOf(tree, path);
-  const removed: Removed = {files: [], versions: [], folders};
-  for (const file of files) {
-    const content = await readLatest(file);
-    removed.files.push({
-      ...file,
-      content,
-      size: contentSize(file.type, content),
-      cursorLine: findDraft(file.id)?.cursor.line ?? file.cursorLine,
-    });
-    for (const version of (
-      await repository().versions.list(file.id)
-    ).reverse()) {
-      removed.versions.push({
-        ...version,
-        content: await repository().versions.read(version.id),
-      });
-    }
-  }
+  const copies = await inTurn(files, slices, async (file, part) => ({
+    file: {...file, content: await readLatest(file)},
+    versions: await readHistory(file, part),
+  }));
+  const drafts = files.map(({id}) => findDraft(id));
   await project.change(planRemoval(tree, path));
-  return removed;
+  return {
+    // A file stays open, and can be typed in, until it is gone.
+    files: copies.map(({file}, index) => asLastTyped(file, drafts[index])),
+    versions: copies.flatMap(({versions}) => versions),
+    folders,
+  };
 }
 
 async function putBack(project: OpenProject, removed: Removed) {
@@ -92,8 +108,11 @@ export async function deleteItem(
   });
   const removed =
     confirmed &&
-    (await attempt(`${name} could not be deleted.`, () =>
-      remove(project, item.path),
+    (await attemptJob(`${name} could not be deleted.`, () =>
+      // Held, so that leaving and coming back meanwhile finds the same project.
+      withProject(project.id, held =>
+        withProgress('Deleting', slices => remove(held, item.path, slices)),
+      ),
     ));
   if (!removed) {
     return;
