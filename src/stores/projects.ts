@@ -4,7 +4,7 @@ import {newFile, type NamedContent} from '../domain/files';
 import {timestamp} from '../domain/ids';
 import {freeName} from '../domain/names';
 import {newProject, type Project, type TemplateId} from '../domain/projects';
-import {saveDrafts} from './drafts';
+import {requireSaved} from './drafts';
 import {repository} from './repository';
 
 export const useProjects = create<{projects: Project[]}>(() => ({
@@ -50,10 +50,7 @@ export async function renameProject(project: Project, name: string) {
 }
 
 export async function duplicateProject(source: Project) {
-  // The copy is made from what is stored, so nothing may be waiting in memory.
-  if (!(await saveDrafts())) {
-    throw new Error('The latest changes are not saved yet.');
-  }
+  await requireSaved();
   const name = freeName(source.name, projectNames(), ' copy');
   const copy = {
     ...newProject(name, source.template),

@@ -6,10 +6,10 @@ import {
   type ProgressChange,
   type ProgressMap,
 } from '../../domain/learning/progress';
-import type {Streak} from '../../domain/learning/record';
+import type {LearningRecord, Streak} from '../../domain/learning/record';
 import {extendStreak, localDate, NO_STREAK} from '../../domain/learning/streak';
 import {describeError} from '../../domain/wording';
-import {discardDraft, useUnsaved} from '../drafts';
+import {discardDraft, findDraft, useUnsaved} from '../drafts';
 import {repository} from '../repository';
 import {showToast} from '../toasts';
 
@@ -95,13 +95,39 @@ export const loadLearning = async () => {
 export const reloadLearning = () =>
   inTurn(() => writeChanges().then(readRecord));
 
+/** The record as the screens show it, stored or not. */
+export async function latestRecord(): Promise<LearningRecord> {
+  await loadLearning();
+  const {progress, ...days} = useLearning.getState();
+  return {
+    ...days,
+    progress: Object.values(progress).flatMap(each => each ?? []),
+  };
+}
+
+const unsavedPracticeIds = () =>
+  Object.keys(useUnsaved.getState()).filter(id =>
+    id.startsWith(PRACTICE_DRAFT_PREFIX),
+  );
+
+/** The exercises that have a learner's code, stored or not. */
+export async function listPractice() {
+  const unsaved = unsavedPracticeIds().map(id =>
+    id.slice(PRACTICE_DRAFT_PREFIX.length),
+  );
+  const keys = await repository().learning.listDraftKeys();
+  return [...new Set([...keys, ...unsaved])];
+}
+
+export const readPractice = async (key: string) =>
+  findDraft(PRACTICE_DRAFT_PREFIX + key)?.text ??
+  repository().learning.readDraft(key);
+
 /** Clears progress, practice drafts and the streak. Projects are untouched. */
 export const resetProgress = () =>
   inTurn(async () => {
     await repository().learning.reset();
-    Object.keys(useUnsaved.getState())
-      .filter(id => id.startsWith(PRACTICE_DRAFT_PREFIX))
-      .forEach(discardDraft);
+    unsavedPracticeIds().forEach(discardDraft);
     stored = NOTHING_YET;
     useLearning.setState(stored);
   });

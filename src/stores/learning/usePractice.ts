@@ -1,16 +1,10 @@
 import {useEffect, useLayoutEffect, useMemo, useState} from 'react';
 import type {ItemRef} from '../../domain/learning/course';
 import {SAMPLE_FILES, type Sample} from '../../domain/learning/samples';
-import {
-  flushEditors,
-  onDraftText,
-  rewriteDraft,
-  useDraft,
-  type DraftHome,
-} from '../drafts';
+import {flushEditors, onDraftText, rewriteDraft, useDraft} from '../drafts';
 import {useEditorSession, type EditorDocument} from '../editor';
 import {usePreviewSession} from '../preview';
-import {repository} from '../repository';
+import {practiceHome} from './practiceHome';
 import {noteProgress, PRACTICE_DRAFT_PREFIX} from './record';
 import {SampleSite} from './SampleSite';
 
@@ -37,21 +31,12 @@ interface Choice {
   label?: string;
 }
 
-const draftHome = (key: string, code: string, line: number): DraftHome => ({
-  load: async () => ({
-    text: (await repository().learning.readDraft(key)) ?? code,
-    cursorLine: line,
-  }),
-  save: ({text}) =>
-    repository().learning.save({drafts: [{key, content: text}]}),
-});
-
 /** Joins an exercise's draft to an editor and a preview. `item` and `sample` must be stable. */
 export function usePractice(exercise: Exercise) {
   const {item, key, sample, startLine = 1, exhibits} = exercise;
   const id = PRACTICE_DRAFT_PREFIX + key;
   const home = useMemo(
-    () => draftHome(key, sample.code, startLine),
+    () => practiceHome(key, sample.code, startLine),
     [key, sample, startLine],
   );
   const {draft, error, retry} = useDraft(id, home);

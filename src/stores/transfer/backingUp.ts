@@ -15,7 +15,12 @@ import type {ByteSink} from '../../domain/transfer/bytes';
 import {base64ToBytes, isBinaryFile} from '../../domain/transfer/fileContent';
 import {ZipWriter} from '../../domain/transfer/zip/write';
 import {findDraft, saveDrafts} from '../drafts';
-import {reloadLearning} from '../learning';
+import {
+  latestRecord,
+  listPractice,
+  readPractice,
+  reloadLearning,
+} from '../learning';
 import {repository} from '../repository';
 import {useSettings} from '../settings';
 import {readLatest} from '../workspace/projectSite';
@@ -71,14 +76,14 @@ async function writeBackup(sink: ByteSink, slices: Slices) {
   // Oldest first, so that a restore adds them in the order they were made.
   const projects = (await repository().projects.list()).reverse();
   const documents = (await repository().documents.list()).reverse();
-  const drafts = await repository().learning.listDraftKeys();
+  const drafts = await listPractice();
   // Passing the reader's own checks here keeps every backup restorable.
   const index = parse(BackupIndex, {
     format: BACKUP_FORMAT,
     createdAt,
     projects,
     documents,
-    learning: await repository().learning.load(),
+    learning: await latestRecord(),
     drafts,
     settings: useSettings.getState(),
   } satisfies BackupIndex);
@@ -97,7 +102,7 @@ async function writeBackup(sink: ByteSink, slices: Slices) {
     },
   );
   await inTurn(drafts, slices.part(19, 1, 20), async (key, part, number) => {
-    const text = await repository().learning.readDraft(key);
+    const text = await readPractice(key);
     await put(BACKUP_PATHS.draft(number), text ?? '', part);
   });
   await zip.finish();

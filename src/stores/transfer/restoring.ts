@@ -11,7 +11,7 @@ import {RestoredNames} from '../../domain/transfer/backup/RestoredNames';
 import type {PickedFile} from '../../domain/transfer/bytes';
 import {concerning} from '../../domain/transfer/refusals';
 import {countOf, groupDigits} from '../../domain/wording';
-import {saveDrafts} from '../drafts';
+import {requireSaved} from '../drafts';
 import {reloadLearning} from '../learning';
 import {loadProjects} from '../projects';
 import {ask} from '../questions';
@@ -70,7 +70,7 @@ async function addBackup(
   slices: Slices,
 ) {
   // The merge compares with what is stored, so nothing may be waiting in memory.
-  await Promise.all([saveDrafts(), reloadLearning()]);
+  await Promise.all([requireSaved(), reloadLearning()]);
   const stage = repository().stage();
   try {
     const projects = await restoreProjects(
