@@ -1,12 +1,24 @@
 import {describeBlocked, FRAME_BLOCKED} from '../shared/leftOut';
 import {HALT, isStopped} from './clock';
 import {log} from './log';
-import {listenFirst, readAttribute} from './natives';
-import {placeInStack, placeOfHandler} from './places';
+import {listenFirst, readAttribute, startTimer} from './natives';
+import {codeOfHandler, placeInStack, placeOfHandler} from './places';
 import {placeOfElement} from './sourceLines';
 import {summarise} from './values';
 
 const stackOf = (thrown: unknown) => thrown instanceof Error && thrown.stack;
+
+let lastReported: unknown;
+
+export function rethrow(thrown: unknown): never {
+  throw thrown;
+}
+
+/** Throws again, and once more in a moment if the engine has reported nothing. */
+export function failLate(thrown: unknown): never {
+  startTimer(() => thrown === lastReported || rethrow(thrown));
+  throw thrown;
+}
 
 /** The page's own handlers must not hear of the guards. */
 function isGuardsDoing(event: Event, thrown: unknown): boolean {
@@ -18,14 +30,27 @@ function isGuardsDoing(event: Event, thrown: unknown): boolean {
   return halted;
 }
 
+/** WebKit won't say what is wrong with a handler that it could not compile. */
+function mistakeInHandler(): string | undefined {
+  try {
+    // eslint-disable-next-line no-new-func
+    Function(codeOfHandler());
+    return undefined;
+  } catch (error) {
+    return String(error);
+  }
+}
+
 function reportError(event: ErrorEvent) {
   const {error, message, filename, lineno} = event;
+  lastReported = error;
   if (!isGuardsDoing(event, error)) {
     const place =
       placeInStack(`${filename}:${lineno}`) ??
       placeInStack(stackOf(error)) ??
       placeOfHandler();
-    const text = error instanceof Error ? String(error) : message;
+    const text =
+      error instanceof Error ? String(error) : (mistakeInHandler() ?? message);
     log({level: 'error', text, uncaught: true}, () => place);
   }
 }

@@ -1,4 +1,4 @@
-import {currentRun, onStop, stopPage, throwIfHalted} from './clock';
+import {currentRun, isStopped, onStop, stopPage, throwIfHalted} from './clock';
 import {evaluateGlobally, now, stopTimer} from './natives';
 import {patchMethod, patchProperty} from './patch';
 
@@ -88,10 +88,16 @@ function capFrames(origin: number) {
   });
 }
 
+/** A guard in each would throw, and WebKit takes minutes over a flood of errors. */
+const unlessStopped = (callback: unknown) =>
+  typeof callback === 'function'
+    ? (...args: unknown[]) => (isStopped() ? undefined : callback(...args))
+    : callback;
+
 export function capFloods() {
   const queue = (native: (...args: unknown[]) => unknown, args: unknown[]) => {
     countQueued(1);
-    return native(...args);
+    return native(...args.map(unlessStopped));
   };
   capTimers();
   capFrames(now());

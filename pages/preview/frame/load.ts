@@ -6,12 +6,13 @@ import {
   checkCall,
   checkLoop,
   currentRun,
+  onStop,
   stopPage,
 } from './clock';
 import {captureConsole} from './console';
 import {manageDialogs} from './dialogs';
 import {disguiseChanges, forgetScriptUrl} from './disguise';
-import {captureErrors} from './errors';
+import {captureErrors, failLate, rethrow} from './errors';
 import {keepPreloaded} from './files';
 import {capFloods} from './floods';
 import {guardFocus} from './focus';
@@ -32,7 +33,7 @@ import {
   stopTimer,
 } from './natives';
 import {blockNavigation} from './navigation';
-import {watchHandlers} from './places';
+import {logFrom, watchHandlers} from './places';
 import {moduleSpecifier, serveRequests} from './requests';
 import {keepScroll, restoreScroll} from './scroll';
 import {watchSound} from './sound';
@@ -59,10 +60,14 @@ function connectGuards() {
     call: checkCall,
     code: (site, code) =>
       typeof code === 'string' ? (__tw.guardText?.(code, site) ?? code) : code,
+    failLate,
+    logFrom,
+    rethrow,
     specifier: moduleSpecifier,
     location: locationFor,
     assign: assignLocation,
   } satisfies GuardHooks);
+  onStop(() => (__tw.ended = new Promise(() => {})));
 }
 
 /** The map stays in force for the window after its element is gone. */

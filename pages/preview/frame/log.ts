@@ -1,6 +1,7 @@
 import {LIMITS} from '../../../src/domain/limits';
 import {isRepeat} from '../../../src/protocol/previewConsole';
 import type {ConsoleEntry, Place} from '../../../src/protocol/previewReports';
+import {removeQuotedInjected} from '../shared/injected';
 import {tellHost} from './host';
 import {now, startTimer, stopTimer} from './natives';
 
@@ -40,7 +41,10 @@ export function log(
   findPlace?: FindPlace,
 ) {
   // One over the limit, so that the reader of the message marks the cut.
-  const text = news.text.slice(0, LIMITS.consoleEntryLength + 1);
+  const text = removeQuotedInjected(news.text).slice(
+    0,
+    LIMITS.consoleEntryLength + 1,
+  );
   const entry = {...news, text, count: 1};
   const last = waiting.at(-1)?.entry;
   // The app counts repeats by their places too; a flood is counted here.

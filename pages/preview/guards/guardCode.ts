@@ -3,9 +3,11 @@ import {fullAncestor} from 'acorn-walk';
 import {siteUrl} from '../shared/siteAddress';
 import {
   evaluatedText,
+  markLogCall,
   opensBlockingRequest,
   redirectLocation,
 } from './redirects';
+import {awaitsAtTop, reportLateFailure, unmuteErrors} from './webKit';
 import {Wraps} from './Wraps';
 
 /** What a script needs the page to be given ahead of time. */
@@ -74,8 +76,14 @@ export function guardCode(
     JSON.stringify(`${lineAt(node.start)}:${path}`);
   let prologue = whole ? `;__tw.begin(${site(first)});` : '';
   let readsMeta = false;
+  let awaits = false;
 
   fullAncestor(program, (node, _state, ancestors) => {
+    if (whole) {
+      awaits ||= awaitsAtTop(node, ancestors);
+    } else {
+      unmuteErrors(node, wraps);
+    }
     switch (node.type) {
       case 'WhileStatement':
       case 'DoWhileStatement':
@@ -96,7 +104,10 @@ export function guardCode(
       case 'FunctionDeclaration':
       case 'FunctionExpression':
       case 'ArrowFunctionExpression': {
-        const check = `--__twFuel<0&&__tw.call(${site(node)})`;
+        const call = `__tw.call(${site(node)})`;
+        const check = node.async
+          ? `--__twFuel<0&&(__tw.ended?await __tw.ended:${call})`
+          : `--__twFuel<0&&${call}`;
         const {body} = node;
         if (body.type === 'BlockStatement') {
           wraps.insert(
@@ -130,10 +141,14 @@ export function guardCode(
           needs.add('data');
         }
         redirectLocation(node, code, wraps);
+        markLogCall(node, code, site, wraps);
       }
     }
   });
 
+  if (awaits) {
+    reportLateFailure(program, wraps);
+  }
   if (readsMeta) {
     prologue += `import.meta.url=${JSON.stringify(siteUrl(path))};`;
   }

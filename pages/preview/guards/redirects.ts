@@ -4,6 +4,7 @@ import type {Wraps} from './Wraps';
 const GLOBALS = /^(?:window|document|self|globalThis|top|parent)$/;
 const LOCATION_MEMBERS =
   /^(?:href|assign|replace|reload|search|pathname|hash|origin|host|hostname|protocol|toString)$/;
+const LOG_METHODS = /^(?:log|warn|error|info|debug|table|dir)$/;
 
 function propertyName(node: AnyNode): string {
   return node.type === 'MemberExpression' &&
@@ -50,6 +51,35 @@ export function redirectLocation(node: AnyNode, code: string, wraps: Wraps) {
   ) {
     const left = code.slice(node.left.start, node.left.end).replace(/\s/g, '');
     wraps.add(node.right, `__tw.assign(${left},(`, '))');
+  }
+}
+
+/**
+ * Has `console.log` name its own line, by a last argument that spreads to nothing.
+ * WebKit's stacks are slow to read, and lack a strict function that ends in a call.
+ */
+export function markLogCall(
+  node: AnyNode,
+  code: string,
+  site: (node: AnyNode) => string,
+  wraps: Wraps,
+) {
+  if (
+    node.type === 'CallExpression' &&
+    node.callee.type === 'MemberExpression' &&
+    globalName(node.callee.object) === 'console' &&
+    LOG_METHODS.test(propertyName(node.callee))
+  ) {
+    const end = node.end - 1;
+    const start = node.arguments.at(-1)?.end ?? node.start;
+    const gap = /^[\s)]*(,?)\s*$/.exec(code.slice(start, end));
+    if (gap) {
+      wraps.add(
+        {start, end},
+        '',
+        `${gap[1] ? '' : ','}...__tw.logFrom(${site(node)})`,
+      );
+    }
   }
 }
 

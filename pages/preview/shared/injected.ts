@@ -14,6 +14,11 @@ export interface GuardHooks {
   code(site: string, code: unknown): unknown;
   /** Present only on pages that evaluate text, since it needs a parser. */
   guardText?(code: string, site: string): string;
+  /** Present once the page is stopped, and never settles. */
+  ended?: Promise<never>;
+  failLate(thrown: unknown): never;
+  logFrom(site: string): [];
+  rethrow(thrown: unknown): never;
   specifier(fromPath: string, specifier: unknown): unknown;
   location(value: unknown): unknown;
   assign(current: unknown, address: unknown): unknown;
@@ -27,6 +32,13 @@ export const injected = (code: string) => `/*tw(*/${code}/*)tw*/`;
 
 export const removeInjected = (text: string) =>
   text.replace(/\/\*tw\(\*\/.*?(?:\/\*\)tw\*\/|$)/g, '');
+
+const QUOTED_INJECTION =
+  /(?:\/\*tw\(\*\/|__tw\.location\().*?(?:\/\*\)tw\*\/|(?='[),])|$)|\n\/\/# sourceURL=\S*?(?='[),])/g;
+
+/** WebKit's errors quote the failing code, cut wherever its expression ends. */
+export const removeQuotedInjected = (message: string) =>
+  message.replace(QUOTED_INJECTION, '');
 
 /** Undefined for code typed into the console, whose path is empty. */
 export function placeOfSite(site: string) {

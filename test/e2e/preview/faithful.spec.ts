@@ -1,5 +1,6 @@
 import {expect} from '@playwright/test';
 import {previewPage} from '../support/preview';
+import {testMistakes} from './mistakes';
 import {PROGRAMS} from './programs';
 import {test} from './rig';
 
@@ -56,3 +57,5 @@ test('values are logged readably, whatever names the page takes for itself', asy
       'log index.html:5 Ada is 36 %s',
     ]);
 });
+
+testMistakes(test);

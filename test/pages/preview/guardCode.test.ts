@@ -6,8 +6,8 @@ import {guardCode} from '../../../pages/preview/guards/guardCode';
 import {removeInjected} from '../../../pages/preview/shared/injected';
 import {propertyRuns} from '../../support/property';
 
-const guard = code =>
-  guardCode(code, {path: 'a.js', lineAt: () => 1, whole: true}).code;
+const guard = (code, whole = true) =>
+  guardCode(code, {path: 'a.js', lineAt: () => 1, whole}).code;
 
 /** Runs code with guards that trip after so many checks. */
 function run(code, checks = Infinity) {
@@ -21,6 +21,10 @@ function run(code, checks = Infinity) {
     begin: check,
     loop: check,
     call: check,
+    rethrow(thrown) {
+      throw thrown;
+    },
+    logFrom: () => [],
     location: value => value,
   };
   return runInNewContext(code, {__tw, __twFuel: 0});
@@ -36,6 +40,8 @@ const SHAPES = [
   body => `{(function () {"use strict"\nout += typeof this;${body}})()}`,
   body => `{out += (x => y => ({x, y}))(1)(2).y;${body}}`,
   body => `{const location = {href: 2}; out += 4/location.href;${body}}`,
+  body =>
+    `{const console = {log: (...all) => out += all.length}; console.log(); console.log((1, 2)); console.log(x => x,); console.log(1 /* , */);${body}}`,
   body => `try {${body}} finally {out += 'f'}`,
 ];
 
@@ -47,12 +53,16 @@ const programs = innermost =>
 
 test('guarded code gives the same result, on the same lines', () => {
   fc.assert(
-    fc.property(programs('out += "x" // note\n'), code => {
-      const guarded = guard(code);
-      expect(guarded).not.toBe(code);
-      expect(run(guarded)).toBe(run(code));
-      expect(guarded.split('\n')).toHaveLength(code.split('\n').length);
-    }),
+    fc.property(
+      programs('out += "x" // note\n'),
+      fc.boolean(),
+      (code, whole) => {
+        const guarded = guard(code, whole);
+        expect(guarded).not.toBe(code);
+        expect(run(guarded)).toBe(run(code));
+        expect(guarded.split('\n')).toHaveLength(code.split('\n').length);
+      },
+    ),
     propertyRuns(),
   );
 });
