@@ -2,6 +2,7 @@ import {readFileSync} from 'node:fs';
 import {fromRoot} from '../../scripts/output';
 import {readCourse, readTags} from '../../scripts/readContent';
 import {pageWithToken} from '../../src/protocol/envelope';
+import {readBuilt} from './built';
 
 const answersIn = name =>
   JSON.parse(
@@ -85,18 +86,11 @@ export function allAnswers() {
 
 /** A script whose promise settles once `window.courseDriver` is ready. */
 export function courseDriverScript() {
-  const generated = name =>
-    JSON.parse(
-      readFileSync(fromRoot(`src/assets/generated/${name}.js`), 'utf8').slice(
-        'export default '.length,
-        -';\n'.length,
-      ),
-    );
   const token = 'course-driver';
   const options = {
     token,
-    pageHtml: pageWithToken(generated('pages/preview'), token),
-    media: generated('media'),
+    pageHtml: pageWithToken(readBuilt('pages/preview'), token),
+    media: readBuilt('media'),
   };
   const driver = readFileSync(fromRoot('test/support/courseDriver.js'), 'utf8');
   return `${driver}\nwindow.startCourseDriver(${JSON.stringify(options)});`;

@@ -11,41 +11,15 @@ import {
   goToLine,
   pressKeys,
 } from '../support/editor';
+import {LONG, misnumberedLines, numbered} from '../support/lineNumbers';
 import {openFile, openProjectWith} from '../support/workspace';
-
-const LONG = 'and so on '.repeat(8);
-
-/** Each line names its own number, and every fifth one wraps. */
-const numbered = count =>
-  Array.from(
-    {length: count},
-    (_, index) => `<p>${index + 1} ${index % 5 ? '' : LONG}</p>`,
-  ).join('\n');
 
 const number = (page, line) =>
   editorFrame(page)
     .locator('.cm-lineNumbers')
     .getByText(String(line), {exact: true});
 
-/** The drawn lines whose own number is not level with them, or is cut short. */
-const misnumbered = page =>
-  code(page).evaluate(content => {
-    const cells = [
-      ...content.parentNode.querySelectorAll('.cm-lineNumbers > *'),
-    ];
-    return [...content.querySelectorAll('.cm-line')].flatMap(line => {
-      const {top, bottom, height} = line.getBoundingClientRect();
-      const [own] = line.textContent.match(/\d+/);
-      const cell = cells.findLast(({textContent}) => textContent === own);
-      const box = cell?.getBoundingClientRect();
-      const level =
-        box && Math.abs(box.top - top) < 1 && Math.abs(box.height - height) < 1;
-      const inSight = bottom > 0 && top < window.innerHeight;
-      return inSight && (!level || cell.scrollWidth > cell.clientWidth)
-        ? own
-        : [];
-    });
-  });
+const misnumbered = page => code(page).evaluate(misnumberedLines);
 
 async function expectOnLine(page, line) {
   await expect(currentNumber(page)).toHaveText(String(line));

@@ -6,6 +6,7 @@ import {tap} from '../support/app';
 import {setCode} from '../support/editor';
 import {createDocument, openTool, rendered, sharedBy} from '../support/tools';
 import {chooseFromMore} from '../support/workspace';
+import {LINKS, linksTo, LOADS, loadsFrom} from './unsafeMarkdown';
 
 let server;
 let host;
@@ -23,32 +24,11 @@ test.beforeEach(async () => {
 
 test.afterEach(() => server.close().closeAllConnections());
 
-const LOADS = {
-  image: url => `![Cake](${url})`,
-  spelling: url => `<img src=" ${url.replace('http', 'H&#116;T&#10;p')}">`,
-  srcset: url => `<img srcset="${url} 1x">`,
-  script: url => `<script src="${url}"></script>`,
-  inline: url => `<script>fetch("${url}")</script>`,
-  handler: url => `<img src="data:," onerror="fetch('${url}')">`,
-  frame: url => `<iframe src="${url}"></iframe>`,
-  object: url => `<object data="${url}"></object>`,
-  sheet: url => `<link rel="stylesheet" href="${url}">`,
-  import: url => `<style>@import "${url}";</style>`,
-  style: url => `<p style="background:\\75rl(${url})">Styled</p>`,
-  table: url => `<table background="${url}"><td>Cell</table>`,
-  poster: url => `<video poster="${url}"></video>`,
-  audio: url => `<audio autoplay><source src="${url}"></audio>`,
-  svg: url => `<svg><image href="${url}"/></svg>`,
-};
-
 test('no script runs and nothing loads over http, in the preview or the export', async ({
   page,
   context,
 }) => {
-  const text = Object.entries(LOADS)
-    .map(([name, write]) => write(`http://${host}/${name}`))
-    .concat('# End')
-    .join('\n\n');
+  const text = loadsFrom(`http://${host}`);
   const title = '</title><b>&amp;';
   await openTool(page, 'Markdown');
   await createDocument(page, title);
@@ -88,20 +68,9 @@ test('no link or form leads anywhere', async ({page, context}) => {
   await openTool(page, 'Markdown');
   await createDocument(page, 'Links');
   const appAddress = page.url();
-  await setCode(
-    page,
-    [
-      `<meta http-equiv="refresh" content="0;url=http://${host}/refresh">`,
-      `<form action="http://${host}/form"><button>form</button></form>`,
-      '[script](javascript:document.body.remove())',
-      `[plain](http://${host}/plain)`,
-      `<a target="_top" href="http://${host}/top">top</a>`,
-      `<a target="_blank" href="http://${host}/blank">blank</a>`,
-      '[relative](other.html)',
-    ].join('\n\n'),
-  );
+  await setCode(page, linksTo(`http://${host}`));
   await tap(page, 'Preview view');
-  for (const name of ['form', 'script', 'plain', 'top', 'blank', 'relative']) {
+  for (const name of LINKS) {
     await rendered(page).getByText(name, {exact: true}).tap();
   }
   await expect(page.getByText(/leads to other\.html/)).toBeVisible();
