@@ -36,9 +36,11 @@ export const removeInjected = (text: string) =>
 const QUOTED_INJECTION =
   /(?:\/\*tw\(\*\/|__tw\.location\().*?(?:\/\*\)tw\*\/|(?='[),])|$)|\n\/\/# sourceURL=\S*?(?='[),])/g;
 
-/** WebKit's errors quote the failing code, cut wherever its expression ends. */
+/** Errors quote the failing code. WebKit cuts it wherever its expression ends. */
 export const removeQuotedInjected = (message: string) =>
-  message.replace(QUOTED_INJECTION, '');
+  message
+    .replaceAll('__tw.location(...)', 'location')
+    .replace(QUOTED_INJECTION, '');
 
 /** Undefined for code typed into the console, whose path is empty. */
 export function placeOfSite(site: string) {
