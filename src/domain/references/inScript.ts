@@ -10,7 +10,8 @@ function* readTokens(code: string): Generator<Token> {
   try {
     yield* tokenizer(code, {ecmaVersion: 'latest'});
   } catch (error) {
-    if (!(error instanceof SyntaxError)) {
+    // A regular expression can be nested too deeply for the tokenizer's stack.
+    if (!(error instanceof SyntaxError || error instanceof RangeError)) {
       throw error;
     }
   }

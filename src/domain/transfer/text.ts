@@ -9,7 +9,7 @@ import {PIECE_BYTES} from './bytes';
 const HEAD_LENGTH = 1024;
 
 // Each captures what leads up to the encoding's name, then the name.
-const META = /(<meta\s[^<>]*?\bcharset\s*=\s*["']?\s*)([\w:.-]+)/gi;
+const META = /(<meta\s[^<>]*?\bcharset\s*=\s*(?:["']\s*)?)([\w:.-]+)/gi;
 const AT_CHARSET = /^(@charset\s+["'])([\w:.-]+)/i;
 const XML = /^(<\?xml\s[^>]*?\bencoding\s*=\s*["'])([\w:.-]+)/;
 

@@ -1,5 +1,5 @@
 import {parse, type AnyNode} from 'acorn';
-import {ancestor} from 'acorn-walk';
+import {nodesInsideOut} from '../../scriptNodes';
 
 /** Stands for a part of a string that is only known when the script runs. */
 export const GAP = '\0';
@@ -15,6 +15,7 @@ export interface ScriptString {
   fromModule: boolean;
 }
 
+const STRING_TYPES = ['Literal', 'TemplateLiteral', 'BinaryExpression'];
 const SHOWN_AS_TEXT = /\.(textContent|innerText|value|download|alt|title)$/;
 const TAKES_TEXT =
   /^(console\.\w+|alert|confirm|prompt|\w*Error)$|\.(\w+sWith|includes|indexOf|match|(get|set|remove)Item)$/;
@@ -69,8 +70,7 @@ export function findScriptStrings(code: string): ScriptString[] {
     }
   }
 
-  function visit(node: AnyNode, _state: unknown, ancestors: unknown[]) {
-    const parent = ancestors.at(-2) as AnyNode;
+  function visit(node: AnyNode, parent: AnyNode) {
     if (isOnlyText(node, parent)) {
       return;
     }
@@ -90,18 +90,13 @@ export function findScriptStrings(code: string): ScriptString[] {
   }
 
   const program = parseEither(code);
-  if (program) {
-    ancestor(program, {
-      Literal: visit,
-      TemplateLiteral: visit,
-      BinaryExpression: visit,
+  for (const {node, outer} of program ? nodesInsideOut(program) : []) {
+    if (outer && STRING_TYPES.includes(node.type)) {
+      visit(node, outer.node);
+    } else if (node.type === 'Property' && !node.computed) {
       // A key must change with the strings that look it up.
-      Property(property, state) {
-        if (!property.computed) {
-          visit(property.key, state, [property, property.key]);
-        }
-      },
-    });
+      visit(node.key, node);
+    }
   }
   return strings;
 }
