@@ -1,5 +1,5 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
-import {IconButton, SectionLabel} from '../components/common';
+import {IconButton, ListRow, SectionLabel} from '../components/common';
 import {ScrollPage, TopBar} from '../components/layout';
 import {
   CategoryCard,
@@ -12,13 +12,14 @@ import {ALL_ITEMS, CATEGORIES} from '../content/course';
 import type {TabProps} from './routes';
 
 export default function LearnScreen({navigation}: TabProps<'Learn'>) {
+  const openReference = () => navigation.navigate('TagReference');
   return (
     <>
       <TopBar title="Tagwren" detail="Learn">
         <IconButton
           label="Tag Reference"
           glyph={BookOpen}
-          onPress={() => navigation.navigate('TagReference')}
+          onPress={openReference}
         />
       </TopBar>
       <WithProgress>
@@ -41,6 +42,13 @@ export default function LearnScreen({navigation}: TabProps<'Learn'>) {
               }
             />
           ))}
+          <SectionLabel>Reference</SectionLabel>
+          <ListRow
+            glyph={BookOpen}
+            title="Look up a tag"
+            detail="Every element, with examples to try"
+            onPress={openReference}
+          />
         </ScrollPage>
       </WithProgress>
     </>

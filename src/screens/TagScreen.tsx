@@ -63,6 +63,7 @@ function Entry({entry}: {entry: TagEntry}) {
       <TagExamples entry={entry} />
       <SectionLabel>Attributes</SectionLabel>
       <AttributeTable attributes={entry.attributes} />
+      <Prose text="Every tag also takes `id`, `class`, `style`, `title`, `lang` and `hidden`." />
       <SectionLabel>Tips</SectionLabel>
       {entry.tips.map(tip => (
         <Callout key={tip} glyph={Lightbulb} tone="warn" text={tip} />

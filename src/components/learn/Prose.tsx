@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import type {ColorName} from '../../domain/appearance';
 import {proseSpans} from '../../domain/learning/prose';
-import {space} from '../../theme';
+import {space, useTheme} from '../../theme';
 import {Text} from '../common';
 
 const MARKS = {
@@ -16,6 +16,9 @@ interface ProseProps {
 
 /** The course's text: paragraphs with `code` and **bold** in them. */
 export function Prose({text, tone = 'inkSoft'}: ProseProps) {
+  const {colors, fonts} = useTheme();
+  // A face with one weight shows bold as a highlighter pen would.
+  const marker = fonts.bold === fonts.regular && {backgroundColor: colors.tint};
   return (
     <View style={styles.paragraphs}>
       {text.split('\n\n').map(paragraph => (
@@ -24,7 +27,11 @@ export function Prose({text, tone = 'inkSoft'}: ProseProps) {
             span.style === 'plain' ? (
               span.text
             ) : (
-              <Text key={index} {...MARKS[span.style]}>
+              <Text
+                key={index}
+                {...MARKS[span.style]}
+                style={span.style === 'bold' && marker}
+              >
                 {span.text}
               </Text>
             ),

@@ -33,7 +33,21 @@ export function StreakCard() {
 }
 
 const styles = StyleSheet.create({
-  card: {padding: 14, gap: space.m},
-  summary: {flexDirection: 'row', alignItems: 'center', gap: space.m},
+  // The week sits beside the summary where there is room, and under it on a phone.
+  card: {
+    padding: 14,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.m,
+  },
+  summary: {
+    flexBasis: 220,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+  },
   text: {flex: 1},
 });

@@ -33,6 +33,12 @@ export function WeekRow({now}: {now: number}) {
 }
 
 const styles = StyleSheet.create({
-  week: {maxWidth: 420, flexDirection: 'row', justifyContent: 'space-between'},
+  week: {
+    flexBasis: 250,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+  },
   day: {width: 30, height: 30, alignItems: 'center', justifyContent: 'center'},
 });

@@ -34,7 +34,16 @@ function useFollowEnd() {
   }, []);
 }
 
-export function ConsolePanel({session, onJump}: SessionProps) {
+interface ConsolePanelProps extends SessionProps {
+  /** False leaves all the room to the output. */
+  input?: boolean;
+}
+
+export function ConsolePanel({
+  session,
+  input = true,
+  onJump,
+}: ConsolePanelProps) {
   const entries = useConsoleEntries(session);
   const [open, setOpen] = useState<ReadonlySet<string>>(new Set());
   const rows = useMemo(() => consoleRows(entries, open), [entries, open]);
@@ -98,7 +107,7 @@ export function ConsolePanel({session, onJump}: SessionProps) {
           Errors and console.log() messages appear here.
         </Text>
       )}
-      <ConsoleInput session={session} />
+      {input && <ConsoleInput session={session} />}
     </View>
   );
 }

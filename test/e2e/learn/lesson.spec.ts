@@ -1,6 +1,12 @@
 import {expect, test} from '@playwright/test';
 import {button, dialog, row, tap} from '../support/app';
-import {codeText, expectCode, setCode} from '../support/editor';
+import {
+  codeText,
+  editorElement,
+  expectCode,
+  focusCode,
+  setCode,
+} from '../support/editor';
 import {finishLesson, openItem, openLearn, words} from '../support/learn';
 import {consoleLines, previewPage} from '../support/preview';
 
@@ -21,6 +27,7 @@ test('a lesson keeps its step and code, and leads on to the next item', async ({
   await test.step('the sample and its markup stay in reach', async () => {
     await tap(page, 'Sample');
     await expect(paragraph).toHaveCSS('color', 'rgb(0, 0, 128)');
+    await expect(words(page, /^Read-only/)).toBeVisible();
     await tap(page, 'HTML');
     await expect.poll(() => codeText(page)).toContain('<h1>Kite Day</h1>');
     await expect(paragraph).toHaveCSS('color', 'rgb(1, 2, 3)');
@@ -74,4 +81,37 @@ test('a JavaScript step shows its console, and opens as a project', async ({
   await expect(previewPage(page).locator('body')).toHaveText('Mine');
   await tap(page, 'Back');
   await expect(words(page, 'Step 1 of 4')).toBeVisible();
+});
+
+test('on a small phone the explanation folds away for the code and its page', async ({
+  page,
+}) => {
+  const size = {width: 320, height: 568};
+  const explanation = words(page, 'The browser draws every element');
+  await page.setViewportSize(size);
+  await openLearn(page);
+  await openItem(page, 'CSS Basics', 'Everything is a box');
+  await expect(button(page, 'Sample')).toBeInViewport({ratio: 1});
+
+  await focusCode(page);
+  await page.setViewportSize({...size, height: 313});
+  await expect(button(page, 'Next')).toHaveCount(0);
+  await page.setViewportSize(size);
+  await expect(button(page, 'Show explanation')).toBeVisible();
+  await tap(page, 'Hide keyboard');
+  await expect(explanation).toHaveCount(0);
+  await expect(words(page, 'The words are touching')).toBeInViewport({
+    ratio: 1,
+  });
+  await expect
+    .poll(async () => (await editorElement(page).boundingBox()).height)
+    .toBeGreaterThan(140);
+  await expect(previewPage(page).getByText('Feed the cat')).toBeVisible();
+
+  await tap(page, 'Show explanation');
+  await expect(explanation).toBeVisible();
+  await tap(page, 'Read on');
+  await tap(page, 'Hide explanation');
+  await tap(page, 'Next');
+  await expect(words(page, 'Around the padding runs')).toBeInViewport();
 });

@@ -32,6 +32,8 @@ export function Burst({trophy}: {trophy: boolean}) {
   useEffect(() => {
     const flying = Animated.timing(flight, {
       toValue: 1,
+      // Until the sheet has risen, or the best of it would be missed.
+      delay: 180,
       duration: 800,
       easing: Easing.out(Easing.back(1.6)),
       useNativeDriver: Platform.OS !== 'web',

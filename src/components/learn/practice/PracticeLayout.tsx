@@ -10,10 +10,11 @@ import {confirmAction} from '../../../stores/questions';
 import {space, useTheme} from '../../../theme';
 import {IconButton, Notice} from '../../common';
 import {KeyRow} from '../../editor';
-import {TopBar, useLayout, ViewToggle} from '../../layout';
+import {TopBar, useLayout} from '../../layout';
 import {Brief} from './Brief';
 import {PracticePanes} from './PracticePanes';
 import {PracticeToolbar, TypingToolbar} from './PracticeToolbar';
+import {useFolding} from './useFolding';
 import {useOpenAsProject} from './useOpenAsProject';
 
 interface PracticeLayoutProps {
@@ -50,6 +51,7 @@ export function PracticeLayout({
   const typing = useKeyboardUp() && !tablet;
   const unsaved = useUnsaved(states => states[practice.id] === 'failed');
   const openAsProject = useOpenAsProject(heading.title, practice.shownSample);
+  const folding = useFolding(practice.id, typing);
 
   async function reset() {
     const confirmed = await confirmAction({
@@ -69,7 +71,8 @@ export function PracticeLayout({
     </View>
   );
   const wantsRoom = typing || Boolean(results) || practice.view !== 'both';
-  const above = [styles.above, wantsRoom && styles.aboveShort];
+  const taskAlone = wantsRoom || Boolean(explanation && folding?.folded);
+  const above = [styles.above, taskAlone && styles.aboveShort];
 
   return (
     <>
@@ -90,8 +93,12 @@ export function PracticeLayout({
             {backgroundColor: colors.panel, borderColor: colors.line},
           ]}
         >
-          <Brief key={practice.id} additions={additions}>
-            {!typing && (across || !wantsRoom) && explanation}
+          <Brief
+            key={practice.id}
+            additions={additions}
+            folding={explanation && !wantsRoom ? folding : undefined}
+          >
+            {!typing && (across || !taskAlone) && explanation}
             {task}
           </Brief>
           {typing && (
@@ -100,11 +107,7 @@ export function PracticeLayout({
           {across && foot}
         </View>
         <View style={styles.fill}>
-          {!typing && (
-            <PracticeToolbar practice={practice}>
-              <ViewToggle view={practice.view} onChange={practice.setView} />
-            </PracticeToolbar>
-          )}
+          {!typing && <PracticeToolbar practice={practice} />}
           {unsaved && <Notice tone="bad" message="Not saved" />}
           <PracticePanes practice={practice} typing={typing} />
         </View>

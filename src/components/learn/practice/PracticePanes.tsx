@@ -1,15 +1,16 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
-import Terminal from 'lucide-react-native/icons/terminal';
+import Lock from 'lucide-react-native/icons/lock';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {isOnlyScript, SAMPLE_FILES} from '../../../domain/learning/samples';
+import {isOnlyScript} from '../../../domain/learning/samples';
 import {useEditorState, type EditorSession} from '../../../stores/editor';
 import type {Practice} from '../../../stores/learning/usePractice';
 import {space} from '../../../theme';
 import {Bar, Failure, Icon, Text} from '../../common';
 import {CodeEditor} from '../../editor';
 import {SplitPanes, useLayout} from '../../layout';
-import {ConsolePanel, ConsoleStrip, PreviewPane} from '../../preview';
+import {PreviewPane} from '../../preview';
+import {PracticeConsole} from './PracticeConsole';
 
 // With less than this to share, neither pane is of any use.
 const ROOM_FOR_BOTH = {height: 210, width: 420};
@@ -46,18 +47,25 @@ export function PracticePanes({practice, typing}: PracticePanesProps) {
   } else if (view === 'both' && cramped) {
     show = 'first';
   }
-  const consoleOnly = isOnlyScript(sample);
-  const scripted = sample.lang === 'js' || sample.code.includes('<script');
-  const Console = consoleOnly ? ConsolePanel : ConsoleStrip;
 
   const code =
     practice.error === undefined ? (
-      <CodeEditor
-        session={editor}
-        document={practice.document}
-        onOpenTag={tag => navigation.navigate('Tag', {tag})}
-        onRun={practice.run}
-      />
+      <>
+        <CodeEditor
+          session={editor}
+          document={practice.document}
+          onOpenTag={tag => navigation.navigate('Tag', {tag})}
+          onRun={practice.run}
+        />
+        {practice.exhibit && (
+          <Bar line="top" style={styles.locked}>
+            <Icon glyph={Lock} size={11} tone="inkFaint" />
+            <Text variant="caption" tone="inkFaint" numberOfLines={1}>
+              Read-only. Your own code is under Try it.
+            </Text>
+          </Bar>
+        )}
+      </>
     ) : (
       <Failure
         title="Your code could not be read"
@@ -72,26 +80,13 @@ export function PracticePanes({practice, typing}: PracticePanesProps) {
         visible={onScreen && show !== 'first'}
         alone={view === 'second'}
         bar={view === 'second'}
-        offstage={consoleOnly}
+        offstage={isOnlyScript(sample)}
       />
-      {consoleOnly && (
-        <Bar style={styles.consoleTitle}>
-          <Icon glyph={Terminal} size={14} tone="inkFaint" />
-          <Text variant="small" tone="inkSoft">
-            Console
-          </Text>
-        </Bar>
-      )}
-      {(!typing || scripted) && (
-        <Console
-          session={preview}
-          onJump={({path, line}) => {
-            if (path === SAMPLE_FILES[sample.lang]) {
-              practice.showLine(line);
-            }
-          }}
-        />
-      )}
+      <PracticeConsole
+        practice={practice}
+        typing={typing}
+        split={show === 'both'}
+      />
     </>
   );
 
@@ -109,5 +104,5 @@ export function PracticePanes({practice, typing}: PracticePanesProps) {
 
 const styles = StyleSheet.create({
   panes: {flex: 1},
-  consoleTitle: {paddingHorizontal: space.m, paddingBottom: 6, gap: space.s},
+  locked: {minHeight: 22, paddingHorizontal: space.m, gap: 6},
 });

@@ -1,19 +1,22 @@
+import Eye from 'lucide-react-native/icons/eye';
 import Play from 'lucide-react-native/icons/play';
-import type {ReactNode} from 'react';
+import type {PropsWithChildren} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {useWindowSize} from '../../../native/keyboard';
 import type {Practice} from '../../../stores/learning/usePractice';
 import {space} from '../../../theme';
-import {Bar, Choices, IconButton} from '../../common';
+import {Bar, Choices, chosenProps, IconButton} from '../../common';
 import {EditActions, KEEP_FOCUS} from '../../editor';
-import {useLayout} from '../../layout';
+import {useLayout, ViewToggle} from '../../layout';
+
+/** Three tabs, Run and all three views. */
+const FULLEST_BAR_WIDTH = 386;
 
 interface ToolbarProps {
   practice: Practice;
-  /** Goes last. */
-  children: ReactNode;
 }
 
-const RunButton = ({practice}: Pick<ToolbarProps, 'practice'>) => (
+const RunButton = ({practice}: ToolbarProps) => (
   <IconButton
     label="Run"
     glyph={Play}
@@ -23,8 +26,22 @@ const RunButton = ({practice}: Pick<ToolbarProps, 'practice'>) => (
   />
 );
 
-export function PracticeToolbar({practice, children}: ToolbarProps) {
+function PreviewToggle({practice}: ToolbarProps) {
+  const alone = practice.view === 'second';
+  return (
+    <IconButton
+      label="Preview view"
+      glyph={Eye}
+      {...chosenProps(alone)}
+      variant={alone ? 'selected' : 'plain'}
+      onPress={() => practice.setView(alone ? 'both' : 'second')}
+    />
+  );
+}
+
+export function PracticeToolbar({practice}: ToolbarProps) {
   const {tablet} = useLayout();
+  const narrow = useWindowSize().width < FULLEST_BAR_WIDTH;
   const tabs = [
     {value: undefined, label: 'Try it'},
     ...practice.exhibits.map(({label}) => ({value: label, label})),
@@ -51,13 +68,20 @@ export function PracticeToolbar({practice, children}: ToolbarProps) {
         )}
       </ScrollView>
       <RunButton practice={practice} />
-      {children}
+      {narrow && tabs.length > 2 ? (
+        <PreviewToggle practice={practice} />
+      ) : (
+        <ViewToggle view={practice.view} onChange={practice.setView} />
+      )}
     </Bar>
   );
 }
 
 /** Takes the place of the other bars while the keyboard is up. */
-export function TypingToolbar({practice, children}: ToolbarProps) {
+export function TypingToolbar({
+  practice,
+  children,
+}: PropsWithChildren<ToolbarProps>) {
   return (
     <Bar line="top" style={styles.bar}>
       <EditActions session={practice.editor} />
