@@ -1,7 +1,10 @@
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
+import Plus from 'lucide-react-native/icons/plus';
+import {useState} from 'react';
 import type {Project} from '../../domain/projects';
 import {useProjects} from '../../stores/projects';
-import {EmptyState, Sheet} from '../common';
+import {Button, EmptyState, IconButton, Sheet} from '../common';
+import {NewProjectSheet} from './NewProjectSheet';
 import {ProjectList} from './ProjectList';
 
 interface ProjectPickerProps {
@@ -12,8 +15,25 @@ interface ProjectPickerProps {
 
 export function ProjectPicker({onPick, onClose}: ProjectPickerProps) {
   const projects = useProjects(state => state.projects);
+  const [creating, setCreating] = useState(false);
+  const create = {
+    label: 'New project',
+    glyph: Plus,
+    onPress: () => setCreating(true),
+  };
+
+  if (creating) {
+    return <NewProjectSheet onCreated={onPick} onClose={onClose} />;
+  }
   return (
-    <Sheet title="Choose a project" holdsList onClose={onClose}>
+    <Sheet
+      title="Choose a project"
+      holdsList
+      actions={
+        projects.length > 0 && <IconButton {...create} variant="plain" />
+      }
+      onClose={onClose}
+    >
       {projects.length > 0 ? (
         <ProjectList
           projects={projects}
@@ -26,8 +46,10 @@ export function ProjectPicker({onPick, onClose}: ProjectPickerProps) {
         <EmptyState
           glyph={FolderPlus}
           title="No project to add to"
-          message="Create one on the Projects tab, then come back."
-        />
+          message="Create one now, and the file goes straight into it."
+        >
+          <Button {...create} />
+        </EmptyState>
       )}
     </Sheet>
   );

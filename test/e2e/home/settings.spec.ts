@@ -5,6 +5,7 @@ import {
   button,
   createProject,
   dialog,
+  field,
   openApp,
   openTab,
   row,
@@ -97,6 +98,12 @@ test('Import file adds to the chosen project, and a refused file changes nothing
   );
   await row(page, 'Demo').tap();
   await expect(page.getByRole('alert')).toHaveText('Added NOTES.MD to Demo.');
+
+  await importFile(page, 'data.json', Buffer.from('[]'));
+  await tap(dialog(page), 'New project');
+  await field(page, 'Project name').fill('Fresh');
+  await tap(page, 'Create project');
+  await expect(page.getByRole('alert')).toHaveText('Added data.json to Fresh.');
 
   await openTab(page, 'Projects');
   await row(page, 'Demo').tap();
