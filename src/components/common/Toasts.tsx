@@ -1,15 +1,16 @@
 import {StyleSheet} from 'react-native';
 import {Portal, Snackbar} from 'react-native-paper';
 import {hideToast, useToast} from '../../stores/toasts';
-import {useTheme} from '../../theme';
-import {Text, textStyle} from './Text';
+import {CLEAR, space} from '../../theme';
+import {Button} from './Button';
+import {Surface} from './Surface';
+import {Text} from './Text';
 
 const SHOWN_MS = 5000;
 const SHOWN_WITH_ACTION_MS = 9000;
 
 export function Toasts() {
   const toast = useToast(state => state.toast);
-  const theme = useTheme();
   if (!toast) {
     return null;
   }
@@ -21,14 +22,32 @@ export function Toasts() {
         visible
         duration={action ? SHOWN_WITH_ACTION_MS : SHOWN_MS}
         onDismiss={hideToast}
-        action={
-          action && {...action, labelStyle: textStyle(theme, 'title', 'onTint')}
-        }
         elevation={0}
         wrapperStyle={styles.placement}
-        style={[styles.toast, {borderColor: theme.colors.edge}]}
+        style={styles.shell}
+        contentStyle={styles.content}
       >
-        <Text role="alert">{message}</Text>
+        <Surface
+          kind="floating"
+          radius="medium"
+          border="brand"
+          style={styles.toast}
+        >
+          <Text role="alert" style={styles.message}>
+            {message}
+          </Text>
+          {action && (
+            <Button
+              compact
+              label={action.label}
+              variant="tinted"
+              onPress={() => {
+                hideToast();
+                action.onPress();
+              }}
+            />
+          )}
+        </Surface>
       </Snackbar>
     </Portal>
   );
@@ -37,5 +56,15 @@ export function Toasts() {
 const styles = StyleSheet.create({
   // Clear of the bottom tabs, the key row and a lesson's buttons.
   placement: {bottom: 68, maxWidth: 560, alignSelf: 'center'},
-  toast: {borderWidth: 1},
+  // Paper times and places the toast; the Surface inside gives it the theme's finish.
+  shell: {backgroundColor: CLEAR},
+  content: {marginHorizontal: 0, marginVertical: 0},
+  toast: {
+    paddingLeft: space.l,
+    paddingRight: space.s,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+  },
+  message: {flex: 1, marginVertical: space.m},
 });

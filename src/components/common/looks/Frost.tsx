@@ -1,3 +1,4 @@
+import {StyleSheet, View} from 'react-native';
 import {Defs, RadialGradient, Rect, Stop} from 'react-native-svg';
 import {FROST, GLASS_POOLS, useTheme} from '../../../theme';
 import {Layer, usePaintId} from './Layer';
@@ -44,3 +45,13 @@ export function Frost({radius, opaque}: {radius: number; opaque: boolean}) {
     </Layer>
   );
 }
+
+/** A lit edge. Tint alone would not tell a chosen pane of glass from its neighbours. */
+export function Rim({radius}: {radius: number}) {
+  const borderColor = `${useTheme().colors.brand}99`;
+  return <View style={[styles.rim, {borderColor, borderRadius: radius}]} />;
+}
+
+const styles = StyleSheet.create({
+  rim: {...StyleSheet.absoluteFill, borderWidth: 1, pointerEvents: 'none'},
+});

@@ -9,10 +9,16 @@ function sketchPath({width, height}: Size, radius: number): string {
   const pen = rough.generator({
     options: {seed, roughness: small ? 0.7 : 1.3, bowing: 0.7},
   });
+  const end = height / 2;
+  const turn = `A${end} ${end} 0 0 1`;
+  const round = () =>
+    width - height < 1
+      ? pen.ellipse(width / 2, end, width, height)
+      : pen.path(
+          `M${end} 0H${width - end}${turn} ${width - end} ${height}H${end}${turn} ${end} 0`,
+        );
   const shape =
-    radius >= width / 2
-      ? pen.ellipse(width / 2, height / 2, width, height)
-      : pen.rectangle(0, 0, width, height);
+    radius >= width / 2 ? round() : pen.rectangle(0, 0, width, height);
   return pen
     .toPaths(shape)
     .map(({d}) => d)

@@ -1,7 +1,7 @@
 import {memo} from 'react';
 import {useTheme} from '../../../theme';
 import type {SurfaceKind} from '../Surface';
-import {Frost} from './Frost';
+import {Frost, Rim} from './Frost';
 import {Glow} from './Glow';
 import {Rules} from './Rules';
 import {Sketch} from './Sketch';
@@ -31,6 +31,9 @@ export const SurfaceFinish = memo(({kind, radius}: FinishProps) => {
   }
   if (look === 'glass' && (kind === 'card' || kind === 'floating')) {
     return <Frost radius={radius} opaque={kind === 'floating'} />;
+  }
+  if (look === 'glass' && kind === 'selected') {
+    return <Rim radius={radius} />;
   }
   if (look === 'terminal' && (kind === 'card' || kind === 'floating')) {
     return <Rules color={colors.ink} spacing={3} opacity={0.05} />;
