@@ -28,6 +28,11 @@ test('a new project is there after a restart', async () => {
   const app = launch();
   await screen.findByText('No projects yet');
   await press('Create');
+  // Behind the sheet, where a screen reader must not wander.
+  expect(
+    screen.getByText('No projects yet', {includeHiddenElements: true}),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('No projects yet')).toBeNull();
   await userEvent.paste(screen.getByLabelText('Project name'), 'Bird walk');
   await press('Create project');
   await screen.findByRole('button', {name: 'Back'});

@@ -1,14 +1,29 @@
-import {useEffect, useLayoutEffect, useState, type ReactNode} from 'react';
+import {
+  useEffect,
+  useId,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import {
   Animated,
   Easing,
   Platform,
   StyleSheet,
+  View,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import {Modal, Portal} from 'react-native-paper';
+import {
+  focusOverlay,
+  onEscape,
+  outOfReach,
+  rememberFocus,
+} from '../../native/focus';
 import {hideKeyboard, useWindowSize} from '../../native/keyboard';
+import {stackOverlay, useOverlays} from '../../stores/overlays';
 import {space, useReducedMotion} from '../../theme';
 
 interface OverlayProps {
@@ -33,23 +48,39 @@ export function Overlay({
   // On iOS Paper centres one view and would give `maxWidth` to another.
   const roomy = useWindowSize().width > maxWidth + 2 * space.page;
   const width = roomy ? maxWidth : '100%';
+  const id = useId();
+  const covered = useOverlays(({open}) => open.slice(0, -1).includes(id));
   // Runs before the portal mounts, so a field in here can still take the focus.
-  useLayoutEffect(() => hideKeyboard(), []);
+  useLayoutEffect(() => {
+    rememberFocus();
+    hideKeyboard();
+    return stackOverlay(id);
+  }, [id]);
+  useEffect(
+    () => (covered ? undefined : onClose && onEscape(onClose)),
+    [covered, onClose],
+  );
 
   return (
     <Portal>
-      <Modal
-        visible
-        dismissable={onClose !== undefined}
-        onDismiss={onClose}
-        overlayAccessibilityLabel="Dismiss"
-        style={placement}
-        contentContainerStyle={[styles.container, {width}]}
+      <View
+        collapsable={false}
+        style={StyleSheet.absoluteFill}
+        {...outOfReach(covered)}
       >
-        <Rising title={title} rise={rise}>
-          {children}
-        </Rising>
-      </Modal>
+        <Modal
+          visible
+          dismissable={onClose !== undefined}
+          onDismiss={onClose}
+          overlayAccessibilityLabel="Dismiss"
+          style={placement}
+          contentContainerStyle={[styles.container, {width}]}
+        >
+          <Rising title={title} rise={rise} covered={covered}>
+            {children}
+          </Rising>
+        </Modal>
+      </View>
     </Portal>
   );
 }
@@ -57,8 +88,10 @@ export function Overlay({
 function Rising({
   title,
   rise,
+  covered,
   children,
-}: Pick<OverlayProps, 'title' | 'rise' | 'children'>) {
+}: Pick<OverlayProps, 'title' | 'rise' | 'children'> & {covered: boolean}) {
+  const view = useRef<View>(null);
   const still = useReducedMotion();
   const [translateY] = useState(() => new Animated.Value(still ? 0 : rise));
 
@@ -73,12 +106,20 @@ function Rising({
     return slide.stop;
   }, [translateY]);
 
+  useEffect(() => {
+    if (view.current && !covered) {
+      focusOverlay(view.current);
+    }
+  }, [covered]);
+
   return (
     <Animated.View
+      ref={view}
+      tabIndex={-1}
       role="dialog"
       aria-modal
       aria-label={title}
-      style={[styles.shrinks, {transform: [{translateY}]}]}
+      style={[styles.panel, {transform: [{translateY}]}]}
     >
       {children}
     </Animated.View>
@@ -91,5 +132,6 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     shadowOpacity: 0,
   },
-  shrinks: {flexShrink: 1},
+  // It takes the focus only to be read from its start, so it needs no ring.
+  panel: {flexShrink: 1, outlineStyle: 'solid', outlineWidth: 0},
 });

@@ -17,6 +17,7 @@ import {
   THEMES,
 } from '../../theme';
 import {QuestionDialog, Toasts} from '../common';
+import {BehindOverlays} from './BehindOverlays';
 import {useWindowColors} from './useWindowColors';
 
 function useSystemReducedMotion() {
@@ -57,7 +58,7 @@ export function AppFrame({children}: PropsWithChildren) {
             />
             <AboveKeyboard>
               <PaperProvider theme={paper}>
-                {children}
+                <BehindOverlays>{children}</BehindOverlays>
                 <QuestionDialog />
                 <Toasts />
               </PaperProvider>
