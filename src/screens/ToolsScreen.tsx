@@ -1,6 +1,7 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import ListTree from 'lucide-react-native/icons/list-tree';
 import {ListRow} from '../components/common';
+import {namedByTitle} from '../components/common/namedByTitle';
 import {ScrollPage, TopBar} from '../components/layout';
 import type {TabProps} from './routes';
 
@@ -28,8 +29,7 @@ export default function ToolsScreen({navigation}: TabProps<'Tools'>) {
           <ListRow
             key={route}
             {...tool}
-            aria-label={tool.title}
-            accessibilityHint={tool.detail}
+            naming={namedByTitle(tool.title, tool.detail)}
             onPress={() => navigation.navigate(route)}
           />
         ))}

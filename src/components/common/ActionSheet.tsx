@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../theme';
 import {Icon, type Glyph} from './Icon';
+import {namedByTitle} from './namedByTitle';
 import {Sheet} from './Sheet';
 import {Tappable} from './Tappable';
 import {Text} from './Text';
@@ -20,31 +21,38 @@ interface ActionSheetProps {
   onClose(): void;
 }
 
+function Action({label, glyph, detail, destructive, onPress}: SheetAction) {
+  const naming = detail === undefined ? undefined : namedByTitle(label, detail);
+  return (
+    <Tappable {...naming?.control} faceStyle={styles.action} onPress={onPress}>
+      <Icon glyph={glyph} tone={destructive ? 'bad' : 'inkSoft'} />
+      <View style={styles.text}>
+        <Text tone={destructive ? 'bad' : 'ink'} {...naming?.title}>
+          {label}
+        </Text>
+        {detail !== undefined && (
+          <Text variant="small" tone="inkFaint">
+            {detail}
+          </Text>
+        )}
+      </View>
+    </Tappable>
+  );
+}
+
 export function ActionSheet({title, actions, onClose}: ActionSheetProps) {
   return (
     <Sheet title={title} onClose={onClose}>
       <View style={styles.list}>
-        {actions.map(({label, glyph, detail, destructive, onPress}) => (
-          <Tappable
-            key={label}
-            aria-label={label}
-            accessibilityHint={detail}
-            faceStyle={styles.action}
+        {actions.map(action => (
+          <Action
+            key={action.label}
+            {...action}
             onPress={() => {
               onClose();
-              onPress();
+              action.onPress();
             }}
-          >
-            <Icon glyph={glyph} tone={destructive ? 'bad' : 'inkSoft'} />
-            <View style={styles.text}>
-              <Text tone={destructive ? 'bad' : 'ink'}>{label}</Text>
-              {detail !== undefined && (
-                <Text variant="small" tone="inkFaint">
-                  {detail}
-                </Text>
-              )}
-            </View>
-          </Tappable>
+          />
         ))}
       </View>
     </Sheet>

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {space} from '../../theme';
 import {Icon, type Glyph} from './Icon';
 import {IconTile} from './IconTile';
+import type {Naming} from './namedByTitle';
 import {Tappable, type TappableProps} from './Tappable';
 import {Text} from './Text';
 
@@ -11,6 +12,8 @@ export interface ListRowProps extends Omit<TappableProps, 'children'> {
   glyph: Glyph;
   title: string;
   detail?: string;
+  /** Without it, the row's name is all of its text. */
+  naming?: Naming;
   /** Replaces the chevron. */
   trailing?: ReactNode;
   /** Goes under the text. */
@@ -21,15 +24,22 @@ export function ListRow({
   glyph,
   title,
   detail,
+  naming,
   trailing,
   children,
   ...rest
 }: ListRowProps) {
   return (
-    <Tappable kind="card" radius="large" faceStyle={styles.row} {...rest}>
+    <Tappable
+      kind="card"
+      radius="large"
+      faceStyle={styles.row}
+      {...naming?.control}
+      {...rest}
+    >
       <IconTile glyph={glyph} />
       <View style={styles.text}>
-        <Text variant="title" numberOfLines={1}>
+        <Text variant="title" numberOfLines={1} {...naming?.title}>
           {title}
         </Text>
         {detail !== undefined && (

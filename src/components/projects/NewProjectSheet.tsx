@@ -19,6 +19,7 @@ import {
   TextField,
   useNameForm,
 } from '../common';
+import {namedByTitle} from '../common/namedByTitle';
 import {TEMPLATE_GLYPHS} from './templateGlyphs';
 
 const SUMMARIES: Record<TemplateId, string> = {
@@ -56,8 +57,11 @@ export function NewProjectSheet({onCreated, onClose}: NewProjectSheetProps) {
         return (
           <ListRow
             key={id}
-            aria-label={TEMPLATE_TITLES[id]}
-            {...chosenProps(chosen)}
+            naming={namedByTitle(
+              TEMPLATE_TITLES[id],
+              SUMMARIES[id],
+              chosenProps(chosen),
+            )}
             glyph={TEMPLATE_GLYPHS[id]}
             title={TEMPLATE_TITLES[id]}
             detail={SUMMARIES[id]}

@@ -12,6 +12,7 @@ import {
   Text,
   type Choice,
 } from '../common';
+import {namedByTitle} from '../common/namedByTitle';
 import {ControlRow} from './OptionRows';
 import {ThemeMiniature} from './ThemeMiniature';
 
@@ -40,10 +41,10 @@ function ThemeOption({value, label}: Choice<ThemeId>) {
   const look = useSettings(({darkMode}) =>
     chooseLook({theme: value, darkMode}, systemIsLight),
   );
+  const naming = namedByTitle(label, undefined, chosenProps(chosen));
   return (
     <Tappable
-      aria-label={label}
-      {...chosenProps(chosen)}
+      {...naming.control}
       kind={chosen ? 'selected' : 'card'}
       border={chosen ? 'brand' : 'line'}
       radius="large"
@@ -55,7 +56,8 @@ function ThemeOption({value, label}: Choice<ThemeId>) {
       <Text
         variant="label"
         tone={chosen ? 'onTint' : 'inkSoft'}
-        style={styles.label}
+        {...naming.title}
+        style={[naming.title.style, styles.label]}
       >
         {label}
       </Text>
@@ -95,6 +97,6 @@ export function AppearanceOptions() {
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: space.s},
   option: {flex: 1},
-  face: {padding: 5},
-  label: {marginTop: 6, marginBottom: 2, textAlign: 'center'},
+  face: {padding: 5, paddingBottom: 7, gap: 6},
+  label: {textAlign: 'center'},
 });

@@ -1,8 +1,9 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type TextProps} from 'react-native';
 import {space, useTheme} from '../../theme';
 import {Icon, Surface, Tappable, Text, type Glyph} from '../common';
+import {namedByTitle} from '../common/namedByTitle';
 
 interface Wording {
   label: string;
@@ -13,10 +14,13 @@ function Words({
   label,
   detail,
   destructive,
-}: Wording & {destructive?: boolean}) {
+  labelProps,
+}: Wording & {destructive?: boolean; labelProps?: TextProps}) {
   return (
     <View style={styles.words}>
-      <Text tone={destructive ? 'bad' : 'ink'}>{label}</Text>
+      <Text tone={destructive ? 'bad' : 'ink'} {...labelProps}>
+        {label}
+      </Text>
       {detail !== undefined && (
         <Text variant="small" tone="inkFaint">
           {detail}
@@ -79,16 +83,16 @@ interface ActionRowProps extends Wording {
 }
 
 export function ActionRow({glyph, onPress, ...wording}: ActionRowProps) {
+  const naming = namedByTitle(wording.label, wording.detail);
   return (
     <Tappable
-      aria-label={wording.label}
-      accessibilityHint={wording.detail}
+      {...naming.control}
       radius="large"
       faceStyle={styles.row}
       onPress={() => onPress()}
     >
       <Icon glyph={glyph} tone={wording.destructive ? 'bad' : 'inkSoft'} />
-      <Words {...wording} />
+      <Words {...wording} labelProps={naming.title} />
       <Icon glyph={ChevronRight} tone="inkFaint" />
     </Tappable>
   );

@@ -53,5 +53,5 @@ export function Rim({radius}: {radius: number}) {
 }
 
 const styles = StyleSheet.create({
-  rim: {...StyleSheet.absoluteFill, borderWidth: 1, pointerEvents: 'none'},
+  rim: {position: 'absolute', inset: 0, borderWidth: 1, pointerEvents: 'none'},
 });
