@@ -8,6 +8,15 @@ import type {Memo} from './Memo';
 const READS_STYLES =
   /getComputedStyle|computedStyleMap|ClientRect|getBBox|styleSheets|cssRules|checkVisibility|elementFromPoint|\.(?:offset|client)(?:Width|Height|Top|Left)|\.scroll(?:Width|Height)|\.innerText(?!\s*=[^=])/;
 
+/** These take a file's address as they are made, and cannot wait for the file. */
+const CONSTRUCTOR_NEEDS = [
+  [/\bWorker\s*\(/, 'data'],
+  [/\bFontFace\s*\(/, 'fonts'],
+] as const;
+
+const constructorNeeds = (text: string) =>
+  CONSTRUCTOR_NEEDS.flatMap(([call, need]) => (call.test(text) ? need : []));
+
 const HASH_MODULUS = 2 ** 43 - 57;
 
 function hash(text: string): number {
@@ -20,7 +29,7 @@ function hash(text: string): number {
 
 /** Guards the scripts of one page, and sums up what they are. */
 export class PageScripts {
-  readonly needs = new Set<Need>();
+  readonly needs = new Set<Need | 'fonts'>();
   /** What they do may depend on the CSS, so a CSS edit must run them again. */
   readStyles = false;
   private readonly hashes: number[] = [];
@@ -47,6 +56,7 @@ export class PageScripts {
         return {
           ...guarded,
           code: `${guarded.code}\n//# sourceURL=${siteUrl(path)}`,
+          needs: [...guarded.needs, ...constructorNeeds(text)],
           hash: hash(text),
           readsStyles: READS_STYLES.test(text),
         };
@@ -65,7 +75,9 @@ export class PageScripts {
     const {code, empty, needs} = guardCode(text, {path, lineAt: () => line});
     if (!empty) {
       this.count(text, READS_STYLES.test(text));
-      needs.forEach(need => this.needs.add(need));
+      [...needs, ...constructorNeeds(text)].forEach(need =>
+        this.needs.add(need),
+      );
     }
     return code;
   }

@@ -31,7 +31,11 @@ async function preload({embedder, scripts}: PageParts, files: PageFiles) {
     const type = fileTypeOf(path) ?? 'text';
     if (type === 'js' && scripts.needs.has('modules')) {
       await embedder.moduleUrl(path);
-    } else if (isTextType(type) && scripts.needs.has('data')) {
+    }
+    if (
+      (isTextType(type) && scripts.needs.has('data')) ||
+      (type === 'font' && scripts.needs.has('fonts'))
+    ) {
       preloaded.set(path, await embedder.fileUrl(path, 'asset', ''));
     }
   }

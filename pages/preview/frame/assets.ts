@@ -16,6 +16,8 @@ import {
   writeAttribute,
 } from './natives';
 import {patchConstructor, patchMethod, patchProperty} from './patch';
+import {mendSprite} from './sprites';
+import {serveWorkers} from './workers';
 
 const ADDRESS_PROPERTIES: [{prototype: Element}, ...names: string[]][] = [
   [HTMLImageElement, 'src', 'srcset'],
@@ -29,9 +31,9 @@ const ADDRESS_PROPERTIES: [{prototype: Element}, ...names: string[]][] = [
   [HTMLAnchorElement, 'href'],
 ];
 
-const WATCHED = ['src', 'srcset', 'poster', 'href'];
+const WATCHED = ['src', 'srcset', 'poster', 'href', 'xlink:href'];
 const MAY_NAME_FILES =
-  '[src],[srcset],[poster],link,image,style,[style*="url("]';
+  '[src],[srcset],[poster],link,image,use,style,[style*="url("]';
 
 function mend(element: Element) {
   for (const name of WATCHED) {
@@ -48,6 +50,8 @@ function mend(element: Element) {
       () => element.textContent,
       css => (element.textContent = css),
     );
+  } else if (element.localName === 'use') {
+    mendSprite(element);
   }
 }
 
@@ -116,6 +120,30 @@ function interceptSetters() {
   );
 }
 
+function interceptStyles() {
+  patchConstructor('FontFace', (create, [family, source, ...rest]) => {
+    let embedded = source;
+    if (typeof source === 'string') {
+      mendCss(
+        () => source,
+        css => (embedded = css),
+      );
+    }
+    return create(family, embedded, ...rest);
+  });
+  patchMethod(CSSStyleSheet.prototype, 'insertRule', (insert, args, sheet) => {
+    const index = insert(...args) as number;
+    if (/url\(/i.test(String(args[0]))) {
+      const {style} = sheet.cssRules[index] as Partial<CSSStyleRule>;
+      mendCss(
+        () => style?.cssText ?? null,
+        cssText => Object.assign(style ?? {}, {cssText}),
+      );
+    }
+    return index;
+  });
+}
+
 /** Makes an element whose file is on its way act as if it were loading it. */
 function hideTheWait() {
   const afterFiles = (native: () => unknown) =>
@@ -142,6 +170,8 @@ function hideTheWait() {
 /** Lets scripts use the project's pictures, sounds and other files by path. */
 export function serveAssets() {
   interceptSetters();
+  interceptStyles();
+  serveWorkers();
   watchMarkup();
   hideTheWait();
 }

@@ -8,9 +8,12 @@ import {heldValue} from './embedding';
 import {absolute} from './location';
 import {readAttribute} from './natives';
 import {patchMethod, patchProperty} from './patch';
+import {restoreSprites} from './sprites';
 
 const asWritten = (value: unknown) =>
-  typeof value === 'string' ? removeInjected(restoreAddresses(value)) : value;
+  typeof value === 'string'
+    ? removeInjected(restoreAddresses(restoreSprites(value)))
+    : value;
 
 const withWiderSelector = (
   find: (...args: unknown[]) => unknown,

@@ -7,6 +7,7 @@ import {resolveInSite, withoutOrigin} from '../shared/siteAddress';
 import {fileUrl} from './files';
 import {page} from './host';
 import {readAttribute, startTimer, writeAttribute} from './natives';
+import {mendSprite} from './sprites';
 
 /** The text with its files embedded, or a promise to try again after. */
 function embed(
@@ -92,6 +93,9 @@ export function setAddresses(element: Element, name: string, value: string) {
   }
   dropHeld(element, name);
   writeAttribute(element, name, embedded);
+  if (element.localName === 'use') {
+    mendSprite(element);
+  }
   const player = element.localName === 'source' && element.parentElement;
   if (player instanceof HTMLMediaElement && player.readyState === 0) {
     player.load();

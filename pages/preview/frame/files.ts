@@ -11,8 +11,14 @@ export type FileUrl = string | null;
 
 const urls = new Map<string, FileUrl | Promise<FileUrl>>();
 
-export function keepPreloaded(preloaded: Map<string, string>) {
-  preloaded.forEach((url, path) => urls.set(`asset ${path}`, url));
+/** URLs by path, for what cannot wait for a file. */
+export const preloaded = new Map<string, string>();
+
+export function keepPreloaded(files: Map<string, string>) {
+  files.forEach((url, path) => {
+    preloaded.set(path, url);
+    urls.set(`asset ${path}`, url);
+  });
 }
 
 async function askHost(path: string, kind: Kind): Promise<FileUrl> {

@@ -15,7 +15,7 @@ export function patchMethod<Owner extends object>(
 }
 
 export function patchConstructor(
-  name: 'Audio' | 'Request',
+  name: 'Audio' | 'FontFace' | 'Request' | 'Worker',
   wrapper: (native: (...args: unknown[]) => object, args: unknown[]) => object,
 ) {
   const patched = new Proxy(window[name], {

@@ -130,4 +130,24 @@ export const LOADING = {
       await once(window, 'unhandledrejection');
     }`,
   ),
+  workers: scripted(
+    '<p></p>',
+    `play = async () => {
+      for (const worker of [
+        new Worker('js/sum.js'),
+        new Worker(new URL('js/echo.js', location.href), {type: 'module'}),
+      ]) {
+        worker.postMessage(2);
+        console.log(await new Promise(done => worker.onmessage = ({data}) => done(data)));
+      }
+    }`,
+    {
+      'js/sum.js': `importScripts('add.js');
+        onmessage = async ({data}) => postMessage(add(data, await (await fetch('../my n.json')).json()))`,
+      'js/add.js': 'function add(a, b) { return a + b }',
+      'js/echo.js':
+        'export {}; onmessage = ({data}) => postMessage(data + "é")',
+      'my n.json': '40',
+    },
+  ),
 };

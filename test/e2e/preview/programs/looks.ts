@@ -1,4 +1,4 @@
-import {CHIME, HILLS, LEMON, scripted, site} from './support';
+import {CHIME, FONT, HILLS, LEMON, scripted, site} from './support';
 
 const pictures = {'img/lemon.png': LEMON, 'img/green hills.jpg': HILLS};
 
@@ -33,7 +33,7 @@ export const LOOKS = {
   'pictures from markup and CSS': site(
     `<link rel="stylesheet" href="css/site.css"><img src="img/green hills.jpg">
     <picture><source srcset="img/lemon.png 2x"><img src="img/green%20hills.jpg"></picture>
-    <p style="background:url(&quot;/img/lemon.png&quot;)"><b></b>`,
+    <p style="background:url(&quot;/img/lemon.png&quot;)"><b></b><script>play = () => until(() => $('b').offsetWidth)</script>`,
     {
       ...pictures,
       'css/site.css':
@@ -105,6 +105,30 @@ export const LOOKS = {
       'dot.svg':
         '<svg xmlns="http://www.w3.org/2000/svg" width="33" height="9"><rect fill="#f00"/></svg>',
     },
+  ),
+  'icons from a sprite file': scripted(
+    '<svg><use href="icons.svg#dot"/><use xlink:href="icons.svg#dot"/></svg><p></p>',
+    `play = async () => {
+      $('p').innerHTML = '<svg><use xlink:href="/icons.svg#dot"/></svg>';
+      for (const use of document.querySelectorAll('use')) {
+        await until(() => use.getBBox().width);
+        console.log(use.getBBox().width, use.outerHTML);
+      }
+    }`,
+    {
+      'icons.svg':
+        '<svg xmlns="http://www.w3.org/2000/svg"><circle id="dot" r="7"/></svg>',
+    },
+  ),
+  'font and rule added by a script': scripted(
+    '<style></style><span>Score</span> <b>Lives</b>',
+    `play = async () => {
+      document.fonts.add(await new FontFace('Game', 'url(game.ttf)').load());
+      $('style').sheet.insertRule('@font-face {font-family: Rule; src: url("/game.ttf")}');
+      console.log((await document.fonts.load('1em Rule')).length);
+      $('span').style.fontFamily = 'Game';
+    }`,
+    {'game.ttf': FONT},
   ),
   'template and custom element': scripted(
     '<template><img src="img/lemon.png"></template><fruit-card size="2"></fruit-card>',
