@@ -15,6 +15,11 @@ body {
   transform-origin: 0 0;
 }
 
+/* A dark page would otherwise start with a white flash. */
+.stage:not(:has(.front)) {
+  opacity: 0;
+}
+
 /* A page loads behind the one in front, so a refresh never flashes. */
 iframe {
   position: absolute;

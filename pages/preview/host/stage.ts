@@ -18,16 +18,19 @@ let pageWidth: number = PREVIEW_WIDTHS.phone;
 const roomOr = (room: number, otherwise: number) =>
   room > 1 ? room : otherwise;
 
+/** A pane up to this much wider than the page is filled, and not left with slivers. */
+const MOST_ENLARGEMENT = 1.2;
+
 function fit() {
   const {clientWidth, clientHeight} = document.documentElement;
   const room = roomOr(clientWidth, pageWidth);
-  const scale = Math.min(1, room / pageWidth);
+  const scale = room > pageWidth * MOST_ENLARGEMENT ? 1 : room / pageWidth;
   const left = Math.floor((room - pageWidth * scale) / 2);
   Object.assign(stage.style, {
     left: `${Math.max(0, left)}px`,
     width: `${pageWidth}px`,
     height: `${roomOr(clientHeight, 640) / scale}px`,
-    transform: scale < 1 ? `scale(${scale})` : '',
+    transform: scale === 1 ? '' : `scale(${scale})`,
   });
 }
 
