@@ -32,7 +32,8 @@ export type AssistTopic = keyof AssistAnswers;
 
 export type FromAssist =
   | {type: 'ask'; request: string; topic: AssistTopic; subject: string}
-  | {type: 'openTag'; tag: string};
+  | {type: 'openTag'; tag: string}
+  | {type: 'cardShown'};
 
 export type ToAssist =
   Reply | {type: 'configured'; opensTags: boolean} | {type: 'filesChanged'};

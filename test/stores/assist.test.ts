@@ -1,6 +1,7 @@
 import {AppLink} from '../../pages/editor/assist/AppLink';
 import {HTML_TAGS} from '../../src/domain/htmlElements';
 import {connectAssist} from '../../src/stores/assist';
+import {showToast, useToast} from '../../src/stores/toasts';
 
 function connect() {
   const page = new AppLink(message => app.receive(message));
@@ -45,4 +46,10 @@ test("every tag's card has a definition, and an example that starts with the tag
     expect(example.split('\n')[0]).toContain(`<${tag}`);
   }
   expect(await page.ask('tag', 'blink')).toBeNull();
+});
+
+test('a toast makes way for a card', () => {
+  showToast('Not formatted.');
+  connect().app.receive({type: 'cardShown'});
+  expect(useToast.getState().toast).toBeNull();
 });

@@ -87,4 +87,13 @@ function createPanel(view: EditorView): Panel {
   };
 }
 
-export const cards = [openCard, keymap.of([{key: 'Escape', run: closeCard}])];
+export const cards = (onShown: () => void) => [
+  openCard,
+  keymap.of([{key: 'Escape', run: closeCard}]),
+  EditorView.updateListener.of(({state, startState}) => {
+    const card = state.field(openCard);
+    if (card && card !== startState.field(openCard, false)) {
+      onShown();
+    }
+  }),
+];

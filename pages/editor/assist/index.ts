@@ -24,6 +24,7 @@ export function createAssist(host: AssistHost) {
   const checked = problems(services);
   const completed = completion(services);
   const styled = [emmet(services), swatches];
+  const carded = cards(() => host.send({type: 'cardShown'}));
   const tagged = tagCards(services);
   const byType: Partial<Record<AssistedFile['type'], Extension>> = {
     html: [checked, completed, styled, tagged],
@@ -38,7 +39,7 @@ export function createAssist(host: AssistHost) {
     extension: ({name, type}: AssistedFile): Extension => [
       assistedFile.of({name, type}),
       hiddenCharacters,
-      cards,
+      carded,
       byType[type] ?? [],
     ],
     receive: (message: ToAssist) => services.app.receive(message),

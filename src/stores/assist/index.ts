@@ -6,6 +6,7 @@ import type {
   ToAssist,
 } from '../../protocol/assist';
 import {replyTo} from '../../protocol/requests';
+import {hideToast} from '../toasts';
 import {summariseTag} from './tagSummary';
 
 export interface AssistSetup {
@@ -50,11 +51,14 @@ export function connectAssist(send: (message: ToAssist) => void) {
     receive(message: FromAssist) {
       if (message.type === 'openTag') {
         setup.onOpenTag?.(message.tag);
-        return;
+      } else if (message.type === 'cardShown') {
+        // It would cover the card's buttons.
+        hideToast();
+      } else {
+        replyTo(message, () => answerers[message.topic](message.subject)).then(
+          send,
+        );
       }
-      replyTo(message, () => answerers[message.topic](message.subject)).then(
-        send,
-      );
     },
   };
 }

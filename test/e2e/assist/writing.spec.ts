@@ -38,7 +38,10 @@ test('a page, its style and its script are written by tapping suggestions', asyn
   await startWith(page, {'a.css': rule, 'a.js': '', 'img/me.svg': '<svg/>'});
   await choose(page, '<im', 'img');
   await choose(page, ' ', 'src', 'img/me.svg');
-  await choose(page, '" id="photo" cl', 'class', 'card');
+  await choose(page, '" id="photo" cl', 'class');
+  // None of Bootstrap's, which this project does not link.
+  await expect(suggestions(page)).toHaveText(['card']);
+  await choose(page, '', 'card');
   await typeCode(page, '">');
   await expectCode(page, '<img src="img/me.svg" id="photo" class="card">');
   await expect(code(page)).toBeFocused();

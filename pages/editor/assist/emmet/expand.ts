@@ -25,6 +25,12 @@ const FIELD_START = '\ue000';
 const FIELD_END = '\ue001';
 const {snippets} = resolveConfig({type: 'markup'});
 
+// Emmet's own has fields, so a new page's first keys would land in its viewport.
+const VIEWPORT = {
+  'meta:vp':
+    "meta[name=viewport content='width=device-width, initial-scale=1']",
+};
+
 const isElement = (name: string) =>
   HTML_TAGS.has(name) ||
   Object.hasOwn(snippets, name) ||
@@ -57,6 +63,7 @@ function toTemplate(
   const code = expandAbbreviation(abbreviation, {
     type,
     maxRepeat: MOST_REPEATS,
+    ...(type === 'markup' && {snippets: VIEWPORT}),
     options: {
       'output.field': (index, placeholder) =>
         `${FIELD_START}${index + 1}:${placeholder}${FIELD_END}`,

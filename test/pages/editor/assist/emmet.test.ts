@@ -12,8 +12,10 @@ test.each([
   expect(expanded(before)).toEqual({length, template});
 });
 
-test('! gives a whole page', () => {
-  expect(expanded('!').template).toMatch(/^<!DOCTYPE html>[^]*<\/html>/);
+test('! gives a whole page, with its first stop in the title', () => {
+  const {template} = expanded('!');
+  expect(template).toMatch(/^<!DOCTYPE html>[^]*<\/html>/);
+  expect(template.split('#{')[0]).toMatch(/device-width[^]*<title>$/);
 });
 
 test.each([
