@@ -10,6 +10,7 @@ import {Button, EmptyState, Failure} from '../common';
 import {CodeEditor} from '../editor';
 import {SplitPanes} from '../layout';
 import {LinkNotice} from './LinkNotice';
+import {StarterNotice} from './StarterNotice';
 
 interface CodePaneProps {
   workspace: Workspace;
@@ -61,6 +62,9 @@ export function CodePane({workspace, onRun, onOpenTag}: CodePaneProps) {
             onFormat={workspace.format}
             onOpenTag={onOpenTag}
           />
+          {project && current?.file.type === 'html' && (
+            <StarterNotice project={project} {...current} />
+          )}
           {project && current && (
             <LinkNotice
               key={current.file.id}

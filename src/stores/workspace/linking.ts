@@ -62,3 +62,11 @@ export async function linkFile(
   const address = relativeAddress(page.name, file.name);
   await project.rewrite(page, html => withLinkTo(html, address, linked));
 }
+
+/** Gives an empty page its outline, styled as the site's first page is. */
+export async function startPage(project: OpenProject, page: FileInfo) {
+  const {starterPage} = await import('../../domain/starterPage');
+  const first = openingFile(project.tree.getState().files) ?? page;
+  const model = {path: first.name, text: await readLatest(first)};
+  await project.rewrite(page, text => text || starterPage(page.name, model));
+}

@@ -9,6 +9,7 @@ import {
   moveItem,
   offerReferenceUpdate,
   pageToLink,
+  startPage,
 } from '../../../src/stores/workspace';
 import {propertyRuns} from '../../support/property';
 import {answering, openProject} from './support';
@@ -119,4 +120,20 @@ test('whatever is made and moved, names stay unique and storage matches the tree
     ),
     propertyRuns(30),
   );
+});
+
+test("an empty page starts with the site's style sheets, and a typed one is left alone", async () => {
+  const {project, file} = await openProject({
+    ...SITE,
+    'more/fish-&-chips.html': '',
+    'typed.html': 'x',
+  });
+  const started = async name => {
+    await startPage(project, file(name));
+    return (await project.draftOf(file(name))).text;
+  };
+  const page = await started('more/fish-&-chips.html');
+  expect(page).toContain('<title>Fish &amp; chips</title>');
+  expect(page).toContain('<link rel="stylesheet" href="../style.css">');
+  expect(await started('typed.html')).toBe('x');
 });

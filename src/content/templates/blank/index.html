@@ -11,7 +11,7 @@
 </head>
 <body>
   <p>Your page starts here.</p>
-
+  
   <script src="script.js"></script>
 </body>
 </html>
