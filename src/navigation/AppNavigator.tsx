@@ -1,7 +1,12 @@
-import {NavigationContainer} from '@react-navigation/native';
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+  type NavigationState,
+} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo, type ReactNode} from 'react';
 import {CrashGuard, Screen} from '../components/layout';
+import {setScreensBehind} from '../native/back';
 import type {StackRoutes} from '../screens/routes';
 import {navigationTheme, useReducedMotion, useTheme} from '../theme';
 import {HomeTabs} from './HomeTabs';
@@ -35,13 +40,27 @@ const screenLayout = ({route, navigation, children}: LayoutProps) => (
   </Screen>
 );
 
+/** Back from any other Home tab leads to the first. */
+const screensBehind = ({index, routes}: NavigationState) =>
+  index + (routes[0]?.state?.index ? 1 : 0);
+
 export function AppNavigator() {
+  const navigation = useNavigationContainerRef();
   const theme = useTheme();
   const colors = useMemo(() => navigationTheme(theme), [theme]);
   const animation = useReducedMotion() ? 'none' : 'default';
 
+  function follow(state?: NavigationState) {
+    setScreensBehind(state ? screensBehind(state) : 0, navigation.goBack);
+  }
+
   return (
-    <NavigationContainer theme={colors} documentTitle={{enabled: false}}>
+    <NavigationContainer
+      ref={navigation}
+      onStateChange={follow}
+      theme={colors}
+      documentTitle={{enabled: false}}
+    >
       <Stack.Navigator
         screenLayout={screenLayout}
         screenOptions={{

@@ -9,6 +9,8 @@ import {
   PagePane,
   SidePanel,
   TitleBar,
+  useBackToCode,
+  useBusierPane,
   useRoom,
   WorkspaceBars,
   WorkspaceSheets,
@@ -34,7 +36,9 @@ export default function EditorScreen({
   const project = useWorkspaceState(workspace, state => state.project);
   const view = useWorkspaceState(workspace, state => state.view);
   const preview = usePreviewSession(project?.site ?? null);
+  const busierPane = useBusierPane(workspace, preview);
 
+  useBackToCode(workspace, preview, inFront);
   useEffect(() => navigation.addListener('blur', saveDrafts), [navigation]);
 
   function run() {
@@ -66,6 +70,7 @@ export default function EditorScreen({
           <WorkspaceBars workspace={workspace} onRun={run} />
           <SplitPanes
             show={view}
+            favour={busierPane}
             first={
               <CodePane
                 workspace={workspace}

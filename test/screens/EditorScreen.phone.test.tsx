@@ -6,6 +6,7 @@ import {
   userEvent,
   waitFor,
 } from '@testing-library/react-native';
+import {BackHandler} from 'react-native';
 import App from '../../App';
 import {createProject} from '../../src/stores/projects';
 import {repository} from '../../src/stores/repository';
@@ -86,4 +87,27 @@ test('"Not saved" stays in sight with the keyboard up, until a save works', asyn
   await setKeyboardHeight(0);
   await screen.findByText('Saved');
   expect(await stored()).toBe('kept too');
+});
+
+test("the system's Back closes Find and returns to the code before it leaves", async () => {
+  const handlers = new Set();
+  jest
+    .spyOn(BackHandler, 'addEventListener')
+    .mockImplementation((_name, handler) => {
+      handlers.add(handler);
+      return {remove: () => handlers.delete(handler)};
+    });
+  const back = () => act(() => [...handlers].reverse().some(take => take()));
+  await openProject();
+
+  await userEvent.press(screen.getByRole('button', {name: 'Find'}));
+  await userEvent.press(screen.getByRole('button', {name: 'Run'}));
+  expect(screen.queryByLabelText('Find text')).toBeNull();
+  back();
+  expect(screen.getByLabelText('Find text')).toBeOnTheScreen();
+  back();
+  expect(screen.queryByLabelText('Find text')).toBeNull();
+  expect(screen.getByRole('button', {name: 'Run'})).toBeOnTheScreen();
+  back();
+  await screen.findByRole('button', {name: 'New project'});
 });

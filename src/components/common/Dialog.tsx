@@ -4,6 +4,7 @@ import {space} from '../../theme';
 import {Overlay} from './Overlay';
 import {Surface} from './Surface';
 import {Text} from './Text';
+import {useBack} from './useBack';
 
 interface DialogProps {
   title: string;
@@ -14,6 +15,7 @@ interface DialogProps {
 }
 
 export function Dialog({title, buttons, onClose, children}: DialogProps) {
+  useBack(onClose);
   return (
     <Overlay
       title={title}

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type {ReactNode} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {Animated, Platform, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useKeyboardUp, useWindowSize} from '../../native/keyboard';
 import {space} from '../../theme';
@@ -8,6 +8,8 @@ import {IconButton} from './IconButton';
 import {Overlay} from './Overlay';
 import {Surface} from './Surface';
 import {Text} from './Text';
+import {useBack} from './useBack';
+import {usePullDown} from './usePullDown';
 
 interface SheetProps {
   title: string;
@@ -29,8 +31,12 @@ export function Sheet({
   children,
 }: SheetProps) {
   const insets = useSafeAreaInsets();
-  const paddingBottom = (useKeyboardUp() ? 0 : insets.bottom) + HIDDEN_FOOT;
+  const keyboardUp = useKeyboardUp();
+  const paddingBottom = (keyboardUp ? 0 : insets.bottom) + HIDDEN_FOOT;
   const listHeight = useWindowSize().height * 0.65;
+  const {pull, grip} = usePullDown(onClose);
+  useBack(onClose);
+
   return (
     <Overlay
       title={title}
@@ -39,41 +45,48 @@ export function Sheet({
       placement={styles.placement}
       onClose={onClose}
     >
-      <Surface
-        kind="floating"
-        radius="sheet"
-        style={[styles.shrinks, {paddingBottom}]}
+      <Animated.View
+        style={[styles.shrinks, {transform: [{translateY: pull}]}]}
       >
-        <Surface kind="field" radius="full" style={styles.handle} />
-        <View style={styles.header}>
-          <Text
-            role="heading"
-            variant="heading"
-            numberOfLines={1}
-            style={styles.title}
-          >
-            {title}
-          </Text>
-          {actions}
-          <IconButton
-            label="Close"
-            glyph={X}
-            variant="plain"
-            onPress={onClose}
-          />
-        </View>
-        {holdsList ? (
-          <View style={[styles.shrinks, {height: listHeight}]}>{children}</View>
-        ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-        )}
-        {footer && <View style={styles.content}>{footer}</View>}
-      </Surface>
+        <Surface
+          kind="floating"
+          radius="sheet"
+          style={[styles.shrinks, {paddingBottom}]}
+        >
+          {!keyboardUp && (
+            <View {...grip} style={styles.grip}>
+              <Surface kind="field" radius="full" style={styles.handle} />
+            </View>
+          )}
+          <View style={styles.header}>
+            <View {...grip} style={[styles.grip, styles.title]}>
+              <Text role="heading" variant="heading" numberOfLines={1}>
+                {title}
+              </Text>
+            </View>
+            {actions}
+            <IconButton
+              label="Close"
+              glyph={X}
+              variant="plain"
+              onPress={onClose}
+            />
+          </View>
+          {holdsList ? (
+            <View style={[styles.shrinks, {height: listHeight}]}>
+              {children}
+            </View>
+          ) : (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          )}
+          {footer && <View style={styles.content}>{footer}</View>}
+        </Surface>
+      </Animated.View>
     </Overlay>
   );
 }
@@ -95,7 +108,13 @@ const styles = StyleSheet.create({
     paddingLeft: space.page,
     paddingRight: space.s,
   },
-  title: {flex: 1},
+  grip: {
+    justifyContent: 'center',
+    ...Platform.select({
+      web: {touchAction: 'none', userSelect: 'none' as const},
+    }),
+  },
+  title: {flex: 1, alignSelf: 'stretch'},
   content: {
     paddingHorizontal: space.page,
     paddingTop: space.xs,

@@ -3,13 +3,22 @@ import {useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {TYPE_TITLES} from '../../domain/fileTypes';
 import {countOf} from '../../domain/wording';
+import {useKeyboardUp} from '../../native/keyboard';
 import {
   useEditorState,
   type EditorSession,
   type EditorSessionState,
 } from '../../stores/editor';
 import {space, TOUCH_TARGET} from '../../theme';
-import {Bar, Icon, Sheet, Tappable, Text} from '../common';
+import {
+  Bar,
+  Icon,
+  Reach,
+  Sheet,
+  Tappable,
+  Text,
+  type TappableProps,
+} from '../common';
 import {EditingSheet} from './EditingSheet';
 import {ProblemList, SEVERITY_ICONS} from './ProblemList';
 
@@ -49,20 +58,18 @@ export function StatusStrip({session, onProblems, children}: StatusStripProps) {
   return (
     <Bar line="top" style={styles.strip}>
       {checked && ready && (
-        <Tappable
-          {...STRIP_BUTTON}
+        <StripButton
           onPress={() => (onProblems ? onProblems() : open('problems'))}
         >
           <Icon {...icon} size={12} />
           <Text variant="caption" tone={count > 0 ? icon.tone : 'inkFaint'}>
             {count > 0 ? countOf(count, 'problem') : 'No problems'}
           </Text>
-        </Tappable>
+        </StripButton>
       )}
       <View style={styles.middle}>{children}</View>
       {type && ready && (
-        <Tappable
-          {...STRIP_BUTTON}
+        <StripButton
           accessibilityHint="Opens the editing commands"
           onPress={() => open('editing')}
         >
@@ -71,7 +78,7 @@ export function StatusStrip({session, onProblems, children}: StatusStripProps) {
             {TYPE_TITLES[type]}
           </Text>
           <Icon glyph={ChevronUp} size={12} tone="inkFaint" />
-        </Tappable>
+        </StripButton>
       )}
       {sheet === 'editing' && (
         <EditingSheet session={session} onClose={close} />
@@ -99,13 +106,28 @@ function CursorLabel({session}: {session: EditorSession}) {
 }
 
 const HEIGHT = 26;
-const SLOP = (TOUCH_TARGET - HEIGHT) / 2;
+const REACH_ABOVE = 10;
+
+/** While typing, the line above and the keys below need the room more. */
+function StripButton({children, ...rest}: TappableProps) {
+  const minHeight = useKeyboardUp() ? HEIGHT : TOUCH_TARGET - REACH_ABOVE;
+  return (
+    <Tappable
+      {...rest}
+      radius="small"
+      style={{minHeight}}
+      faceStyle={[styles.face, {minHeight}]}
+    >
+      <Reach top={REACH_ABOVE} />
+      {children}
+    </Tappable>
+  );
+}
 
 const styles = StyleSheet.create({
   strip: {minHeight: HEIGHT},
   middle: {flex: 1, flexDirection: 'row', justifyContent: 'center'},
   face: {
-    minHeight: HEIGHT,
     paddingHorizontal: space.m,
     flexDirection: 'row',
     alignItems: 'center',
@@ -113,10 +135,3 @@ const styles = StyleSheet.create({
   },
   figures: {fontVariant: ['tabular-nums'], marginRight: 2},
 });
-
-const STRIP_BUTTON = {
-  radius: 'small',
-  hitSlop: {top: SLOP, bottom: SLOP},
-  style: styles.strip,
-  faceStyle: styles.face,
-} as const;

@@ -5,15 +5,23 @@ import {
   View,
   type GestureResponderEvent,
 } from 'react-native';
+import {useKeyboardUp} from '../../native/keyboard';
 import {useTheme} from '../../theme';
+import {Reach} from '../common';
 import {useLayout} from './useLayout';
 
 const SMALLEST_SHARE = 0.2;
 const SCREEN_READER_STEP = 0.1;
 const ADJUSTMENTS = [{name: 'increment'}, {name: 'decrement'}];
 
-// Uneven, so as not to cover the buttons of a bar under the divider.
-const REACH = {top: 16, bottom: 6, left: 12, right: 8};
+const FIRST_SHARES = {neither: 0.5, first: 0.8, second: 0.25};
+
+// Around the grip, and clear of a bar's buttons below or of the typing above.
+const REACH = {
+  upright: {top: 24, bottom: 24, left: 26, right: 14},
+  level: {top: 29, bottom: 11, left: 24, right: 24},
+  typing: {top: 5, bottom: 35, left: 24, right: 24},
+};
 
 const bounded = (share: number) =>
   Math.min(1 - SMALLEST_SHARE, Math.max(SMALLEST_SHARE, share));
@@ -24,14 +32,25 @@ interface SplitPanesProps {
   show: PanesShown;
   first: ReactNode;
   second: ReactNode;
+  /** The pane that needs more height for now. Each choice keeps its own divider place. */
+  favour?: keyof typeof FIRST_SHARES;
 }
 
 /** Two panes that stay mounted, stacked or side by side, with a divider that drags. */
-export function SplitPanes({show, first, second}: SplitPanesProps) {
+export function SplitPanes({
+  show,
+  first,
+  second,
+  favour = 'neither',
+}: SplitPanesProps) {
   const {colors, radius} = useTheme();
   const {landscape, tablet} = useLayout();
   const across = landscape || tablet;
-  const [share, setShare] = useState(0.5);
+  const stackedReach = useKeyboardUp() ? REACH.typing : REACH.level;
+  const [shares, setShares] = useState(FIRST_SHARES);
+  const favoured = across ? 'neither' : favour;
+  const share = shares[favoured];
+  const setShare = (next: number) => setShares({...shares, [favoured]: next});
   const [dragging, setDragging] = useState(false);
   const grabOffset = useRef(0);
   const size = useRef({width: 1, height: 1});
@@ -76,7 +95,6 @@ export function SplitPanes({show, first, second}: SplitPanesProps) {
             const sign = nativeEvent.actionName === 'increment' ? 1 : -1;
             setShare(bounded(share + sign * SCREEN_READER_STEP));
           }}
-          hitSlop={REACH}
           // Unless it can take focus, Chromium hands its touches to a nearby button.
           tabIndex={-1}
           onStartShouldSetResponder={() => true}
@@ -104,7 +122,9 @@ export function SplitPanes({show, first, second}: SplitPanesProps) {
                 borderRadius: radius.small,
               },
             ]}
-          />
+          >
+            <Reach {...(across ? REACH.upright : stackedReach)} />
+          </View>
         </View>
       )}
       {pane(second, show === 'first', 1 - share)}

@@ -1,6 +1,12 @@
 import {useWindowSize} from '../../native/keyboard';
 
+/** Half of a phone's screen can be wider than tall, yet too narrow for two panes. */
+const NARROWEST_LANDSCAPE = 520;
+
 export function useLayout() {
   const {width, height} = useWindowSize();
-  return {tablet: width >= 900 && height >= 600, landscape: width > height};
+  return {
+    tablet: width >= 900 && height >= 600,
+    landscape: width > height && width >= NARROWEST_LANDSCAPE,
+  };
 }

@@ -1,10 +1,10 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Terminal from 'lucide-react-native/icons/terminal';
-import {useState} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
-import {tally} from '../../stores/preview';
-import {space, useTheme} from '../../theme';
+import {useKeyboardUp} from '../../native/keyboard';
+import {tally, usePreview} from '../../stores/preview';
+import {space, TOUCH_TARGET, useTheme} from '../../theme';
 import {Bar, Icon, Text} from '../common';
 import {ConsolePanel} from './ConsolePanel';
 import type {SessionProps} from './props';
@@ -13,7 +13,8 @@ import {useConsoleEntries} from './useConsoleEntries';
 /** Goes under a preview, in the same column. */
 export function ConsoleStrip({session, onJump}: SessionProps) {
   const {colors} = useTheme();
-  const [open, setOpen] = useState(false);
+  const open = usePreview(session, state => state.consoleOpen);
+  const minHeight = useKeyboardUp() ? 36 : TOUCH_TARGET;
   const entries = useConsoleEntries(session);
   const summary = tally(entries);
   const glimpse =
@@ -26,13 +27,16 @@ export function ConsoleStrip({session, onJump}: SessionProps) {
         aria-label="Console"
         aria-expanded={open}
         accessibilityHint={summary?.text}
-        hitSlop={4}
-        onPress={() => setOpen(!open)}
+        onPress={() => session.store.setState({consoleOpen: !open})}
       >
         {({pressed}) => (
           <Bar
             line="top"
-            style={[styles.bar, pressed && {backgroundColor: colors.pressed}]}
+            style={[
+              styles.bar,
+              {minHeight},
+              pressed && {backgroundColor: colors.pressed},
+            ]}
           >
             <Icon glyph={Terminal} size={14} tone="inkFaint" />
             <Text variant="small" tone="inkSoft">
@@ -66,6 +70,6 @@ export function ConsoleStrip({session, onJump}: SessionProps) {
 
 const styles = StyleSheet.create({
   open: {height: 280, maxHeight: '65%'},
-  bar: {minHeight: 36, paddingHorizontal: space.m, gap: space.s},
+  bar: {paddingHorizontal: space.m, gap: space.s},
   glimpse: {flex: 1},
 });

@@ -5,7 +5,10 @@ import {Button, IconButton, Notice} from '../common';
 import type {SessionProps} from './props';
 
 /** One line at a time, the most pressing first, to leave the page its room. */
-export function PreviewNotices({session}: SessionProps) {
+export function PreviewNotices({
+  session,
+  editedPage,
+}: SessionProps & {editedPage?: string}) {
   const notice = usePreview(session, state => state.notice);
   const outdated = usePreview(session, state => state.outdated);
   const shown = usePreview(session, state => state.address.path);
@@ -38,6 +41,18 @@ export function PreviewNotices({session}: SessionProps) {
   if (outdated) {
     return (
       <Notice message="Live preview is off. Tap Run to see your changes." />
+    );
+  }
+  if (editedPage && editedPage !== shown && editedPage !== ENTRY_PAGE) {
+    return (
+      <Notice message={`This is ${shown}. You are editing ${editedPage}.`}>
+        <Button
+          compact
+          variant="tinted"
+          label="Show it"
+          onPress={() => session.showPage(editedPage)}
+        />
+      </Notice>
     );
   }
   return shown === ENTRY_PAGE ? null : (

@@ -19,6 +19,8 @@ interface PreviewPaneProps extends SessionProps {
   offstage?: boolean;
   /** The file being edited is PHP. */
   php?: boolean;
+  /** The path of the page being edited, to offer if another is showing. */
+  editedPage?: string;
 }
 
 export function PreviewPane({
@@ -28,6 +30,7 @@ export function PreviewPane({
   bar = true,
   offstage,
   php,
+  editedPage,
   onJump,
 }: PreviewPaneProps) {
   const viewNumber = usePreview(session, state => state.viewNumber);
@@ -41,7 +44,9 @@ export function PreviewPane({
   return (
     <View style={offstage ? undefined : styles.fill}>
       {bar && !offstage && <PreviewBar session={session} />}
-      {!cover && !offstage && <PreviewNotices session={session} />}
+      {!cover && !offstage && (
+        <PreviewNotices session={session} editedPage={editedPage} />
+      )}
       <View style={offstage ? cover && styles.coverRoom : styles.fill}>
         <View
           aria-hidden={Boolean(cover) || offstage}

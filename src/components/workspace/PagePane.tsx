@@ -12,10 +12,11 @@ interface PagePaneProps {
 }
 
 export function PagePane({workspace, preview, inFront}: PagePaneProps) {
-  const {tablet, cramped} = useRoom();
-  const typing = useTypingCode(workspace.editor);
+  const {tablet, keyboardUp, cramped} = useRoom();
   const view = useWorkspaceState(workspace, state => state.view);
-  const type = useWorkspaceState(workspace, state => state.current?.file.type);
+  const typing = useTypingCode(workspace.editor);
+  const file = useWorkspaceState(workspace, state => state.current?.file);
+  const type = file?.type;
   // Beside the keyboard, only a script's output is worth the page's room.
   const consoleFits = !typing || (type === 'js' && !cramped);
   return (
@@ -24,7 +25,8 @@ export function PagePane({workspace, preview, inFront}: PagePaneProps) {
         session={preview}
         visible={inFront && view !== 'first'}
         alone={view === 'second'}
-        bar={!(typing && cramped)}
+        bar={tablet || !keyboardUp || view === 'second'}
+        editedPage={type === 'html' && !cramped ? file?.name : undefined}
         php={type === 'php'}
         onJump={workspace.jumpTo}
       />

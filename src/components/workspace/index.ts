@@ -3,6 +3,7 @@ export * from './LowerPanel';
 export * from './PagePane';
 export * from './SidePanel';
 export * from './TitleBar';
+export * from './usePaneTools';
 export * from './useRoom';
 export * from './WorkspaceBars';
 export * from './WorkspaceSheets';

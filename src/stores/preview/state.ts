@@ -30,6 +30,7 @@ interface SiteState {
 
 export interface PreviewState extends SiteState {
   width: number;
+  consoleOpen: boolean;
   /** Counts the web views used so far. The first waits until it is needed. */
   viewNumber: number;
 }
@@ -57,6 +58,7 @@ export const createPreviewStore = () =>
   createStore<PreviewState>(() => ({
     ...NEW_SITE,
     width: PREVIEW_WIDTHS.phone,
+    consoleOpen: false,
     viewNumber: 0,
   }));
 

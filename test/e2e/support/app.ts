@@ -46,3 +46,20 @@ export async function longPress(page, target) {
   });
   await touch.detach();
 }
+
+/** Drags a finger down `by` pixels, starting `from` pixels below the target's middle. */
+export async function drag(page, target, {from = 0, by}) {
+  await target.tap({trial: true});
+  const {x, y, width, height} = await target.boundingBox();
+  const at = down => [{x: x + width / 2, y: y + height / 2 + from + down}];
+  const touch = await page.context().newCDPSession(page);
+  for (const [type, touchPoints] of [
+    ['touchStart', at(0)],
+    ['touchMove', at(by / 2)],
+    ['touchMove', at(by)],
+    ['touchEnd', []],
+  ]) {
+    await touch.send('Input.dispatchTouchEvent', {type, touchPoints});
+  }
+  await touch.detach();
+}

@@ -1,5 +1,5 @@
 import {expect, test} from '@playwright/test';
-import {button, createProject, openApp, tap} from '../support/app';
+import {button, createProject, drag, openApp, tap} from '../support/app';
 import {
   code,
   editorElement,
@@ -13,22 +13,6 @@ import {expectOpenFile} from '../support/workspace';
 const boxOfEditor = page => editorElement(page).boundingBox();
 const sideOfEditor = (page, side) =>
   expect.poll(async () => (await boxOfEditor(page))[side]);
-
-async function dragDividerTo(page, to) {
-  const divider = page.getByRole('slider', {name: 'Divider'});
-  await divider.tap({trial: true});
-  const {y} = await divider.boundingBox();
-  const touch = await page.context().newCDPSession(page);
-  for (const [type, touchPoints] of [
-    ['touchStart', [{x: 195, y: y + 7}]],
-    ['touchMove', [{x: 195, y: (y + to) / 2}]],
-    ['touchMove', [{x: 195, y: to}]],
-    ['touchEnd', []],
-  ]) {
-    await touch.send('Input.dispatchTouchEvent', {type, touchPoints});
-  }
-  await touch.detach();
-}
 
 const markFrame = (page, title) =>
   page
@@ -57,7 +41,13 @@ test('the web views that were loaded ahead last through every view and layout', 
   await expect(editorElement(page)).toBeHidden();
   await markFrame(page, 'Preview');
   await tap(page, 'Split view');
-  await dragDividerTo(page, 580);
+  // A thumb may land well above the thin divider.
+  const divider = page.getByRole('slider', {name: 'Divider'});
+  await drag(page, divider, {from: -28, by: 100});
+  await sideOfEditor(page, 'height').toBeGreaterThan(400);
+  await tap(page, 'Console');
+  await sideOfEditor(page, 'height').toBeLessThan(200);
+  await tap(page, 'Console');
   await sideOfEditor(page, 'height').toBeGreaterThan(400);
 
   await page.evaluate(() => document.activeElement.blur());
