@@ -16,6 +16,8 @@ describe('valid CSS has no problems', () =>
     '@supports (display: grid) and (not (top: 0)) { a { top: 0 } }',
     'a { *zoom: 1; filter: progid:DX.a(b=1) progid:DX.c(d=2) }',
     '\ufeff<!-- a { top: 0 } -->',
+    'a { line-height: 2; margin: 0 -0.0; width: calc(2 * 1px); flex: 1 1 0 }',
+    'a { --colour: 1 px; grid-area: centre; font: 1em/2 Em }',
     'a {\r\n  top: 0;\r\n};',
   ]));
 
@@ -74,6 +76,14 @@ describe('declarations', () =>
     ['a { content: ⟦"a⟧; }\nb {}', 'closing "'],
     ['a { ⟦/*⟧ note }', 'needs */'],
     ["⟦// it's red⟧\na {}", "doesn't start a comment", "/* it's red */\na {}"],
+  ]));
+
+describe('declarations that browsers drop in silence', () =>
+  testMistakes('css', [
+    ['a { margin: 0 ⟦10 px⟧ }', 'no space', 'a { margin: 0 10px }'],
+    ['a { font-size: ⟦20⟧; }', 'needs a unit'],
+    ['a { ⟦border-colour⟧: red }', 'spells it', 'a { border-color: red }'],
+    ['a { text-align: ⟦centre⟧ }', 'spells it', 'a { text-align: center }'],
   ]));
 
 describe('pasted look-alikes', () =>

@@ -1,5 +1,6 @@
 import {indentBefore} from '../nesting';
 import {adding, brief, replacing, type Report} from '../report';
+import {reportSlips} from './slips';
 import type {Piece, Statement} from './StatementReader';
 
 const PROPERTY = /^-{0,2}[a-z][\w-]*$/i;
@@ -74,5 +75,8 @@ export function inspectDeclaration(report: Report, {pieces}: Statement) {
       });
       unfinished = next;
     }
+  }
+  if (!isCustom && unfinished === name) {
+    reportSlips(report, name, pieces.slice(2));
   }
 }
