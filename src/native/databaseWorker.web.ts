@@ -1,4 +1,5 @@
 import type {Driver, SqlRow, Statement} from '../domain/database';
+import {createQueue} from '../domain/queue';
 import type {StorageError} from '../domain/storageError';
 import {explainFailure, openDatabaseFile} from './databaseFile.web';
 
@@ -28,10 +29,8 @@ async function answer(request: DatabaseRequest): Promise<DatabaseReply> {
   }
 }
 
-let lastAnswer = Promise.resolve();
+const enqueue = createQueue();
 
 globalThis.onmessage = ({data}: MessageEvent<DatabaseRequest>) => {
-  lastAnswer = lastAnswer.then(async () =>
-    globalThis.postMessage(await answer(data)),
-  );
+  enqueue(async () => globalThis.postMessage(await answer(data)));
 };

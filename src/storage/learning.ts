@@ -1,4 +1,4 @@
-import type {Progress, Streak} from '../domain/learning/record';
+import {NO_STREAK, type Progress, type Streak} from '../domain/learning/record';
 import type {LearningChanges, Repository} from '../domain/repository';
 import type {Database} from './database';
 import {insert, sql} from './statements';
@@ -43,7 +43,7 @@ export const learningIn = (db: Database): Repository['learning'] => ({
     ]);
     return {
       progress,
-      streak: streak ?? {current: 0, best: 0, lastActiveDate: null},
+      streak: streak ?? NO_STREAK,
       activeDates: dates.map(({date}) => date),
     };
   },

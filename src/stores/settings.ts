@@ -1,11 +1,12 @@
 import {create} from 'zustand';
+import {createQueue} from '../domain/queue';
 import {DEFAULT_SETTINGS, type Settings} from '../domain/settings';
 import {repository} from './repository';
 import {attempt} from './toasts';
 
 export const useSettings = create<Settings>(() => DEFAULT_SETTINGS);
 
-let lastWrite = Promise.resolve();
+const enqueue = createQueue();
 
 export async function loadSettings() {
   useSettings.setState(await repository().settings.load());
@@ -15,12 +16,11 @@ export async function loadSettings() {
 export async function changeSettings(changes: Partial<Settings>) {
   useSettings.setState(changes);
   const changed = useSettings.getState();
-  lastWrite = lastWrite.then(async () => {
+  await enqueue(async () => {
     if (changed === useSettings.getState()) {
       await attempt('The setting could not be saved.', () =>
         repository().settings.save(changed),
       );
     }
   });
-  await lastWrite;
 }

@@ -21,6 +21,8 @@ export interface Streak {
   lastActiveDate: string | null;
 }
 
+export const NO_STREAK: Streak = {current: 0, best: 0, lastActiveDate: null};
+
 /** A learner's own code for one lesson step or challenge. */
 export interface PracticeDraft {
   key: string;

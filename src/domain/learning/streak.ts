@@ -5,8 +5,6 @@ import type {Streak} from './record';
 
 type Time = Date | number;
 
-export const NO_STREAK: Streak = {current: 0, best: 0, lastActiveDate: null};
-
 export const localDate = (time: Time) => lightFormat(time, 'yyyy-MM-dd');
 
 const yesterday = (now: Time) => localDate(addDays(now, -1));

@@ -1,3 +1,5 @@
+import {createQueue} from '../../domain/queue';
+
 const IDLE_SAVE_MS = 1000;
 const UNBROKEN_TYPING_SAVE_MS = 5000;
 const RETRY_MS = 5000;
@@ -35,7 +37,7 @@ export class Draft {
 
   private savedRevision = this.revision;
   private savedLine: number;
-  private lastWrite = Promise.resolve(true);
+  private readonly enqueue = createQueue();
   private idleTimer?: ReturnType<typeof setTimeout>;
   private deadlineTimer?: ReturnType<typeof setTimeout>;
   private collectKeys?: () => void;
@@ -97,8 +99,7 @@ export class Draft {
   /** Writes run one after another. Gives false if this one failed. */
   save(): Promise<boolean> {
     this.clearTimers();
-    this.lastWrite = this.lastWrite.then(() => this.write());
-    return this.lastWrite;
+    return this.enqueue(() => this.write());
   }
 
   end() {

@@ -6,8 +6,13 @@ import {
   type ProgressChange,
   type ProgressMap,
 } from '../../domain/learning/progress';
-import type {LearningRecord, Streak} from '../../domain/learning/record';
-import {extendStreak, localDate, NO_STREAK} from '../../domain/learning/streak';
+import {
+  NO_STREAK,
+  type LearningRecord,
+  type Streak,
+} from '../../domain/learning/record';
+import {extendStreak, localDate} from '../../domain/learning/streak';
+import {createQueue} from '../../domain/queue';
 import {describeError} from '../../domain/wording';
 import {discardDraft, findDraft, useUnsaved} from '../drafts';
 import {repository} from '../repository';
@@ -33,14 +38,9 @@ export const useLearning = create<Learning>(() => NOTHING_YET);
 
 /** What the database holds; null until it has been read. */
 let stored: Learning | null = null;
-let lastTask: Promise<unknown> = Promise.resolve();
 let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-function inTurn(task: () => Promise<void>): Promise<void> {
-  const running = lastTask.then(task, task);
-  lastTask = running;
-  return running;
-}
+const enqueue = createQueue();
 
 async function readRecord() {
   const {progress, streak, activeDates} = await repository().learning.load();
@@ -70,7 +70,7 @@ async function writeChanges() {
 /** A write that fails is tried again, with whatever has changed since. */
 async function save() {
   try {
-    await inTurn(writeChanges);
+    await enqueue(writeChanges);
     clearTimeout(retryTimer);
     retryTimer = undefined;
   } catch (error) {
@@ -87,13 +87,13 @@ async function save() {
 /** Reads the record the first time that it is needed. */
 export const loadLearning = async () => {
   if (!stored) {
-    await inTurn(readRecord);
+    await enqueue(readRecord);
   }
 };
 
 /** For when something else has written to the record, as a restore does. */
 export const reloadLearning = () =>
-  inTurn(() => writeChanges().then(readRecord));
+  enqueue(() => writeChanges().then(readRecord));
 
 /** The record as the screens show it, stored or not. */
 export async function latestRecord(): Promise<LearningRecord> {
@@ -125,7 +125,7 @@ export const readPractice = async (key: string) =>
 
 /** Clears progress, practice drafts and the streak. Projects are untouched. */
 export const resetProgress = () =>
-  inTurn(async () => {
+  enqueue(async () => {
     await repository().learning.reset();
     unsavedPracticeIds().forEach(discardDraft);
     stored = NOTHING_YET;

@@ -1,5 +1,6 @@
 import {fileTypeOf} from '../../domain/fileTypes';
 import {strongerCause, type RefreshCause} from '../../domain/previewRules';
+import {createQueue} from '../../domain/queue';
 import type {Site} from '../../domain/site';
 import {describeError} from '../../domain/wording';
 import {flushEditors} from '../drafts';
@@ -15,7 +16,7 @@ export class Refresher {
   /** A refresh that was asked for and has not been sent. */
   due?: RefreshCause;
 
-  private sending: Promise<unknown> = Promise.resolve();
+  private readonly enqueue = createQueue();
 
   constructor(
     private readonly store: PreviewStore,
@@ -29,7 +30,7 @@ export class Refresher {
       const {feed} = this;
       this.listPages(site);
       this.link.need();
-      this.inTurn(() => this.sendDue(site, feed)).catch(error =>
+      this.enqueue(() => this.sendDue(site, feed)).catch(error =>
         this.store.setState({failure: describeError(error)}),
       );
     }
@@ -42,12 +43,7 @@ export class Refresher {
 
   async bringUpToDate(site: Site) {
     const {feed} = this;
-    await this.inTurn(() => this.sendFiles(site, feed));
-  }
-
-  private inTurn(work: () => Promise<void>) {
-    this.sending = this.sending.then(work, work);
-    return this.sending;
+    await this.enqueue(() => this.sendFiles(site, feed));
   }
 
   private listPages(site: Site) {

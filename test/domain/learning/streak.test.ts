@@ -1,7 +1,7 @@
 import fc from 'fast-check';
+import {NO_STREAK} from '../../../src/domain/learning/record';
 import {
   extendStreak,
-  NO_STREAK,
   streakDays,
   thisWeek,
 } from '../../../src/domain/learning/streak';
