@@ -1,4 +1,5 @@
 import {resolveAddress} from '../../src/domain/references/addresses';
+import {sharedEnds} from '../../src/domain/text/sharedEnds';
 
 /** A document has no folder, so only https and inline addresses can load here. */
 function replaceUnloadable(content: DocumentFragment) {
@@ -28,17 +29,9 @@ export function blockView(container: HTMLElement) {
   return (content: DocumentFragment) => {
     replaceUnloadable(content);
     const after = [...content.childNodes];
-    const most = Math.min(before.length, after.length);
-    const same = (at: number) =>
-      before.at(at)?.isEqualNode(after.at(at) ?? null);
-    let head = 0;
-    let tail = 0;
-    while (head < most && same(head)) {
-      head++;
-    }
-    while (head + tail < most && same(-1 - tail)) {
-      tail++;
-    }
+    const {head, tail} = sharedEnds<Node>(before, after, (one, other) =>
+      one.isEqualNode(other),
+    );
 
     const shown = [...container.childNodes];
     const added = document.createDocumentFragment();

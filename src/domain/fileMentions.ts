@@ -1,12 +1,11 @@
 import {ENTRY_PAGE, type FileInfo} from './files';
 import {
   findReferences,
-  relativeAddress,
   resolveAddress,
   splice,
   type Reference,
 } from './references';
-import {percentEncode} from './references/addresses';
+import {addressLike, escapeTail} from './references/addresses';
 import {scanTags} from './references/tags';
 
 type Source = Pick<FileInfo, 'name' | 'type'>;
@@ -59,16 +58,6 @@ export const pathsMentioned = (source: Source, text: string) =>
     ),
   );
 
-/** Keeps the address's style: from the root, with `./`, or bare. */
-function respell({address, kind}: Mention, base: string, path: string) {
-  if (address.startsWith('/')) {
-    return `/${relativeAddress('', path)}`;
-  }
-  const relative = relativeAddress(base, path);
-  const dotted = kind === 'import' || address.startsWith('./');
-  return dotted && !relative.startsWith('../') ? `./${relative}` : relative;
-}
-
 /**
  * A file's text with its addresses mended after a move. `source` has the name
  * from before it; `pathsAfter` gives every file's new path by its old one.
@@ -85,14 +74,12 @@ export function withMovedAddresses(
     if (!target || !path || targetOf(newName, mention)?.path === path) {
       return [];
     }
-    const {from, to, fromPage} = mention;
-    const tail = (target.query + target.hash).replace(
-      /[\s"'()<>\\]/g,
-      percentEncode,
-    );
+    const {from, to, address, kind, fromPage} = mention;
+    const base = fromPage ? ENTRY_PAGE : newName;
+    const tail = escapeTail(target.query + target.hash);
     const escapedTail = tail.replace(/&/g, '&amp;');
     const insert =
-      respell(mention, fromPage ? ENTRY_PAGE : newName, path) +
+      addressLike(address, base, path, kind === 'import') +
       (text.endsWith(escapedTail, to) ? escapedTail : tail);
     return {from, to, insert};
   });

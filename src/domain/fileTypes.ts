@@ -67,3 +67,7 @@ export const mediaTypeOf = (path: string) =>
 
 export const isTextType = (type: FileType): type is TextType =>
   TEXT_TYPES.some(textType => textType === type);
+
+/** A file of an unknown type counts as text. */
+export const isBinaryFile = (name: string) =>
+  !isTextType(fileTypeOf(name) ?? 'text');

@@ -26,3 +26,7 @@ export function byteLength(text: string): number {
   }
   return bytes;
 }
+
+/** In UTF-8. A text that is plainly too long is not counted. */
+export const isLargerThan = (text: string, bytes: number) =>
+  text.length > bytes || byteLength(text) > bytes;

@@ -1,4 +1,5 @@
 import {diffArrays} from 'diff/lib/diff/array.js';
+import {sharedEnds} from './text/sharedEnds';
 
 const CONTEXT_LINES = 2;
 /** The search for the shortest difference takes the square of this. */
@@ -15,18 +16,7 @@ interface Run {
 }
 
 function runsBetween(before: string[], after: string[]): Run[] {
-  const shorter = Math.min(before.length, after.length);
-  let head = 0;
-  while (head < shorter && before[head] === after[head]) {
-    head++;
-  }
-  let tail = 0;
-  while (
-    head + tail < shorter &&
-    before.at(-1 - tail) === after.at(-1 - tail)
-  ) {
-    tail++;
-  }
+  const {head, tail} = sharedEnds(before, after);
   const going = before.slice(head, before.length - tail);
   const coming = after.slice(head, after.length - tail);
   const middle = diffArrays(going, coming, {

@@ -1,3 +1,6 @@
+import {matchAt} from './checks/positions';
+import {escapeForPattern} from './text/patterns';
+
 const LEAD_LENGTH = 18;
 const TAIL_LENGTH = 80;
 const INDENT = /[ \t]*/y;
@@ -21,10 +24,7 @@ export function findMatches(
   if (query === '') {
     return matches;
   }
-  const pattern = new RegExp(
-    query.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'),
-    'gi',
-  );
+  const pattern = new RegExp(escapeForPattern(query), 'gi');
   let line = 1;
   let lineStart = 0;
   let lineEnd = text.indexOf('\n');
@@ -37,8 +37,7 @@ export function findMatches(
       lineStart = lineEnd + 1;
       lineEnd = text.indexOf('\n', lineStart);
     }
-    INDENT.lastIndex = lineStart;
-    const textStart = lineStart + (INDENT.exec(text)?.[0].length ?? 0);
+    const textStart = lineStart + matchAt(INDENT, text, lineStart).length;
     const from = Math.min(index, Math.max(textStart, index - LEAD_LENGTH));
     const end = index + found.length;
     const to = Math.min(end + TAIL_LENGTH, lineEnd < 0 ? Infinity : lineEnd);

@@ -23,3 +23,6 @@ export const describeError = (error: unknown) =>
       ? error.message
       : error,
   );
+
+export const shorten = (text: string, length: number) =>
+  text.length > length ? `${text.slice(0, length)}…` : text;

@@ -13,6 +13,7 @@ import {
 } from '../../../src/domain/references/reference';
 import {splice, type Splice} from '../../../src/domain/references/splice';
 import {
+  attributeMarkup,
   attributeOf,
   scriptKindOf,
   type Tag,
@@ -26,9 +27,6 @@ import type {PageParts} from './PageParts';
 export type PageChange = Splice & {sheet?: boolean};
 
 const SCRIPT_LINK = /^\s*javascript:/i;
-
-const quoted = (value: string) =>
-  `"${value.replaceAll('&', '&amp;').replaceAll('"', '&quot;')}"`;
 
 const addAttribute = ({nameEnd}: Tag, attribute: string): Splice => ({
   from: nameEnd,
@@ -118,7 +116,7 @@ export class TagChanges {
       }
       const code = value.slice(scheme.length);
       const guarded = this.parts.scripts.guardHandler(code, this.placeOf(from));
-      const insert = `${name}=${quoted(scheme + guarded)}`;
+      const insert = attributeMarkup(name, scheme + guarded);
       return guarded === code ? [] : {from, to, insert};
     });
   }

@@ -1,11 +1,11 @@
 import {judge, withGiven} from '../../../src/domain/learning/checks';
 import type {Check, CheckAction} from '../../../src/domain/learning/course';
+import {PREVIEW_WIDTHS} from '../../../src/domain/previewRules';
 import type {CheckResult, Verdict} from '../../../src/protocol/checker';
 import type {HiddenPage, OpenHiddenPage} from '../host/hiddenPage';
 import script from './frame?source';
 import type {Errand, PageAction} from './messages';
 
-const PHONE_WIDTH = 375;
 const ANSWER_LIMIT_MS = 15_000;
 
 /** A hidden copy of the page, and what has been done to it. */
@@ -15,7 +15,7 @@ interface Visit {
   done: CheckAction[];
 }
 
-const settingOf = ({width = PHONE_WIDTH, given}: Check) =>
+const settingOf = ({width = PREVIEW_WIDTHS.phone, given}: Check) =>
   JSON.stringify([width, given]);
 
 /** Loading is the slow part, so a check that only adds steps keeps the page. */
@@ -92,7 +92,7 @@ export async function runChecks(
   let visit: Visit | undefined;
   try {
     for (const check of checks) {
-      const {width = PHONE_WIDTH, given = {}, before = []} = check;
+      const {width = PREVIEW_WIDTHS.phone, given = {}, before = []} = check;
       const rewrite = (html: string) => withGiven(html, given);
       const load: Load = storage => open({width, script, storage, rewrite});
       if (!visit || !canCarryOn(visit, check)) {

@@ -1,11 +1,11 @@
+import {shorten} from '../../../src/domain/wording';
 import {isShown} from './elements';
 
 const QUOTED_LENGTH = 80;
 
 const fold = (text: string) => text.replace(/\s+/g, ' ').trim();
 
-export const quote = (text: string) =>
-  `“${text.slice(0, QUOTED_LENGTH)}${text.length > QUOTED_LENGTH ? '…' : ''}”`;
+export const quote = (text: string) => `“${shorten(text, QUOTED_LENGTH)}”`;
 
 type StandIn = (element: Element) => string | undefined;
 

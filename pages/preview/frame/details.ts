@@ -1,6 +1,7 @@
 import {LIMITS} from '../../../src/domain/limits';
+import {shorten} from '../../../src/domain/wording';
 import type {ConsoleEntry} from '../../../src/protocol/previewReports';
-import {isObject, membersOf, shorten, summarise, type Members} from './values';
+import {isObject, membersOf, summarise, type Members} from './values';
 
 const MOST_ROWS = 500;
 

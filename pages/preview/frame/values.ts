@@ -1,3 +1,5 @@
+import {shorten} from '../../../src/domain/wording';
+
 const MOST_MEMBERS = 100;
 const UNREAD = Symbol('a getter, which only the page may call');
 
@@ -86,9 +88,6 @@ export function membersOf(value: object, most = MOST_MEMBERS): Members {
     keys.length,
   );
 }
-
-export const shorten = (text: string, length: number) =>
-  text.length > length ? `${text.slice(0, length)}…` : text;
 
 function summariseNode(node: Node): string {
   if (!(node instanceof Element)) {

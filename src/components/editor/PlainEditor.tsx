@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet, TextInput} from 'react-native';
+import {positionFinder} from '../../domain/checks/positions';
 import {LIMITS} from '../../domain/limits';
 import type {EditorSession, ShownDocument} from '../../stores/editor';
 import {useSettings} from '../../stores/settings';
@@ -62,13 +63,8 @@ function PlainInput({
     epoch: document.draft?.epoch ?? 0,
   }));
 
-  function moveCursor(offset: number) {
-    const lines = currentText().slice(0, offset).split('\n');
-    session.movePlainCursor({
-      line: lines.length,
-      column: (lines.pop() ?? '').length + 1,
-    });
-  }
+  const moveCursor = (offset: number) =>
+    session.movePlainCursor(positionFinder(currentText())(offset));
 
   return (
     <TextInput

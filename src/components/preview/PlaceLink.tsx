@@ -1,4 +1,5 @@
 import {StyleSheet} from 'react-native';
+import {baseNameOf} from '../../domain/fileNames';
 import type {Place} from '../../protocol/previewReports';
 import {describePlace} from '../../protocol/previewStops';
 import {space} from '../../theme';
@@ -17,7 +18,7 @@ export function PlaceLink({
       ellipsizeMode="head"
       style={styles.name}
     >
-      {describePlace({...place, path: place.path.replace(/.*\//, '')})}
+      {describePlace({...place, path: baseNameOf(place.path)})}
     </Text>
   );
   return onJump ? (

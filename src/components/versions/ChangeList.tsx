@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useMemo} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {lineChanges, type ChangeRow} from '../../domain/lineChanges';
-import {countOf} from '../../domain/wording';
+import {countOf, shorten} from '../../domain/wording';
 import {CLEAR, space, useTheme} from '../../theme';
 import {EmptyState, Text} from '../common';
 
@@ -39,8 +39,7 @@ function Row({row}: {row: ChangeRow}) {
         {sign}
       </Text>
       <Text variant="code" tone={ink} style={styles.text}>
-        {row.text.slice(0, LONGEST_SHOWN)}
-        {row.text.length > LONGEST_SHOWN && '…'}
+        {shorten(row.text, LONGEST_SHOWN)}
       </Text>
     </View>
   );

@@ -1,7 +1,9 @@
 import {distance} from 'fastest-levenshtein';
+import {baseNameOf} from '../fileNames';
+import {ENTRY_PAGE} from '../files';
 import {fileTypeOf, type FileType} from '../fileTypes';
-import {findReferences, relativeAddress, resolveAddress} from '../references';
-import type {Reference} from '../references/reference';
+import {findReferences, resolveAddress} from '../references';
+import {addressLike} from '../references/addresses';
 import {brief, replacing, type Report} from './report';
 
 /** Where a file is, and what is around it. */
@@ -12,8 +14,7 @@ export interface ProjectPlace {
 
 const LONGEST_PATH = 300;
 
-const fileNameOf = (path: string) =>
-  path.slice(path.lastIndexOf('/') + 1).toLowerCase();
+const fileNameOf = (path: string) => baseNameOf(path).toLowerCase();
 const stemOf = (fileName: string) => fileName.replace(/\.\w+$/, '');
 
 function kindOf(path: string) {
@@ -36,16 +37,6 @@ function nearestPath(wanted: string, paths: string[]): string | undefined {
     .sort((a, b) => a.gap - b.gap)[0]?.path;
 }
 
-/** In the manner of the address that it replaces. */
-function addressOf(target: string, from: string, {address, kind}: Reference) {
-  if (address.startsWith('/')) {
-    return `/${relativeAddress('', target)}`;
-  }
-  const relative = relativeAddress(from, target);
-  const needsDot = kind === 'import' || address.startsWith('./');
-  return needsDot && !relative.startsWith('../') ? `./${relative}` : relative;
-}
-
 export function inspectReferences(
   report: Report,
   type: FileType,
@@ -60,14 +51,15 @@ export function inspectReferences(
       target.kind !== 'file' ||
       present.has(target.path) ||
       // A web server adds the slash to a link that names a folder.
-      (kind === 'link' && present.has(`${target.path}/index.html`)) ||
+      (kind === 'link' && present.has(`${target.path}/${ENTRY_PAGE}`)) ||
       report.covers(from)
     ) {
       continue;
     }
     const wanted = target.path.slice(0, LONGEST_PATH);
     const nearest = nearestPath(wanted, paths);
-    const better = nearest && addressOf(nearest, path, reference);
+    const better =
+      nearest && addressLike(address, path, nearest, kind === 'import');
     const advice = better
       ? `Did you mean ${better}?`
       : 'Add the file, or check its name and folder.';

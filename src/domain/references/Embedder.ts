@@ -1,7 +1,8 @@
-import {fileTypeOf, isTextType, mediaTypeOf} from '../fileTypes';
+import {fileTypeOf, isBinaryFile, mediaTypeOf} from '../fileTypes';
 import {LIMITS} from '../limits';
 import {describeSize} from '../wording';
 import {
+  escapeTail,
   moduleName,
   percentEncode,
   relativeAddress,
@@ -145,18 +146,17 @@ export class Embedder {
     }
     const written = address.replace(/#[^]*/, '');
     const url = await this.fileUrl(target.path, kind, written, importers);
-    const hash = target.hash.replace(/[\s"'()<>\\]/g, percentEncode);
-    return [{from, to, insert: url + hash}];
+    return [{from, to, insert: url + escapeTail(target.hash)}];
   }
 
   private dataUrl(path: string, content: string, address: string): string {
-    const data = isTextType(fileTypeOf(path) ?? 'text')
-      ? this.remember(
+    const data = isBinaryFile(path)
+      ? `;base64,${content}`
+      : this.remember(
           `encoded ${path}`,
           content,
           () => `;charset=utf-8,${percentEncode(content)}`,
-        )
-      : `;base64,${content}`;
+        );
     this.embeddedLength += data.length;
     if (this.embeddedLength > MOST_EMBEDDED) {
       throw new Error(

@@ -71,6 +71,10 @@ export function resolveAddress(fromPath: string, address: string): Target {
 const escapeSegment = (name: string) =>
   name.replace(/[\s"'`()<>#?%&,:\\]/g, percentEncode);
 
+/** The same for a query or hash, which keeps its own punctuation. */
+export const escapeTail = (tail: string) =>
+  tail.replace(/[\s"'()<>\\]/g, percentEncode);
+
 /** The address by which one file refers to another. An import needs `./` too. */
 export function relativeAddress(fromPath: string, toPath: string): string {
   const from = foldersOf(fromPath);
@@ -81,6 +85,21 @@ export function relativeAddress(fromPath: string, toPath: string): string {
   }
   const down = toPath.split('/').slice(shared).map(escapeSegment);
   return '../'.repeat(from.length - shared) + down.join('/');
+}
+
+/** An address in the style of `model`: from the root, with `./`, or bare. */
+export function addressLike(
+  model: string,
+  fromPath: string,
+  toPath: string,
+  isImport = false,
+): string {
+  if (model.startsWith('/')) {
+    return `/${relativeAddress('', toPath)}`;
+  }
+  const relative = relativeAddress(fromPath, toPath);
+  const needsDot = isImport || model.startsWith('./');
+  return needsDot && !relative.startsWith('../') ? `./${relative}` : relative;
 }
 
 /** Anything else that a script imports is a bare name, for an import map. */

@@ -97,3 +97,7 @@ export const attributeOf = (tag: Tag, name: string) =>
 /** Undefined for any other tag. */
 export const scriptKindOf = (tag: Tag) =>
   tag.name === 'script' ? scriptKind(attributeOf(tag, 'type')) : undefined;
+
+/** An attribute as markup, whatever its value holds. */
+export const attributeMarkup = (name: string, value: string) =>
+  `${name}="${value.replace(/&/g, '&amp;').replace(/"/g, '&quot;')}"`;

@@ -1,13 +1,10 @@
 import {fromBase64, toBase64} from '@exodus/bytes/base64.js';
 import type {NamedContent} from '../files';
-import {fileTypeOf, isTextType} from '../fileTypes';
+import {isBinaryFile} from '../fileTypes';
 import {inPieces, type Slices} from '../slices';
 import {joinBytes, PIECE_BYTES, type PickedFile} from './bytes';
 import {checkFileSize} from './refusals';
 import {decodeText, encodeText} from './text';
-
-export const isBinaryFile = (name: string) =>
-  !isTextType(fileTypeOf(name) ?? 'text');
 
 export async function bytesToBase64(bytes: Uint8Array, slices: Slices) {
   const pieces: string[] = [];

@@ -1,11 +1,12 @@
 import {inPieces, type Slices} from '../slices';
+import {escapeForPattern} from '../text/patterns';
 import {attributesOf, type Tree, type TreeNode} from './nodes';
 
 const NODES_PER_PIECE = 500;
 
 /** Finds the words as typed, in any letter case and across line breaks. */
 export function searchPattern(query: string): RegExp | undefined {
-  const words = query.trim().replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+  const words = escapeForPattern(query.trim());
   return words ? new RegExp(words.replace(/\s+/g, '\\s+'), 'i') : undefined;
 }
 

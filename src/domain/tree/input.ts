@@ -1,4 +1,4 @@
-import {byteLength, LIMITS} from '../limits';
+import {isLargerThan, LIMITS} from '../limits';
 import {describeSize} from '../wording';
 import type {TreeFormat} from './nodes';
 
@@ -27,6 +27,6 @@ export const tidyInput = (text: string) =>
 
 /** Why this text is refused, or null. */
 export const sizeProblem = (text: string) =>
-  text.length > LIMITS.treeBytes || byteLength(text) > LIMITS.treeBytes
+  isLargerThan(text, LIMITS.treeBytes)
     ? `That text is too long. The Tree Viewer takes up to ${describeSize(LIMITS.treeBytes)}.`
     : null;

@@ -2,6 +2,7 @@ import {is} from 'valibot';
 import {createStore} from 'zustand';
 import type {Theme} from '../../domain/appearance';
 import {newId} from '../../domain/ids';
+import {shorten} from '../../domain/wording';
 import type {PageHandle} from '../../native/pageViewProps';
 import {FromMarkdown, type ToMarkdown} from '../../protocol/markdown';
 import {THEMES} from '../../theme/themes';
@@ -138,10 +139,7 @@ export class MarkdownSession {
 }
 
 function nameLink(address: string) {
-  const shown =
-    address.length > LONGEST_SHOWN_ADDRESS
-      ? `${address.slice(0, LONGEST_SHOWN_ADDRESS)}…`
-      : address;
+  const shown = shorten(address, LONGEST_SHOWN_ADDRESS);
   showToast(`Links do not open in the preview. This one leads to ${shown}`, {
     label: 'Copy',
     onPress: () => copyText('Link', address),

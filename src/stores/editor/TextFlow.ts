@@ -1,4 +1,4 @@
-import {byteLength, LIMITS} from '../../domain/limits';
+import {isLargerThan, LIMITS} from '../../domain/limits';
 import type {Position, Splice, TextMessage} from '../../protocol/editor';
 import type {EditorPage} from './EditorPage';
 import {applySplices} from './splices';
@@ -16,8 +16,7 @@ interface Given {
 
 const stampOf = ({draft, text}: EditorDocument) => draft?.revision ?? text;
 
-const isTooLarge = (text: string) =>
-  text.length > LIMITS.editableBytes || byteLength(text) > LIMITS.editableBytes;
+const isTooLarge = (text: string) => isLargerThan(text, LIMITS.editableBytes);
 
 /** Carries text between drafts and the page, without React or the store. */
 export class TextFlow {

@@ -1,5 +1,6 @@
 import {utf8fromStringLoose} from '@exodus/bytes/utf8.js';
 import {parse} from 'valibot';
+import {isBinaryFile} from '../../domain/fileTypes';
 import {timestamp} from '../../domain/ids';
 import {localDate} from '../../domain/learning/streak';
 import type {Project} from '../../domain/projects';
@@ -12,7 +13,7 @@ import {
 } from '../../domain/transfer/backup/format';
 import {BACKUP_PATHS} from '../../domain/transfer/backup/paths';
 import type {ByteSink} from '../../domain/transfer/bytes';
-import {base64ToBytes, isBinaryFile} from '../../domain/transfer/fileContent';
+import {base64ToBytes} from '../../domain/transfer/fileContent';
 import {ZipWriter} from '../../domain/transfer/zip/write';
 import {findDraft, saveDrafts} from '../drafts';
 import {

@@ -1,12 +1,13 @@
-import {BOOTSTRAP_FILES} from '../../content/bootstrap';
+import {BOOTSTRAP_FILES, BOOTSTRAP_LICENCE} from '../../content/bootstrap';
 import {baseNameOf, folderOf, joinPath} from '../../domain/fileNames';
 import type {FileInfo, NamedContent} from '../../domain/files';
+import {isBinaryFile} from '../../domain/fileTypes';
 import {timestamp} from '../../domain/ids';
 import {nameKey} from '../../domain/names';
 import type {Project} from '../../domain/projects';
 import {inTurn, type Slices} from '../../domain/slices';
 import type {ByteSink} from '../../domain/transfer/bytes';
-import {contentToBytes, isBinaryFile} from '../../domain/transfer/fileContent';
+import {contentToBytes} from '../../domain/transfer/fileContent';
 import {loneTopFolder} from '../../domain/transfer/importPlan';
 import {outgoingName} from '../../domain/transfer/outgoingName';
 import {ZipWriter} from '../../domain/transfer/zip/write';
@@ -14,8 +15,6 @@ import {saveDrafts} from '../drafts';
 import {repository} from '../repository';
 import {readLatest} from '../workspace/projectSite';
 import {shareContent, writeAndShare} from './sharing';
-
-export const BOOTSTRAP_LICENCE = 'bootstrap/LICENSE.txt';
 
 /** By the text and not by parsing, so that a link that a script makes counts too. */
 const bootstrapUsedBy = ({name, content}: NamedContent) =>

@@ -1,4 +1,5 @@
 import {utf8fromStringLoose} from '@exodus/bytes/utf8.js';
+import {BOOTSTRAP_LICENCE} from '../../content/bootstrap';
 import {baseNameOf} from '../../domain/fileNames';
 import {ENTRY_PAGE} from '../../domain/files';
 import {LIMITS} from '../../domain/limits';
@@ -12,7 +13,6 @@ import {saveDrafts} from '../drafts';
 import {repository} from '../repository';
 import {showToast} from '../toasts';
 import {projectSite} from '../workspace/projectSite';
-import {BOOTSTRAP_LICENCE} from './exporting';
 import {writeAndShare, writeBytes} from './sharing';
 
 /** A picture is embedded once for each use, so a page can outgrow its project. */

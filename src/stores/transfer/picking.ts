@@ -1,10 +1,8 @@
+import {isBinaryFile} from '../../domain/fileTypes';
 import {LIMITS} from '../../domain/limits';
 import {inTurn} from '../../domain/slices';
 import type {PickedFile} from '../../domain/transfer/bytes';
-import {
-  isBinaryFile,
-  readPickedContent,
-} from '../../domain/transfer/fileContent';
+import {readPickedContent} from '../../domain/transfer/fileContent';
 import {checkPickedFiles, concerning} from '../../domain/transfer/refusals';
 import {withProgress} from './jobs';
 

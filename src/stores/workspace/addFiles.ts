@@ -16,17 +16,12 @@ import {
 } from '../../domain/projectTree';
 import {LIMITS} from '../../domain/limits';
 import {nameKey} from '../../domain/names';
-import {countOf, describeSize} from '../../domain/wording';
+import {checkFileSize, refuseFor} from '../../domain/transfer/refusals';
+import {countOf} from '../../domain/wording';
 import {ask} from '../questions';
 import {repository} from '../repository';
 import type {OpenProject} from './OpenProject';
 import {withProject} from './openProjects';
-
-export function refuse(problem: string | null) {
-  if (problem !== null) {
-    throw new Error(problem);
-  }
-}
 
 /** Rejects if the project has no room. Sizes come from storage, which typing updates. */
 export async function checkRoom(
@@ -36,7 +31,7 @@ export async function checkRoom(
 ) {
   const stored = await repository().files.list(project.id);
   const staying = stored.filter(file => !going.some(({id}) => id === file.id));
-  refuse(limitProblem([...staying, ...coming]));
+  refuseFor(limitProblem([...staying, ...coming]));
 }
 
 /** Gives each file a name that is free in the tree, and among the others. */
@@ -45,7 +40,7 @@ export function placeFiles(tree: ProjectTree, files: ProjectFile[]) {
   const isTaken = (path: string) =>
     given.has(nameKey(path)) || itemAt(tree, path) !== undefined;
   return files.map(file => {
-    refuse(parentProblem(tree, file.name));
+    refuseFor(parentProblem(tree, file.name));
     const name = firstFreeName(inKnownFolders(tree, file.name), isTaken);
     given.add(nameKey(name));
     return {...file, name};
@@ -53,12 +48,9 @@ export function placeFiles(tree: ProjectTree, files: ProjectFile[]) {
 }
 
 function checkedFile(projectId: string, content: NamedContent): ProjectFile {
-  refuse(filePathProblem(content.name));
+  refuseFor(filePathProblem(content.name));
   const file = newFile(projectId, {...content, name: content.name.normalize()});
-  if (file.size > LIMITS.importedFileBytes) {
-    const limit = describeSize(LIMITS.importedFileBytes);
-    refuse(`${file.name} is over the limit of ${limit} for one file.`);
-  }
+  checkFileSize(file.size, LIMITS.importedFileBytes, file.name);
   return file;
 }
 

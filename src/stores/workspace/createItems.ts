@@ -4,13 +4,14 @@ import {
   newFileProblem,
   newFolderProblem,
 } from '../../domain/projectTree';
-import {checkRoom, refuse} from './addFiles';
+import {refuseFor} from '../../domain/transfer/refusals';
+import {checkRoom} from './addFiles';
 import type {OpenProject} from './OpenProject';
 import {withProject} from './openProjects';
 
 async function addEmptyFile(project: OpenProject, path: string) {
   const tree = project.tree.getState();
-  refuse(newFileProblem(tree, path));
+  refuseFor(newFileProblem(tree, path));
   const name = inKnownFolders(tree, path);
   const file = newFile(project.id, {name, content: ''});
   await checkRoom(project, [file]);
@@ -26,7 +27,7 @@ export const createFile = (
 
 export async function createFolder(project: OpenProject, path: string) {
   const tree = project.tree.getState();
-  refuse(newFolderProblem(tree, path));
+  refuseFor(newFolderProblem(tree, path));
   const folder = inKnownFolders(tree, path);
   await project.change({addFolders: [folder]});
   return folder;

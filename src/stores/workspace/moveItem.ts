@@ -8,11 +8,11 @@ import {
   type TreeItem,
 } from '../../domain/projectTree';
 import {inTurn} from '../../domain/slices';
+import {refuseFor} from '../../domain/transfer/refusals';
 import {countOf} from '../../domain/wording';
 import {flushEditors} from '../drafts';
 import {confirmAction} from '../questions';
 import {attemptJob, withProgress} from '../transfer/jobs';
-import {refuse} from './addFiles';
 import {canRefer} from './linking';
 import type {OpenProject} from './OpenProject';
 import {readerOf} from './readAhead';
@@ -32,7 +32,7 @@ export async function moveItem(
   wanted: string,
 ): Promise<Move> {
   const tree = project.tree.getState();
-  refuse(moveProblem(tree, item, wanted));
+  refuseFor(moveProblem(tree, item, wanted));
   const to = inKnownFolders(treeWithout(tree, item.path), wanted);
   const plan = planMove(tree, item.path, to);
   const pathsAfter = new Map(

@@ -1,6 +1,6 @@
 import type {Completion} from '@codemirror/autocomplete';
 import {fileTypeOf, type FileType} from '../../../../src/domain/fileTypes';
-import {relativeAddress} from '../../../../src/domain/references/addresses';
+import {addressLike} from '../../../../src/domain/references/addresses';
 import type {SiteFile} from '../../../../src/domain/site';
 import type {StyleNames} from '../../../../src/domain/styleNames';
 import type {Place} from '../place';
@@ -98,17 +98,10 @@ export async function suggestPaths(
   spot: Spot,
   typed: string,
   types: FileType[],
-  needsDot = typed.startsWith('./'),
+  isImport = false,
 ): Promise<Suggestions> {
   const addresses = (await spot.files())
     .filter(({path}) => path !== spot.path && types.includes(fileTypeOf(path)!))
-    .map(({path}) =>
-      typed.startsWith('/')
-        ? `/${relativeAddress('', path)}`
-        : relativeAddress(spot.path, path),
-    )
-    .map(address =>
-      needsDot && !/^\.{0,2}\//.test(address) ? `./${address}` : address,
-    );
+    .map(({path}) => addressLike(typed, spot.path, path, isImport));
   return offering(typed, ranked(addresses), /^\w[\w%./-]*$/);
 }

@@ -1,9 +1,10 @@
 import {utf8toString} from '@exodus/bytes/utf8.js';
 import {getDotPath, safeParse, type GenericSchema} from 'valibot';
+import {isBinaryFile} from '../../fileTypes';
 import {Cancelled, type Slices} from '../../slices';
 import {describeSize} from '../../wording';
 import type {ByteSource} from '../bytes';
-import {bytesToBase64, isBinaryFile} from '../fileContent';
+import {bytesToBase64} from '../fileContent';
 import {refuseFor} from '../refusals';
 import type {ZipEntry} from '../zip/directory';
 import {entryProblem, openZip, type OpenZip} from '../zip/read';

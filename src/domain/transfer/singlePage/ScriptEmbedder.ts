@@ -1,4 +1,4 @@
-import {extensionOf, fileTypeOf} from '../../fileTypes';
+import {extensionOf, fileTypeOf, isBinaryFile} from '../../fileTypes';
 import {
   percentDecode,
   relativeAddress,
@@ -6,8 +6,8 @@ import {
 } from '../../references/addresses';
 import {Embedder, type FileSource} from '../../references/Embedder';
 import {splice, type Splice} from '../../references/splice';
-import {scanTags, scriptKindOf} from '../../references/tags';
-import {isBinaryFile} from '../fileContent';
+import {attributeMarkup, scanTags, scriptKindOf} from '../../references/tags';
+import {escapeForPattern} from '../../text/patterns';
 import {findScriptStrings, GAP, type ScriptString} from './scriptStrings';
 
 /** Addresses as a script writes them, with the files that they name. */
@@ -22,9 +22,6 @@ const IN_JSON = /"([^"\\\n]{1,255}\.\w{3,5})"/g;
 const SPECIFIC = /^[^\0]*[^\0./]\/|\.\w+$/;
 
 const LOADS_CODE = /(^|\.)(fetch|Worker|URL)$/;
-
-const escapeForPattern = (text: string) =>
-  text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
 
 const anyOf = (words: string[]) =>
   `(?:${[...new Set(words)].map(escapeForPattern).join('|')})`;
@@ -91,8 +88,7 @@ export class ScriptEmbedder {
           ? await this.inScript(page, value)
           : value;
         if (code !== value) {
-          const escaped = code.replace(/&/g, '&amp;').replace(/"/g, '&quot;');
-          changes.push({from, to, insert: `${name}="${escaped}"`});
+          changes.push({from, to, insert: attributeMarkup(name, code)});
         }
       }
     }

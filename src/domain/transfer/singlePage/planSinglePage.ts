@@ -1,9 +1,8 @@
-import {fileTypeOf} from '../../fileTypes';
+import {fileTypeOf, isBinaryFile} from '../../fileTypes';
 import {newId} from '../../ids';
 import {embedPage, type FileSource} from '../../references';
 import type {Site} from '../../site';
 import type {Slices} from '../../slices';
-import {isBinaryFile} from '../fileContent';
 import {ScriptEmbedder} from './ScriptEmbedder';
 
 export interface SinglePage {

@@ -1,7 +1,7 @@
 import {Zip, ZipDeflate, ZipPassThrough} from 'fflate';
+import {isBinaryFile} from '../../fileTypes';
 import {inPieces, type Slices} from '../../slices';
 import {joinBytes, PIECE_BYTES, type ByteSink} from '../bytes';
-import {isBinaryFile} from '../fileContent';
 
 const DEFLATE_PIECE_BYTES = 32 * 1024;
 

@@ -1,0 +1,3 @@
+/** A pattern's source that matches exactly this text. */
+export const escapeForPattern = (text: string) =>
+  text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
