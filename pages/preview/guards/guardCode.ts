@@ -1,5 +1,5 @@
 import {parse, type AnyNode, type Options, type Program} from 'acorn';
-import {fullAncestor} from 'acorn-walk';
+import {nodesInsideOut, type Nested} from '../../../src/domain/scriptNodes';
 import {siteUrl} from '../shared/siteAddress';
 import {
   evaluatedText,
@@ -49,12 +49,8 @@ const afterDirectives = (statements: AnyNode[]) =>
   statements.findLast(each => 'directive' in each)?.end;
 
 /** `continue name` needs the label to stay right before its loop. */
-function withLabels(ancestors: AnyNode[]): AnyNode | undefined {
-  const outside = ancestors
-    .slice(0, -1)
-    .findLastIndex(node => node.type !== 'LabeledStatement');
-  return ancestors[outside + 1];
-}
+const withLabels = ({node, outer}: Nested): AnyNode =>
+  outer?.node.type === 'LabeledStatement' ? withLabels(outer) : node;
 
 /**
  * Makes every loop and function count down to a look at the clock. A loop keeps
@@ -78,9 +74,10 @@ export function guardCode(
   let readsMeta = false;
   let awaits = false;
 
-  fullAncestor(program, (node, _state, ancestors) => {
+  nodesInsideOut(program).forEach(nested => {
+    const {node} = nested;
     if (whole) {
-      awaits ||= awaitsAtTop(node, ancestors);
+      awaits ||= awaitsAtTop(nested);
     } else {
       unmuteErrors(node, wraps);
     }
@@ -95,11 +92,7 @@ export function guardCode(
           `{if(--__twLeft<0)__twLeft=__tw.loop(${site(node)})|0;`,
           '}',
         );
-        wraps.add(
-          withLabels(ancestors) ?? node,
-          '{let __twLeft=--__twFuel|0;',
-          '}',
-        );
+        wraps.add(withLabels(nested), '{let __twLeft=--__twFuel|0;', '}');
         break;
       case 'FunctionDeclaration':
       case 'FunctionExpression':
@@ -140,7 +133,7 @@ export function guardCode(
         } else if (opensBlockingRequest(node)) {
           needs.add('data');
         }
-        redirectLocation(node, code, wraps);
+        redirectLocation(node, wraps);
         markLogCall(node, code, site, wraps);
       }
     }

@@ -34,7 +34,7 @@ const isCall = (node: AnyNode) =>
  * No script can replace `location`, so its uses go through a hook, which gives
  * a stand-in for the real one and leaves a variable of that name alone.
  */
-export function redirectLocation(node: AnyNode, code: string, wraps: Wraps) {
+export function redirectLocation(node: AnyNode, wraps: Wraps) {
   const used =
     node.type === 'MemberExpression' &&
     LOCATION_MEMBERS.test(propertyName(node))
@@ -49,8 +49,9 @@ export function redirectLocation(node: AnyNode, code: string, wraps: Wraps) {
     node.operator === '=' &&
     globalName(node.left) === 'location'
   ) {
-    const left = code.slice(node.left.start, node.left.end).replace(/\s/g, '');
-    wraps.add(node.right, `__tw.assign(${left},(`, '))');
+    const {left} = node;
+    const owner = 'object' in left ? `${globalName(left.object)}.` : '';
+    wraps.add(node.right, `__tw.assign(${owner}location,(`, '))');
   }
 }
 

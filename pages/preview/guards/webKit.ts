@@ -1,5 +1,6 @@
 // What WebKit needs so that the console can say what went wrong, and where.
 import type {AnyNode, Program} from 'acorn';
+import type {Nested} from '../../../src/domain/scriptNodes';
 import type {Wraps} from './Wraps';
 
 const RETHROW = '}catch(e){__tw.rethrow(e)}';
@@ -29,10 +30,17 @@ export function unmuteErrors(node: AnyNode, wraps: Wraps) {
   }
 }
 
-export const awaitsAtTop = (node: AnyNode, ancestors: AnyNode[]) =>
+function isInFunction(around: Nested | undefined) {
+  while (around && !('params' in around.node)) {
+    around = around.outer;
+  }
+  return around !== undefined;
+}
+
+export const awaitsAtTop = ({node, outer}: Nested) =>
   (node.type === 'AwaitExpression' ||
     (node.type === 'ForOfStatement' && node.await)) &&
-  !ancestors.some(each => 'params' in each);
+  !isInFunction(outer);
 
 /**
  * WebKit says nothing when a module fails after an `await`. Only a module that
