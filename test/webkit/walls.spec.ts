@@ -3,33 +3,13 @@ import {
   arrivals,
   DEPARTURES,
   ESCAPES,
-  LOADS,
   pageTrying,
 } from '../e2e/preview/attempts';
+import {testLoads} from '../e2e/preview/comparisons';
 import {test} from './support';
 import {inPreview, previewText} from './support/preview';
 
-test('nothing loads over http, though all of it does from a plain page', async ({
-  rig,
-  server,
-}) => {
-  server.files = pageTrying(LOADS, server);
-  await rig.show(server.files);
-  // These two are blocked in a frame or worker of their own, which has no console.
-  const named = Object.keys(LOADS).filter(
-    name => !/innerFrame|worker/.test(name),
-  );
-  await expect
-    .poll(async () => {
-      const lines = (await rig.consoleLines()).join();
-      return named.filter(name => !lines.includes(`/wall/${name}. `));
-    })
-    .toEqual([]);
-  expect(arrivals(server)).toEqual([]);
-
-  await rig.servePlainly();
-  await expect.poll(() => arrivals(server)).toEqual(Object.keys(LOADS).sort());
-});
+testLoads(test);
 
 test('a page cannot leave, open a window or download, as a plain one can', async ({
   rig,

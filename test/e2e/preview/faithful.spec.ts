@@ -1,24 +1,10 @@
 import {expect} from '@playwright/test';
 import {previewPage} from '../support/preview';
+import {testPrograms} from './comparisons';
 import {testMistakes} from './mistakes';
-import {PROGRAMS} from './programs';
 import {test} from './rig';
 
-for (const [topic, programs] of Object.entries(PROGRAMS)) {
-  test(`programs give the same DOM, styles and console as when served plainly: ${topic}`, async ({
-    rig,
-    server,
-  }) => {
-    for (const [name, files] of Object.entries(programs)) {
-      server.files = files;
-      const {previewed, plain} = await test.step(name, () =>
-        rig.probeBoth(files),
-      );
-      expect(plain.elements.length).toBeGreaterThan(3);
-      expect.soft(previewed, name).toEqual(plain);
-    }
-  });
-}
+testPrograms(test);
 
 test('names what scripts cannot get, and the line of a failing handler', async ({
   rig,

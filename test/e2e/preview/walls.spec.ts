@@ -6,7 +6,8 @@ import {
   previewPage,
   previewProject,
 } from '../support/preview';
-import {arrivals, DEPARTURES, ESCAPES, LOADS, pageTrying} from './attempts';
+import {arrivals, DEPARTURES, ESCAPES, pageTrying} from './attempts';
+import {testLoads} from './comparisons';
 import {test} from './rig';
 
 test('acceptance check 12: a script at an http address is not loaded', async ({
@@ -29,27 +30,7 @@ test('acceptance check 12: a script at an http address is not loaded', async ({
   expect([...asked, ...arrivals(server)]).toEqual([]);
 });
 
-test('nothing loads over http, though all of it does from a plain page', async ({
-  rig,
-  server,
-}) => {
-  server.files = pageTrying(LOADS, server);
-  await rig.show(server.files);
-  // These two are blocked in a frame or worker of their own, which has no console.
-  const named = Object.keys(LOADS).filter(
-    name => !/innerFrame|worker/.test(name),
-  );
-  await expect
-    .poll(async () => {
-      const lines = (await rig.consoleLines()).join();
-      return named.filter(name => !lines.includes(`/wall/${name}. `));
-    })
-    .toEqual([]);
-  expect(arrivals(server)).toEqual([]);
-
-  await rig.servePlainly();
-  await expect.poll(() => arrivals(server)).toEqual(Object.keys(LOADS).sort());
-});
+testLoads(test);
 
 test('a page cannot leave, open a window or download, as a plain one can', async ({
   rig,
