@@ -1,13 +1,16 @@
 import {once} from 'node:events';
 import {createServer} from 'node:net';
+import {setTimeout as delay} from 'node:timers/promises';
 import {WebDriver} from 'selenium-webdriver';
 import {Executor, HttpClient} from 'selenium-webdriver/http';
 import {DriverService} from 'selenium-webdriver/remote';
 
 const LOOPBACK = '127.0.0.1';
+const START_LIMIT_MS = 40_000;
+const MOST_STARTS = 3;
 
-/** Starts WebKitGTK's own small browser, on the display that it inherits. */
-export async function startWebKit() {
+/** Undefined if the browser never answers, for which its driver would wait for ever. */
+async function tryToStart() {
   // Whatever is not for a test's own server goes to a proxy that hangs up.
   const deadEnd = createServer(socket => socket.destroy()).unref();
   await once(deadEnd.listen(0, LOOPBACK), 'listening');
@@ -44,8 +47,30 @@ export async function startWebKit() {
     timeouts: {script: 120_000},
     unhandledPromptBehavior: 'ignore',
   };
-  return WebDriver.createSession(executor, capabilities, () => {
+  const stop = () => {
     deadEnd.close();
     return service.kill();
-  });
+  };
+  const driver = WebDriver.createSession(executor, capabilities, stop);
+  const started = await Promise.race([
+    driver.getWindowHandle(),
+    delay(START_LIMIT_MS, false, {ref: false}),
+  ]);
+  if (!started) {
+    await stop();
+  }
+  return started ? driver : undefined;
+}
+
+/** Starts WebKitGTK's own small browser, on the display that it inherits. */
+export async function startWebKit() {
+  for (let starts = 0; starts < MOST_STARTS; starts++) {
+    const driver = await tryToStart();
+    if (driver) {
+      return driver;
+    }
+  }
+  throw new Error(
+    'WebKitGTK did not start. It needs the display that `npm run test:webkit` gives it.',
+  );
 }
