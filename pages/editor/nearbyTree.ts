@@ -1,11 +1,12 @@
 import {cssLanguage} from '@codemirror/lang-css';
 import {javascriptLanguage} from '@codemirror/lang-javascript';
-import {language, syntaxTree} from '@codemirror/language';
-import type {EditorState} from '@codemirror/state';
+import {language, syntaxTree, type Language} from '@codemirror/language';
+import type {EditorState, Text} from '@codemirror/state';
 import type {Tree} from '@lezer/common';
 
 // Enough for the parser to recover from starting in the middle of something.
 const RUN_UP = 600;
+const RAW_TAGS = /<\/?(script|style)\b/gi;
 
 /** A tree whose positions count from `offset` in the document. */
 export interface PlacedTree {
@@ -22,21 +23,43 @@ function startBefore(state: EditorState, position: number) {
     : earliest + state.sliceDoc(earliest, position).search(/[;}]|[,{]"\w/) + 1;
 }
 
+const lastRawTags = new WeakMap<Text, string>();
+
+/** An edit keeps most branches of the text, so only those that it changed are read again. */
+function lastRawTagIn(text: Text): string {
+  let tag = lastRawTags.get(text);
+  if (tag === undefined) {
+    tag = text.children
+      ? text.children.reduceRight(
+          (found, child) => found || lastRawTagIn(child),
+          '',
+        )
+      : (text.toString().match(RAW_TAGS)?.at(-1) ?? '');
+    lastRawTags.set(text, tag);
+  }
+  return tag;
+}
+
 function languageFrom(state: EditorState, position: number) {
   const own = state.facet(language);
   if (own?.name !== 'html') {
     return own;
   }
-  const lastTag = state
-    .sliceDoc(0, position)
-    .match(/<\/?(script|style)\b/gi)
-    ?.at(-1)
-    ?.toLowerCase();
+  const lastTag = lastRawTagIn(state.doc.slice(0, position)).toLowerCase();
   if (lastTag === '<script') {
     return javascriptLanguage;
   }
   return lastTag === '<style' ? cssLanguage : own;
 }
+
+interface Stretch extends PlacedTree {
+  from: number;
+  to: number;
+  own: Language | null;
+}
+
+/** Colours, swatches and suggestions all ask about the rows in view. */
+const stretches = new WeakMap<Text, Stretch>();
 
 /**
  * The document's tree if it has got this far. The full parse runs from the
@@ -52,9 +75,18 @@ export function treeAround(
   if (tree.length >= to) {
     return {tree, offset: 0};
   }
+  const own = state.facet(language);
+  const known = stretches.get(state.doc);
+  if (known?.own === own && known.from <= from && to <= known.to) {
+    return known;
+  }
   const offset = startBefore(state, Math.max(0, from - RUN_UP));
   const parser = languageFrom(state, offset)?.parser;
-  return parser
-    ? {tree: parser.parse(state.sliceDoc(offset, to + RUN_UP)), offset}
-    : {tree, offset: 0};
+  const parsed = parser?.parse(state.sliceDoc(offset, to + RUN_UP));
+  if (!parsed) {
+    return {tree, offset: 0};
+  }
+  const stretch = {tree: parsed, offset, from, to, own};
+  stretches.set(state.doc, stretch);
+  return stretch;
 }

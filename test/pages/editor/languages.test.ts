@@ -47,3 +47,15 @@ test.each([
     expect(tree.resolveInner(middle - offset, 1).name).toBe(node);
   },
 );
+
+test('far from the parsed part, the language follows a tag typed far above', () => {
+  const text = '<p>Two cups</p>\n'.repeat(20_000);
+  const view = editorWith(`‸${text}`, languageOf('html'));
+  function languageAfter(from, insert) {
+    view.dispatch(view.state.update({changes: {from, insert}}));
+    return treeAround(view.state, 300_000, 302_000).tree.topNode.name;
+  }
+  expect(languageAfter(0, '')).toBe('Document');
+  expect(languageAfter(100_000, '<SCRIPT>')).toBe('Script');
+  expect(languageAfter(200_000, '</script>')).toBe('Document');
+});

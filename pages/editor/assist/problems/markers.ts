@@ -1,4 +1,9 @@
-import {RangeSet, StateField, type EditorState} from '@codemirror/state';
+import {
+  RangeSet,
+  StateField,
+  type EditorState,
+  type Transaction,
+} from '@codemirror/state';
 import {gutter, gutterLineClass, GutterMarker} from '@codemirror/view';
 import type {AppLink} from '../AppLink';
 import {element, icon} from '../dom';
@@ -48,12 +53,30 @@ function markLines(state: EditorState) {
   };
 }
 
-const markedLines = StateField.define({
+type MarkedLines = ReturnType<typeof markLines>;
+
+/** Only then can a problem end up on another line than its marker. */
+function editsMarkedLine(
+  {icons}: MarkedLines,
+  {changes, startState}: Transaction,
+) {
+  let edits = false;
+  changes.iterChangedRanges((from, to) => {
+    const next = icons.iter(startState.doc.lineAt(from).from);
+    edits ||= next.value !== null && next.from <= to;
+  });
+  return edits;
+}
+
+const markedLines = StateField.define<MarkedLines>({
   create: markLines,
   update: (lines, change) =>
-    bringsResults(change) || (change.docChanged && lines.icons.size > 0)
+    bringsResults(change) || editsMarkedLine(lines, change)
       ? markLines(change.state)
-      : lines,
+      : {
+          icons: lines.icons.map(change.changes),
+          classes: lines.classes.map(change.changes),
+        },
   provide: field => gutterLineClass.from(field, lines => lines.classes),
 });
 
