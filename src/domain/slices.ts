@@ -14,19 +14,29 @@ export interface Slices {
   part(start: number, size: number, total: number): Slices;
 }
 
+/** Lets whatever is waiting for the thread go first. */
+export const nextTask = () =>
+  new Promise<void>(resolve => setTimeout(resolve, 0));
+
 export function startSlices(
   onProgress?: (done: number) => void,
 ): Slices & {cancel(): void} {
   let cancelled = false;
   let reached = 0;
   let sliceStart = Date.now();
+  let nextTurn: Promise<void> | undefined;
+
+  // A timer is held back by some milliseconds, so it is set while the slice runs.
+  const bookTurn = () =>
+    (nextTurn = nextTask().then(() => (nextTurn = undefined)));
 
   const between = (from: number, span: number): Slices => ({
     async breathe(done = 0) {
       reached = Math.max(reached, from + done * span);
       if (Math.abs(Date.now() - sliceStart) >= SLICE_MS && !cancelled) {
         onProgress?.(reached);
-        await new Promise<void>(resolve => setTimeout(resolve, 0));
+        await (nextTurn ?? bookTurn());
+        bookTurn();
         sliceStart = Date.now();
       }
       if (cancelled) {

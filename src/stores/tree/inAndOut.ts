@@ -1,5 +1,6 @@
 import {withoutExtension} from '../../domain/fileNames';
 import {LIMITS} from '../../domain/limits';
+import {nextTask} from '../../domain/slices';
 import {exportTree} from '../../domain/tree/exportTree';
 import {formatOf} from '../../domain/tree/input';
 import {readClipboard} from '../../native/clipboard';
@@ -15,6 +16,8 @@ export async function pasteTreeText() {
     readClipboard,
   );
   if (text) {
+    // Reading a long text has already used up this slice.
+    await nextTask();
     await setTreeText(text);
   } else if (text === '') {
     showToast('There is no text on the clipboard.');

@@ -1,3 +1,4 @@
+import {nextTask} from '../../domain/slices';
 import {
   isBlank,
   LONGEST_EDITABLE_INPUT,
@@ -14,6 +15,8 @@ import {useTreeInput, useTreeView} from './state';
 // Half-typed text is always broken; an error after every key would be noise.
 const TYPING_PAUSE_MS = 300;
 const PROGRESS_EVERY_MS = 200;
+// The check's slices would crowd out those in which React draws the rows.
+const ROWS_FIRST_MS = 300;
 const NO_TREE = {
   percent: undefined,
   outline: undefined,
@@ -53,17 +56,21 @@ export async function showTree() {
   }
   stopWork();
   await reading.run(async (slices, publish) => {
-    if (text.length > LONGEST_EDITABLE_INPUT) {
+    const isLong = text.length > LONGEST_EDITABLE_INPUT;
+    if (isLong) {
       progressShownAt = Date.now();
       publish({...NO_TREE, percent: 0});
       // Taking the text in has already used up this slice.
-      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      await nextTask();
     }
     const {tree, error} = await readTree(text, mode, slices);
     publish({...NO_TREE, error, outline: tree && firstOutline(tree)});
     await searchTree(useTreeInput.getState().query);
     // Broken HTML has a tree all the same, so the rows need not wait for this.
     if (tree?.format === 'html') {
+      if (isLong) {
+        await new Promise<void>(resolve => setTimeout(resolve, ROWS_FIRST_MS));
+      }
       publish({error: await findHtmlError(text, slices)});
     }
   });
