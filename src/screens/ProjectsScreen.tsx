@@ -1,7 +1,7 @@
 import Download from 'lucide-react-native/icons/download';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Plus from 'lucide-react-native/icons/plus';
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {Button, EmptyState, IconButton} from '../components/common';
 import {TopBar} from '../components/layout';
 import {
@@ -19,8 +19,10 @@ export default function ProjectsScreen({navigation}: TabProps<'Projects'>) {
   const [creating, setCreating] = useState(false);
   const [menuFor, setMenuFor] = useState<Project | null>(null);
   const create = () => setCreating(true);
-  const open = ({id}: Project) =>
-    navigation.navigate('Editor', {projectId: id});
+  const open = useCallback(
+    ({id}: Project) => navigation.navigate('Editor', {projectId: id}),
+    [navigation],
+  );
 
   async function importAndOpen() {
     const [first, ...others] = await importProjects();

@@ -1,4 +1,5 @@
 import type {LucideIcon} from 'lucide-react-native';
+import {memo} from 'react';
 import {View} from 'react-native';
 import type {ColorName} from '../../domain/appearance';
 import {useTheme} from '../../theme';
@@ -12,11 +13,16 @@ interface IconProps {
   tone?: ColorName;
 }
 
-export function Icon({glyph: Shape, size = 18, tone = 'inkSoft'}: IconProps) {
+/** Its SVG is most of what a button costs to render. */
+export const Icon = memo(function ({
+  glyph: Shape,
+  size = 18,
+  tone = 'inkSoft',
+}: IconProps) {
   const {colors} = useTheme();
   return (
     <View aria-hidden>
       <Shape size={size} color={colors[tone]} />
     </View>
   );
-}
+});

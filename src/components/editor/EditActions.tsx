@@ -2,6 +2,7 @@ import Redo from 'lucide-react-native/icons/redo-2';
 import Search from 'lucide-react-native/icons/search';
 import Undo from 'lucide-react-native/icons/undo-2';
 import Wand from 'lucide-react-native/icons/wand-sparkles';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useShallow} from 'zustand/react/shallow';
 import {useEditorState, type EditorSession} from '../../stores/editor';
@@ -15,7 +16,10 @@ interface EditActionsProps {
 }
 
 /** Undo, Redo, Format and Find, to go in a screen's toolbar. */
-export function EditActions({session, onFormat}: EditActionsProps) {
+export const EditActions = memo(function ({
+  session,
+  onFormat,
+}: EditActionsProps) {
   const {undo, redo, format, find, finding} = useEditorState(
     session,
     useShallow(state => {
@@ -62,7 +66,7 @@ export function EditActions({session, onFormat}: EditActionsProps) {
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row'},

@@ -2,6 +2,7 @@ import Code from 'lucide-react-native/icons/code';
 import Columns from 'lucide-react-native/icons/columns-2';
 import Eye from 'lucide-react-native/icons/eye';
 import Rows from 'lucide-react-native/icons/rows-2';
+import {memo} from 'react';
 import {hideKeyboard} from '../../native/keyboard';
 import {chosenProps, IconButton} from '../common';
 import type {PanesShown} from './SplitPanes';
@@ -14,7 +15,7 @@ interface ViewToggleProps {
 }
 
 /** Three buttons for a toolbar. */
-export function ViewToggle({view, onChange}: ViewToggleProps) {
+export const ViewToggle = memo(function ({view, onChange}: ViewToggleProps) {
   const {landscape, tablet} = useLayout();
   const split = landscape || tablet ? Columns : Rows;
   const views = [
@@ -35,4 +36,4 @@ export function ViewToggle({view, onChange}: ViewToggleProps) {
       }}
     />
   ));
-}
+});

@@ -1,6 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Terminal from 'lucide-react-native/icons/terminal';
+import {memo} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {useKeyboardUp} from '../../native/keyboard';
 import {tally, usePreview} from '../../stores/preview';
@@ -11,7 +12,7 @@ import type {SessionProps} from './props';
 import {useConsoleEntries} from './useConsoleEntries';
 
 /** Goes under a preview, in the same column. */
-export function ConsoleStrip({session, onJump}: SessionProps) {
+export const ConsoleStrip = memo(function ({session, onJump}: SessionProps) {
   const {colors} = useTheme();
   const open = usePreview(session, state => state.consoleOpen);
   const minHeight = useKeyboardUp() ? 36 : TOUCH_TARGET;
@@ -66,7 +67,7 @@ export function ConsoleStrip({session, onJump}: SessionProps) {
       {open && <ConsolePanel session={session} onJump={onJump} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   open: {height: 280, maxHeight: '65%'},

@@ -5,7 +5,7 @@ import Monitor from 'lucide-react-native/icons/monitor';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import SquareDashedMousePointer from 'lucide-react-native/icons/square-dashed-mouse-pointer';
 import Tablet from 'lucide-react-native/icons/tablet';
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {PREVIEW_WIDTHS} from '../../domain/previewRules';
 import {usePreview} from '../../stores/preview';
@@ -28,7 +28,7 @@ const WIDTHS: Choice<number>[] = [
 const WIDTHS_IN_WORDS = WIDTHS.map(({value, label}) => ({value, label}));
 const ROOM_FOR_GLYPHS = 280;
 
-export function PreviewBar({session}: SessionProps) {
+export const PreviewBar = memo(function ({session}: SessionProps) {
   const width = usePreview(session, state => state.width);
   const inspecting = usePreview(session, state => state.inspecting);
   const pages = usePreview(session, state => state.pages) ?? [];
@@ -82,7 +82,7 @@ export function PreviewBar({session}: SessionProps) {
       )}
     </Bar>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: {paddingRight: space.xs},

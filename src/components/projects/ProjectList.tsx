@@ -1,5 +1,5 @@
 import FolderDown from 'lucide-react-native/icons/folder-down';
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {nameKey} from '../../domain/names';
 import {TEMPLATE_TITLES, type Project} from '../../domain/projects';
@@ -14,6 +14,31 @@ interface ProjectListProps {
   onOpen(project: Project): void;
   onMenu?(project: Project): void;
 }
+
+interface ProjectRowProps extends Omit<ProjectListProps, 'projects'> {
+  project: Project;
+  now: number;
+}
+
+/** Every autosave changes the list, which stays mounted under the Editor. */
+const ProjectRow = memo(function ({
+  project,
+  now,
+  onOpen,
+  onMenu,
+}: ProjectRowProps) {
+  const {name, template, imported, updatedAt} = project;
+  const origin = imported ? 'Imported' : TEMPLATE_TITLES[template];
+  return (
+    <MenuRow
+      glyph={imported ? FolderDown : TEMPLATE_GLYPHS[template]}
+      title={name}
+      detail={`${origin} · ${describeAge(updatedAt, now)}`}
+      onPress={() => onOpen(project)}
+      onMenu={onMenu && (() => onMenu(project))}
+    />
+  );
+});
 
 export function ProjectList({projects, onOpen, onMenu}: ProjectListProps) {
   const [search, setSearch] = useState('');
@@ -43,20 +68,9 @@ export function ProjectList({projects, onOpen, onMenu}: ProjectListProps) {
           No project has “{search.trim()}” in its name.
         </Text>
       }
-      renderItem={({item}) => {
-        const origin = item.imported
-          ? 'Imported'
-          : TEMPLATE_TITLES[item.template];
-        return (
-          <MenuRow
-            glyph={item.imported ? FolderDown : TEMPLATE_GLYPHS[item.template]}
-            title={item.name}
-            detail={`${origin} · ${describeAge(item.updatedAt, now)}`}
-            onPress={() => onOpen(item)}
-            onMenu={onMenu && (() => onMenu(item))}
-          />
-        );
-      }}
+      renderItem={({item}) => (
+        <ProjectRow project={item} now={now} onOpen={onOpen} onMenu={onMenu} />
+      )}
     />
   );
 }

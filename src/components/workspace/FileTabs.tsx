@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import {useEffect, useMemo, useRef, useState} from 'react';
+import {memo, useEffect, useMemo, useRef, useState} from 'react';
 import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {baseNameOf} from '../../domain/fileNames';
 import {tabsOf, type FileTab} from '../../domain/fileTabs';
@@ -78,7 +78,7 @@ function Tab({workspace, file, closable, title, selected, onWidth}: TabProps) {
   );
 }
 
-export function FileTabs({workspace}: {workspace: Workspace}) {
+export const FileTabs = memo(function ({workspace}: {workspace: Workspace}) {
   const files = useWorkspaceState(workspace, state => state.tree.files);
   const openedIds = useWorkspaceState(workspace, state => state.openedIds);
   const shownId = useWorkspaceState(workspace, state => state.current?.file.id);
@@ -132,7 +132,7 @@ export function FileTabs({workspace}: {workspace: Workspace}) {
       ))}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   strip: {flex: 1},
