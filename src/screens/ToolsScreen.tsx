@@ -1,7 +1,6 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import ListTree from 'lucide-react-native/icons/list-tree';
-import {ListRow} from '../components/common';
-import {namedByTitle} from '../components/common/namedByTitle';
+import {ListRow, namedByTitle} from '../components/common';
 import {ScrollPage, TopBar} from '../components/layout';
 import type {TabProps} from './routes';
 

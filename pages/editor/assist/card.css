@@ -129,15 +129,33 @@
     max-width: 42%;
     padding: 0 0 0 6px;
   }
-  .card pre {
-    max-height: calc(100vh - 48px);
-  }
   .card-close {
     position: static;
   }
   .card-button:not(:last-child),
-  .card pre + .card-button {
+  .card pre {
     display: none;
+  }
+}
+/* A tag's definition needs the whole width, so while it can it keeps its example below. */
+@media (min-height: 120px) and (max-height: 170px) {
+  .card:has(pre):not([hidden]) {
+    flex-direction: column;
+  }
+  .card:has(pre) .card-body {
+    flex: initial;
+    margin: 6px 40px 0 10px;
+  }
+  .card:has(pre) .card-actions {
+    max-width: none;
+    height: 38px;
+    padding: 0 4px 0 10px;
+  }
+  .card pre {
+    display: block;
+  }
+  .card:has(pre) .card-close {
+    position: absolute;
   }
 }
 

@@ -15,6 +15,7 @@ export * from './Loaded';
 export * from './Loading';
 export * from './looks/Backdrop';
 export * from './MenuRow';
+export * from './namedByTitle';
 export * from './NameDialog';
 export * from './Notice';
 export * from './ProgressBar';

@@ -14,12 +14,12 @@ import {
   chosenProps,
   Icon,
   ListRow,
+  namedByTitle,
   SectionLabel,
   Sheet,
   TextField,
   useNameForm,
 } from '../common';
-import {namedByTitle} from '../common/namedByTitle';
 import {TEMPLATE_GLYPHS} from './templateGlyphs';
 
 const SUMMARIES: Record<TemplateId, string> = {

@@ -6,13 +6,13 @@ import {space, THEMES, useTheme} from '../../theme';
 import {
   Choices,
   chosenProps,
+  namedByTitle,
   SectionLabel,
   Surface,
   Tappable,
   Text,
   type Choice,
 } from '../common';
-import {namedByTitle} from '../common/namedByTitle';
 import {ControlRow} from './OptionRows';
 import {ThemeMiniature} from './ThemeMiniature';
 

@@ -2,8 +2,14 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactNode} from 'react';
 import {StyleSheet, View, type TextProps} from 'react-native';
 import {space, useTheme} from '../../theme';
-import {Icon, Surface, Tappable, Text, type Glyph} from '../common';
-import {namedByTitle} from '../common/namedByTitle';
+import {
+  Icon,
+  namedByTitle,
+  Surface,
+  Tappable,
+  Text,
+  type Glyph,
+} from '../common';
 
 interface Wording {
   label: string;

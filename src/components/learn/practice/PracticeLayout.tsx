@@ -48,7 +48,8 @@ export function PracticeLayout({
   const {colors} = useTheme();
   const {landscape, tablet} = useLayout();
   const across = landscape || tablet;
-  const typing = useKeyboardUp() && !tablet;
+  const keyboardUp = useKeyboardUp();
+  const typing = keyboardUp && !tablet;
   const unsaved = useUnsaved(states => states[practice.id] === 'failed');
   const openAsProject = useOpenAsProject(heading.title, practice.shownSample);
   const folding = useFolding(practice.id, typing);
@@ -98,7 +99,7 @@ export function PracticeLayout({
             additions={additions}
             folding={explanation && !wantsRoom ? folding : undefined}
           >
-            {!typing && (across || !taskAlone) && explanation}
+            {!keyboardUp && (across || !taskAlone) && explanation}
             {task}
           </Brief>
           {typing && (
