@@ -64,7 +64,7 @@ let query: FindQuery | null = null;
 let lastStatus = '';
 
 const loadPart = (name: EditorPart) =>
-  requests.ask<string>(request => send({type: 'loadPart', request, name}));
+  requests.ask<string>(id => send({type: 'loadPart', id, name}));
 
 const assist = createAssist({
   loadPart,
@@ -80,7 +80,7 @@ const commands = {...COMMANDS, find: openFind, showProblem: assist.showProblem};
 
 const format = () =>
   assist.format(view, text =>
-    requests.ask(request => send({type: 'beforeFormat', request, text})),
+    requests.ask(id => send({type: 'beforeFormat', id, text})),
   );
 
 const numbers = numberedLines();

@@ -1,4 +1,4 @@
-import {replyWith} from '../../src/protocol/replies';
+import {replyTo} from '../../src/protocol/requests';
 import {runChecks} from './checker';
 import {linkToApp, type AppCommand} from './host/app';
 import {openHiddenPage} from './host/hiddenPage';
@@ -24,8 +24,7 @@ function obey(command: AppCommand): unknown {
     case 'evaluate':
       return site.evaluate(command.code);
     case 'check':
-      return replyWith(
-        command.id,
+      return replyTo(command, () =>
         runChecks(command.checks, options => openHiddenPage(site, options)),
       ).then(app.send);
     case 'rest':

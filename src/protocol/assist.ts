@@ -31,7 +31,7 @@ export interface AssistAnswers {
 export type AssistTopic = keyof AssistAnswers;
 
 export type FromAssist =
-  | {type: 'ask'; request: string; topic: AssistTopic; subject: string}
+  | {type: 'ask'; id: number; topic: AssistTopic; subject: string}
   | {type: 'openTag'; tag: string}
   | {type: 'cardShown'};
 

@@ -110,9 +110,9 @@ export type ToEditor =
   | {type: 'show'; file: ShownFile | null}
   /** Drops every file but the one shown, undo history included. */
   | {type: 'forget'}
-  | {type: 'flush'; request: string}
+  | {type: 'flush'; id: number}
   /** The reply is a message for the user, if there is one. */
-  | {type: 'format'; request: string}
+  | {type: 'format'; id: number}
   | {type: 'command'; command: PageCommand}
   | {type: 'typeText'; text: string}
   | {type: 'pressKey'; key: NamedKey}
@@ -139,7 +139,7 @@ export type FromEditor =
   | {type: 'openFind'; selected: string}
   | {type: 'matches'; matches: Matches}
   | {type: 'assist'; message: FromAssist}
-  | {type: 'loadPart'; request: string; name: EditorPart}
+  | {type: 'loadPart'; id: number; name: EditorPart}
   /** Format is about to replace this text, unless the reply is an error. */
-  | {type: 'beforeFormat'; request: string; text: string}
+  | {type: 'beforeFormat'; id: number; text: string}
   | Reply;

@@ -8,7 +8,7 @@ import {
   PAGE_REPORTS,
   type PageStorage,
 } from './previewReports';
-import type {Reply} from './replies';
+import type {Reply} from './requests';
 
 export interface PageAddress {
   path: string;

@@ -80,9 +80,7 @@ export class StandInPage {
   async format() {
     const {fileId, doc} = this.shown;
     const text = doc.toString();
-    await this.requests.ask(request =>
-      this.say({type: 'beforeFormat', request, text}),
-    );
+    await this.requests.ask(id => this.say({type: 'beforeFormat', id, text}));
     if (this.shown?.doc === doc) {
       this.world.ledger.expectVersion(fileId, text, 'formatted');
       this.edit([0, doc.length].map(from => ({from, insert: ' '})));

@@ -53,7 +53,7 @@ test('Format runs in a worker, and one undo restores the text', async ({
     ['a.md', '* Tea', '- Tea\n'],
   ]) {
     await editor.open(name, messy);
-    await editor.send({type: 'format', request: name});
+    await editor.send({type: 'format', id: 1});
     await editor.expectText(tidy);
     await editor.run('undo');
     await editor.expectText(messy);

@@ -16,8 +16,8 @@ export class AppLink {
   constructor(private readonly send: (message: FromAssist) => void) {}
 
   ask<Topic extends AssistTopic>(topic: Topic, subject = '') {
-    return this.requests.ask<AssistAnswers[Topic]>(request =>
-      this.send({type: 'ask', request, topic, subject}),
+    return this.requests.ask<AssistAnswers[Topic]>(id =>
+      this.send({type: 'ask', id, topic, subject}),
     );
   }
 

@@ -1,6 +1,6 @@
 import {describeError} from '../../../src/domain/wording';
 import type {FileRequest} from '../shared/messages';
-import {replies, tellHost} from './host';
+import {requests, tellHost} from './host';
 import {log} from './log';
 import {callerPlace} from './places';
 
@@ -23,7 +23,7 @@ export function keepPreloaded(files: Map<string, string>) {
 
 async function askHost(path: string, kind: Kind): Promise<FileUrl> {
   const findPlace = callerPlace();
-  const url = await replies
+  const url = await requests
     .ask(id => tellHost({type: 'file', id, path, kind}))
     .catch(error =>
       log({level: 'error', text: describeError(error)}, findPlace),

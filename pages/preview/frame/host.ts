@@ -1,4 +1,4 @@
-import {Replies} from '../../../src/protocol/replies';
+import {Requests} from '../../../src/protocol/requests';
 import type {FromFrame, PageMode, ToFrame} from '../shared/messages';
 
 /** What all the parts of the prelude know about the page that they serve. */
@@ -7,7 +7,7 @@ export const page: {path: string; mode: PageMode} = {path: '', mode: 'quiet'};
 // A port, unlike the parent window, delivers while a dialog blocks this frame.
 const {port1, port2} = new MessageChannel();
 
-export const replies = new Replies();
+export const requests = new Requests();
 export const tellHost: (message: FromFrame) => void =
   port1.postMessage.bind(port1);
 

@@ -2,7 +2,7 @@
 import type {FrameQuestion, ToFrame} from '../shared/messages';
 import {countElements} from './clock';
 import {evaluate} from './console';
-import {connectToHost, page, replies, tellHost} from './host';
+import {connectToHost, page, requests, tellHost} from './host';
 import {reportInspected, setInspecting} from './inspect';
 import {loadPage} from './load';
 import {flushLog} from './log';
@@ -54,7 +54,7 @@ function obey(message: ToFrame): unknown {
       page.mode = 'attended';
       return evaluate(message.code);
     case 'reply':
-      return replies.settle(message);
+      return requests.settle(message);
     default:
       return tellHost({type: 'reply', id: message.id, value: answer(message)});
   }

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import {percentEncode} from '../../../src/domain/references/addresses';
-import {Replies, type Reply} from '../../../src/protocol/replies';
+import {Requests, type Reply} from '../../../src/protocol/requests';
 import prelude from '../frame/prelude?source';
 import {GUARD_DECLARATIONS} from '../shared/injected';
 import {
@@ -52,7 +52,7 @@ export class PageFrame {
   onNews?: (news: FrameNews) => void;
 
   private readonly inner: HTMLIFrameElement;
-  private readonly replies = new Replies();
+  private readonly requests = new Requests();
   private port?: MessagePort;
   private markStarted?: () => void;
 
@@ -101,7 +101,8 @@ export class PageFrame {
   /** False also if the frame is closed before it answers. */
   async ask(question: FrameQuestion): Promise<boolean> {
     return Boolean(
-      this.port && (await this.replies.ask(id => this.send({...question, id}))),
+      this.port &&
+      (await this.requests.ask(id => this.send({...question, id}))),
     );
   }
 
@@ -110,14 +111,14 @@ export class PageFrame {
     this.port = undefined;
     this.onNews = undefined;
     this.element.remove();
-    this.replies.abandon();
+    this.requests.abandon();
     this.markStarted?.();
   }
 
   private receive(data: unknown) {
     const {success, output} = v.safeParse(fromFrameSchema, data);
     if (success && output.type === 'reply') {
-      this.replies.settle(output);
+      this.requests.settle(output);
     } else if (success && output.type !== 'reply') {
       this.onNews?.(output);
     }

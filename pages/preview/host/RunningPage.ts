@@ -1,5 +1,5 @@
 import type {Box, PageReport} from '../../../src/protocol/previewReports';
-import {replyWith} from '../../../src/protocol/replies';
+import {replyTo} from '../../../src/protocol/requests';
 import type {Assembly} from '../assembly/assemble';
 import {PageParts} from '../assembly/PageParts';
 import guardsInFrame from '../guards/inFrame?source';
@@ -131,7 +131,7 @@ export class RunningPage {
         }
         return;
       case 'file':
-        replyWith(news.id, this.embed(news)).then(reply =>
+        replyTo(news, () => this.embed(news)).then(reply =>
           this.frame.send(reply),
         );
         return;

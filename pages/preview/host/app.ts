@@ -1,21 +1,21 @@
 import type {FromPreview, ToPreview} from '../../../src/protocol/preview';
-import {Replies, type Reply} from '../../../src/protocol/replies';
+import {Requests, type Reply} from '../../../src/protocol/requests';
 import {connectToApp} from '../../common/bridge';
 
 export type AppCommand = Exclude<ToPreview, Reply>;
 
 export function linkToApp(onCommand: (command: AppCommand) => void) {
-  const replies = new Replies();
+  const requests = new Requests();
   const send = connectToApp<ToPreview, FromPreview>(message =>
-    message.type === 'reply' ? replies.settle(message) : onCommand(message),
+    message.type === 'reply' ? requests.settle(message) : onCommand(message),
   );
   return {
     send,
     read: async (path: string) =>
-      String(await replies.ask(id => send({type: 'read', id, path}))),
+      String(await requests.ask(id => send({type: 'read', id, path}))),
     permit: async (fingerprint: string, forced: boolean) =>
       Boolean(
-        await replies.ask(id =>
+        await requests.ask(id =>
           send({type: 'permit', id, fingerprint, forced}),
         ),
       ),

@@ -5,7 +5,7 @@ import {
   PAGE_REPORTS,
   type PageStorage,
 } from '../../../src/protocol/previewReports';
-import type {Reply} from '../../../src/protocol/replies';
+import type {Reply} from '../../../src/protocol/requests';
 
 /**
  * - `typing`: as `quiet`, with the short time limit.

@@ -28,12 +28,10 @@ export class EditorPage {
   }
 
   ask(type: 'flush' | 'format') {
-    return this.requests.ask<string | null>(request =>
-      this.send({type, request}),
-    );
+    return this.requests.ask<string | null>(id => this.send({type, id}));
   }
 
-  async answer(question: {request: string}, work: () => unknown) {
+  async answer(question: {id: number}, work: () => unknown) {
     this.send(await replyTo(question, work));
   }
 

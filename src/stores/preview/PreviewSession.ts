@@ -3,7 +3,7 @@ import type {RefreshCause} from '../../domain/previewRules';
 import type {Site, SiteChange} from '../../domain/site';
 import type {FromPreview, PageAddress} from '../../protocol/preview';
 import type {PageStorage, Stop} from '../../protocol/previewReports';
-import {replyWith} from '../../protocol/replies';
+import {replyTo} from '../../protocol/requests';
 import {allDrafts, flushEditors} from '../drafts';
 import {useSettings} from '../settings';
 import {appendEntries} from './consoleLog';
@@ -163,9 +163,9 @@ export class PreviewSession {
 
   private receive(message: FromPreview) {
     const {open, refresher} = this;
-    const answer = async (id: number, work: Promise<unknown>) => {
+    const answer = async (question: {id: number}, work: () => unknown) => {
       const {viewNumber} = this.store.getState();
-      const reply = await replyWith(id, work);
+      const reply = await replyTo(question, work);
       if (viewNumber === this.store.getState().viewNumber) {
         this.link.send(reply);
       }
@@ -178,10 +178,11 @@ export class PreviewSession {
     }
     switch (message.type) {
       case 'read':
-        return answer(message.id, refresher.feed.read(open.site, message.path));
+        return answer(message, () =>
+          refresher.feed.read(open.site, message.path),
+        );
       case 'permit':
-        return answer(
-          message.id,
+        return answer(message, () =>
           this.permit(message.fingerprint, message.forced),
         );
       case 'beat':

@@ -5,7 +5,7 @@ import {
   type FromPreview,
   type ToPreview,
 } from '../../protocol/preview';
-import {Replies} from '../../protocol/replies';
+import {Requests} from '../../protocol/requests';
 import type {PreviewStore} from './state';
 import {Watchdog} from './Watchdog';
 
@@ -29,8 +29,8 @@ export class ViewLink {
 
   private view: PageHandle | null = null;
   private watched = false;
-  private readonly replies = new Replies();
-  private readonly starting = new Replies();
+  private readonly requests = new Requests();
+  private readonly starting = new Requests();
   private readonly watchdog: Watchdog;
 
   constructor(
@@ -59,7 +59,7 @@ export class ViewLink {
     } else if (message?.type === 'dialog') {
       this.setDialogOpen(message.open);
     } else if (message?.type === 'reply') {
-      this.replies.settle(message);
+      this.requests.settle(message);
     }
     if (message && this.ready) {
       this.events.onMessage(message);
@@ -78,7 +78,7 @@ export class ViewLink {
   readonly detach = () => {
     this.ready = false;
     this.watchdog.stop();
-    this.replies.abandon(STOPPED);
+    this.requests.abandon(STOPPED);
   };
 
   /** Starts a web view if there is none. */
@@ -128,7 +128,7 @@ export class ViewLink {
 
   ask(question: (id: number) => ToPreview): Promise<unknown> {
     return this.ready
-      ? this.replies.ask(id => this.send(question(id)))
+      ? this.requests.ask(id => this.send(question(id)))
       : Promise.reject(new Error(STOPPED));
   }
 

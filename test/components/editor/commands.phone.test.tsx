@@ -40,9 +40,9 @@ test('Format is refused if its snapshot cannot be stored', async () => {
   act(() => {
     session.format({beforeApply});
   });
-  await say({type: 'beforeFormat', request: 'snapshot', text: 'a{}'});
+  await say({type: 'beforeFormat', id: 1, text: 'a{}'});
   const [{error}] = told('reply');
-  await say({type: 'reply', request: told('format')[0].request, error});
+  await say({type: 'reply', id: told('format')[0].id, error});
   expect(beforeApply).toHaveBeenCalledWith('a{}');
   expect(useToast.getState().toast.message).toBe(
     'The code was not formatted. The disk is full.',

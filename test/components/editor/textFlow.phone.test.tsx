@@ -52,7 +52,7 @@ test('keys that arrive after a tab switch go to their own file, which is saved',
   const {show} = await readyEditor(first);
   show(second);
   await say(change(first, 'one!'));
-  await say({type: 'reply', request: told('flush')[0].request});
+  await say({type: 'reply', id: told('flush')[0].id});
   expect(first.saved).toEqual(['one!']);
   expect(second.draft.text).toBe('two');
 });

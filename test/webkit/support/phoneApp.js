@@ -12,16 +12,16 @@
     window.dispatchEvent(new MessageEvent('message', {data}));
   }
 
-  async function answer({type, request, name, message}) {
+  async function answer({type, id, name, message}) {
     if (type === 'loadPart') {
       const value = await (await fetch(`/editor-${name}.js`)).text();
-      send({type: 'reply', request, value});
+      send({type: 'reply', id, value});
     } else if (type === 'beforeFormat') {
-      send({type: 'reply', request});
+      send({type: 'reply', id});
     } else if (message?.type === 'ask') {
       send({
         type,
-        message: {type: 'reply', request: message.request, value: null},
+        message: {type: 'reply', id: message.id, value: null},
       });
     }
   }

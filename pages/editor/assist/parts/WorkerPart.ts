@@ -34,8 +34,8 @@ function startWorker(sources: string[], onEnd: () => void): Promise<Runner> {
     }
 
     const run: Runner['run'] = (job, input) =>
-      requests.ask<unknown>(request =>
-        worker.postMessage({request, job, input} satisfies JobRequest),
+      requests.ask(id =>
+        worker.postMessage({id, job, input} satisfies JobRequest),
       );
 
     worker.onerror = stop;

@@ -3,7 +3,7 @@ import {replyTo} from '../../../../src/protocol/requests';
 export type Jobs = Record<string, (input: never) => unknown>;
 
 export interface JobRequest {
-  request: string;
+  id: number;
   job: string;
   input: unknown;
 }
