@@ -100,7 +100,7 @@ test("the system's Back closes Find and returns to the code before it leaves", a
   const back = () => act(() => [...handlers].reverse().some(take => take()));
   await openProject();
 
-  await userEvent.press(screen.getByRole('button', {name: 'Find'}));
+  act(() => findWebView('editor').say({type: 'openFind', selected: ''}));
   await userEvent.press(screen.getByRole('button', {name: 'Run'}));
   expect(screen.queryByLabelText('Find text')).toBeNull();
   back();

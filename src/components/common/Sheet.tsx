@@ -15,6 +15,8 @@ interface SheetProps {
   title: string;
   /** Tall, unpadded and not scrolling: for a child that is its own list. */
   holdsList?: boolean;
+  /** That list stays as it is, so the sheet need be no taller. */
+  snug?: boolean;
   actions?: ReactNode;
   /** Stays in sight while the rest scrolls. */
   footer?: ReactNode;
@@ -25,6 +27,7 @@ interface SheetProps {
 export function Sheet({
   title,
   holdsList,
+  snug,
   actions,
   footer,
   onClose,
@@ -73,7 +76,12 @@ export function Sheet({
             />
           </View>
           {holdsList ? (
-            <View style={[styles.shrinks, {height: listHeight}]}>
+            <View
+              style={[
+                styles.shrinks,
+                snug ? {maxHeight: listHeight} : {height: listHeight},
+              ]}
+            >
               {children}
             </View>
           ) : (

@@ -84,7 +84,7 @@ export function StatusStrip({session, onProblems, children}: StatusStripProps) {
         <EditingSheet session={session} onClose={close} />
       )}
       {sheet === 'problems' && (
-        <Sheet title="Problems" holdsList onClose={close}>
+        <Sheet title="Problems" holdsList snug onClose={close}>
           <ProblemList session={session} onJump={close} />
         </Sheet>
       )}

@@ -1,5 +1,5 @@
 import {expect, test} from '@playwright/test';
-import {tap} from '../support/app';
+import {button, tap} from '../support/app';
 import {markers, startWith} from '../support/assist';
 import {
   expectCode,
@@ -29,10 +29,15 @@ test('acceptance check 4: Format reindents, and one undo restores the text', asy
   await expectCode(page, MESSY);
 
   await setCode(page, 'a()\nb(1;');
+  // With the keyboard up, the message keeps off the code.
+  await page.setViewportSize({width: 390, height: 508});
+  await expect(button(page, 'More')).toBeHidden();
   await tap(page, 'Format');
-  await expect(
-    page.getByText('Not formatted. The ( on line 2 is never closed.'),
-  ).toBeVisible();
+  const {y} = await page
+    .getByText('Not formatted. The ( on line 2 is never closed.')
+    .boundingBox();
+  expect(y).toBeLessThan(40);
+  await page.setViewportSize({width: 390, height: 844});
   await expectCode(page, 'a()\nb(1;');
 
   await chooseFromMore(page, 'Versions');
