@@ -1,10 +1,10 @@
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../theme';
 import {Icon, type Glyph} from './Icon';
+import {LabelAndDetail} from './LabelAndDetail';
 import {namedByTitle} from './namedByTitle';
 import {Sheet} from './Sheet';
 import {Tappable} from './Tappable';
-import {Text} from './Text';
 
 export interface SheetAction {
   label: string;
@@ -26,16 +26,13 @@ function Action({label, glyph, detail, destructive, onPress}: SheetAction) {
   return (
     <Tappable {...naming?.control} faceStyle={styles.action} onPress={onPress}>
       <Icon glyph={glyph} tone={destructive ? 'bad' : 'inkSoft'} />
-      <View style={styles.text}>
-        <Text tone={destructive ? 'bad' : 'ink'} {...naming?.title}>
-          {label}
-        </Text>
-        {detail !== undefined && (
-          <Text variant="small" tone="inkFaint">
-            {detail}
-          </Text>
-        )}
-      </View>
+      <LabelAndDetail
+        label={label}
+        detail={detail}
+        destructive={destructive}
+        labelProps={naming?.title}
+        style={styles.text}
+      />
     </Tappable>
   );
 }

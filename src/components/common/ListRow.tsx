@@ -1,21 +1,17 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {space} from '../../theme';
-import {Icon, type Glyph} from './Icon';
+import {CardRow, type CardRowProps} from './CardRow';
+import type {Glyph} from './Icon';
 import {IconTile} from './IconTile';
 import type {Naming} from './namedByTitle';
-import {Tappable, type TappableProps} from './Tappable';
 import {Text} from './Text';
 
-export interface ListRowProps extends Omit<TappableProps, 'children'> {
+export interface ListRowProps extends Omit<CardRowProps, 'children'> {
   glyph: Glyph;
   title: string;
   detail?: string;
   /** Without it, the row's name is all of its text. */
   naming?: Naming;
-  /** Replaces the chevron. */
-  trailing?: ReactNode;
   /** Goes under the text. */
   children?: ReactNode;
 }
@@ -25,18 +21,11 @@ export function ListRow({
   title,
   detail,
   naming,
-  trailing,
   children,
   ...rest
 }: ListRowProps) {
   return (
-    <Tappable
-      kind="card"
-      radius="large"
-      faceStyle={styles.row}
-      {...naming?.control}
-      {...rest}
-    >
+    <CardRow {...naming?.control} {...rest}>
       <IconTile glyph={glyph} />
       <View style={styles.text}>
         <Text variant="title" numberOfLines={1} {...naming?.title}>
@@ -49,19 +38,10 @@ export function ListRow({
         )}
         {children}
       </View>
-      {trailing ?? <Icon glyph={ChevronRight} tone="inkFaint" />}
-    </Tappable>
+    </CardRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 64,
-    paddingHorizontal: 14,
-    paddingVertical: space.m,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.m,
-  },
   text: {flex: 1},
 });

@@ -6,6 +6,7 @@ import {
   View,
   type TextInputProps,
 } from 'react-native';
+import type {Theme} from '../../domain/appearance';
 import {space, TOUCH_TARGET, useTheme} from '../../theme';
 import {Icon, type Glyph} from './Icon';
 import {Surface} from './Surface';
@@ -34,6 +35,15 @@ export const LITERAL_TYPING = {
 /** iOS's other keyboards curl quotation marks. This one has only Latin letters. */
 export const STRAIGHT_QUOTES: Pick<TextInputProps, 'keyboardType'> =
   Platform.OS === 'ios' ? {keyboardType: 'ascii-capable'} : {};
+
+/** Spread on every TextInput. */
+export const themedInput = ({colors, dark}: Theme): TextInputProps => ({
+  placeholderTextColor: colors.inkFaint,
+  cursorColor: colors.brand,
+  keyboardAppearance: dark ? 'dark' : 'light',
+  // In landscape, Android would put a plain field of its own over the screen.
+  disableFullscreenUI: true,
+});
 
 export function TextField({
   label,
@@ -71,10 +81,7 @@ export function TextField({
         )}
         <TextInput
           aria-label={label}
-          placeholderTextColor={theme.colors.inkFaint}
-          cursorColor={theme.colors.brand}
-          keyboardAppearance={theme.dark ? 'dark' : 'light'}
-          disableFullscreenUI
+          {...themedInput(theme)}
           {...(code && LITERAL_TYPING)}
           {...rest}
           style={[

@@ -1,6 +1,7 @@
 export * from './ActionSheet';
 export * from './Bar';
 export * from './Button';
+export * from './CardRow';
 export * from './Choices';
 export * from './chosen';
 export * from './Dialog';
@@ -10,6 +11,7 @@ export * from './HideKeyboardButton';
 export * from './Icon';
 export * from './IconButton';
 export * from './IconTile';
+export * from './LabelAndDetail';
 export * from './ListRow';
 export * from './Loaded';
 export * from './Loading';

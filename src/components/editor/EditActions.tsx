@@ -5,15 +5,9 @@ import Wand from 'lucide-react-native/icons/wand-sparkles';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useShallow} from 'zustand/react/shallow';
-import {useEditorState, type EditorSession} from '../../stores/editor';
+import {useEditorState} from '../../stores/editor';
 import {IconButton} from '../common';
 import {KEEP_FOCUS} from './keepFocus';
-
-interface EditActionsProps {
-  session: EditorSession;
-  /** For a screen that stores a snapshot first. */
-  onFormat?(): void;
-}
 
 /** Undo, Redo, Format and Find, to go in a screen's toolbar. */
 export const EditActions = memo(function ({
@@ -54,7 +48,7 @@ export const EditActions = memo(function ({
         glyph={Wand}
         variant="plain"
         disabled={!format}
-        onPress={() => (onFormat ? onFormat() : session.run('format'))}
+        onPress={() => session.run('format')}
       />
       <IconButton
         label="Find"

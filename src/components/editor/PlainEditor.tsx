@@ -11,6 +11,7 @@ import {
   LITERAL_TYPING,
   Notice,
   STRAIGHT_QUOTES,
+  themedInput,
 } from '../common';
 
 interface PlainEditorProps {
@@ -51,7 +52,7 @@ function PlainInput({
   document,
   editable,
 }: PlainEditorProps & {editable: boolean}) {
-  const {colors, fonts, dark} = useTheme();
+  const theme = useTheme();
   const fontSize = useSettings(settings => settings.fontSize);
   const currentText = () =>
     document.draft ? document.draft.text : document.text;
@@ -74,12 +75,10 @@ function PlainInput({
       defaultValue={given.text}
       {...LITERAL_TYPING}
       {...STRAIGHT_QUOTES}
-      disableFullscreenUI
-      cursorColor={colors.brand}
-      keyboardAppearance={dark ? 'dark' : 'light'}
+      {...themedInput(theme)}
       style={[
         styles.input,
-        {color: colors.ink, fontFamily: fonts.code, fontSize},
+        {color: theme.colors.ink, fontFamily: theme.fonts.code, fontSize},
       ]}
       onChangeText={text => session.typePlainly(text, given.epoch)}
       onSelectionChange={event => moveCursor(event.nativeEvent.selection.end)}

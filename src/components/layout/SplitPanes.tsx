@@ -6,6 +6,7 @@ import {
   type GestureResponderEvent,
 } from 'react-native';
 import {useKeyboardUp} from '../../native/keyboard';
+import type {PanesShown} from '../../stores/panes';
 import {useTheme} from '../../theme';
 import {Reach} from '../common';
 import {useLayout} from './useLayout';
@@ -25,8 +26,6 @@ const REACH = {
 
 const bounded = (share: number) =>
   Math.min(1 - SMALLEST_SHARE, Math.max(SMALLEST_SHARE, share));
-
-export type PanesShown = 'first' | 'both' | 'second';
 
 interface SplitPanesProps {
   show: PanesShown;

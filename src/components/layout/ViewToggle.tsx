@@ -4,8 +4,8 @@ import Eye from 'lucide-react-native/icons/eye';
 import Rows from 'lucide-react-native/icons/rows-2';
 import {memo} from 'react';
 import {hideKeyboard} from '../../native/keyboard';
+import type {PanesShown} from '../../stores/panes';
 import {chosenProps, IconButton} from '../common';
-import type {PanesShown} from './SplitPanes';
 import {useLayout} from './useLayout';
 
 interface ViewToggleProps {

@@ -1,4 +1,3 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {useMemo, useState} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
@@ -11,11 +10,10 @@ import {
 import {CONTENT_WIDTH, space} from '../../theme';
 import {
   Button,
+  CardRow,
   EmptyState,
-  Icon,
   SearchField,
   SectionLabel,
-  Tappable,
   Text,
 } from '../common';
 import {PAGE_LIST} from '../layout';
@@ -81,20 +79,14 @@ export function TagList({entries, onOpen}: TagListProps) {
 
 function TagRow({entry, onPress}: {entry: TagEntry; onPress(): void}) {
   return (
-    <Tappable
-      kind="card"
-      radius="large"
-      faceStyle={styles.row}
-      onPress={onPress}
-    >
+    <CardRow faceStyle={styles.row} onPress={onPress}>
       <View style={styles.text}>
         <Text variant="code" tone="onTint">{`<${entry.tag}>`}</Text>
         <Text variant="small" tone="inkSoft" numberOfLines={2}>
           {withoutMarks(entry.definition)}
         </Text>
       </View>
-      <Icon glyph={ChevronRight} tone="inkFaint" />
-    </Tappable>
+    </CardRow>
   );
 }
 
@@ -107,13 +99,6 @@ const styles = StyleSheet.create({
     paddingBottom: space.s,
   },
   list: {paddingTop: 0},
-  row: {
-    minHeight: 58,
-    paddingHorizontal: 14,
-    paddingVertical: 10,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.m,
-  },
+  row: {minHeight: 58, paddingVertical: 10},
   text: {flex: 1},
 });

@@ -12,6 +12,7 @@ import {
   IconButton,
   LITERAL_TYPING,
   STRAIGHT_QUOTES,
+  themedInput,
 } from '../common';
 import type {SessionProps} from './props';
 
@@ -36,12 +37,10 @@ export function ConsoleInput({session}: SessionProps) {
       <TextInput
         aria-label="Console input"
         placeholder="Try some JavaScript"
-        placeholderTextColor={theme.colors.inkFaint}
-        cursorColor={theme.colors.brand}
-        keyboardAppearance={theme.dark ? 'dark' : 'light'}
+        {...themedInput(theme)}
         {...STRAIGHT_QUOTES}
         {...LITERAL_TYPING}
-        disableFullscreenUI
+
         returnKeyType="go"
         blurOnSubmit={false}
         style={[fieldTextStyle(theme, 'code'), styles.input]}

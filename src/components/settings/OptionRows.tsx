@@ -1,13 +1,13 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactNode} from 'react';
-import {StyleSheet, View, type TextProps} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {space, useTheme} from '../../theme';
 import {
   Icon,
+  LabelAndDetail,
   namedByTitle,
   Surface,
   Tappable,
-  Text,
   type Glyph,
 } from '../common';
 
@@ -16,33 +16,13 @@ interface Wording {
   detail?: string;
 }
 
-function Words({
-  label,
-  detail,
-  destructive,
-  labelProps,
-}: Wording & {destructive?: boolean; labelProps?: TextProps}) {
-  return (
-    <View style={styles.words}>
-      <Text tone={destructive ? 'bad' : 'ink'} {...labelProps}>
-        {label}
-      </Text>
-      {detail !== undefined && (
-        <Text variant="small" tone="inkFaint">
-          {detail}
-        </Text>
-      )}
-    </View>
-  );
-}
-
 export function ControlRow({
   children,
   ...wording
 }: Wording & {children: ReactNode}) {
   return (
     <View style={[styles.row, styles.wraps]}>
-      <Words {...wording} />
+      <LabelAndDetail style={styles.words} {...wording} />
       {children}
     </View>
   );
@@ -70,7 +50,7 @@ export function SwitchRow({on, onChange, ...wording}: SwitchRowProps) {
       faceStyle={styles.row}
       onPress={() => onChange(!on)}
     >
-      <Words {...wording} />
+      <LabelAndDetail style={styles.words} {...wording} />
       <Surface
         kind={on ? 'button' : 'field'}
         radius="full"
@@ -98,7 +78,11 @@ export function ActionRow({glyph, onPress, ...wording}: ActionRowProps) {
       onPress={() => onPress()}
     >
       <Icon glyph={glyph} tone={wording.destructive ? 'bad' : 'inkSoft'} />
-      <Words {...wording} labelProps={naming.title} />
+      <LabelAndDetail
+        style={styles.words}
+        {...wording}
+        labelProps={naming.title}
+      />
       <Icon glyph={ChevronRight} tone="inkFaint" />
     </Tappable>
   );

@@ -90,7 +90,7 @@ export function WorkspaceBars({workspace, onRun}: WorkspaceBarsProps) {
       <Bar style={wide ? styles.tabs : styles.tools}>
         {wide && tabs}
         {wide && <Parting />}
-        <EditActions session={workspace.editor} onFormat={workspace.format} />
+        <EditActions session={workspace.editor} />
         {wide && <Parting />}
         {!wide && (
           <Text

@@ -3,6 +3,7 @@ import type {ItemRef} from '../../domain/learning/course';
 import {SAMPLE_FILES, type Sample} from '../../domain/learning/samples';
 import {flushEditors, onDraftText, rewriteDraft, useDraft} from '../drafts';
 import {useEditorSession, type EditorDocument} from '../editor';
+import type {PanesShown} from '../panes';
 import {usePreviewSession} from '../preview';
 import {practiceHome} from './practiceHome';
 import {noteProgress, PRACTICE_DRAFT_PREFIX} from './record';
@@ -27,7 +28,7 @@ interface Exercise {
 /** What is on show. Each exercise starts with the learner's code and its preview. */
 interface Choice {
   id: string;
-  view: 'first' | 'both' | 'second';
+  view: PanesShown;
   label?: string;
 }
 
@@ -101,7 +102,7 @@ export function usePractice(exercise: Exercise) {
     /** There is no room for a split, so it shows the editor alone. */
     cramped,
     setCramped,
-    setView: (view: Choice['view']) => choose({view}),
+    setView: (view: PanesShown) => choose({view}),
     showExhibit,
     /** Goes to a line of the code that the preview is running. */
     showLine(line: number) {

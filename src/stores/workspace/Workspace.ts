@@ -12,6 +12,7 @@ import {describeError} from '../../domain/wording';
 import type {Place} from '../../protocol/editor';
 import type {Draft} from '../drafts';
 import type {EditorSession} from '../editor';
+import type {PanesShown} from '../panes';
 import {showToast} from '../toasts';
 import type {OpenProject} from './OpenProject';
 import {holdProject} from './openProjects';
@@ -26,8 +27,7 @@ export interface WorkspaceState {
   openedIds: string[];
   unfolded: ReadonlySet<string>;
   query: string;
-  /** The editor is the first pane and the preview the second. */
-  view: 'first' | 'both' | 'second';
+  view: PanesShown;
   sheet:
     | 'more'
     | 'files'
@@ -63,7 +63,7 @@ export class Workspace {
 
   constructor(
     readonly editor: EditorSession,
-    view: WorkspaceState['view'],
+    view: PanesShown,
   ) {
     this.store = createStore<WorkspaceState>(() => ({
       ...NO_PROJECT,
@@ -171,7 +171,7 @@ export class Workspace {
     }
   };
 
-  setView = (view: WorkspaceState['view']) => {
+  setView = (view: PanesShown) => {
     if (view === 'second') {
       this.editor.run('blur');
     }

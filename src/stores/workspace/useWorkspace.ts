@@ -1,12 +1,13 @@
 import {useLayoutEffect, useState} from 'react';
 import {useStore} from 'zustand';
 import {useEditorSession} from '../editor';
+import type {PanesShown} from '../panes';
 import {Workspace, type WorkspaceState} from './Workspace';
 
 /** One workspace for a screen's life, through which projects come and go. */
 export function useWorkspace(
   projectId: string | undefined,
-  firstView: WorkspaceState['view'],
+  firstView: PanesShown,
 ) {
   const editor = useEditorSession();
   const [workspace] = useState(() => new Workspace(editor, firstView));

@@ -6,6 +6,7 @@ import type {DocumentInfo} from '../../../domain/documents';
 import {useKeyboardUp} from '../../../native/keyboard';
 import {useUnsaved, type Draft} from '../../../stores/drafts';
 import {useEditorSession} from '../../../stores/editor';
+import type {PanesShown} from '../../../stores/panes';
 import {space} from '../../../theme';
 import {Bar, Button, IconButton, Notice} from '../../common';
 import {
@@ -21,7 +22,6 @@ import {
   TopBar,
   useLayout,
   ViewToggle,
-  type PanesShown,
 } from '../../layout';
 import {DocumentActions} from './DocumentActions';
 import {MarkdownPane} from './MarkdownPane';

@@ -1,8 +1,8 @@
 import {useCallback, useEffect, useState} from 'react';
 import {MarkdownSession} from '../../../stores/documents/MarkdownSession';
 import {flushEditors, onDraftText, type Draft} from '../../../stores/drafts';
+import type {PanesShown} from '../../../stores/panes';
 import {useSettings} from '../../../stores/settings';
-import type {PanesShown} from '../../layout';
 
 const REFRESH_DELAY_MS = 300;
 
