@@ -1,31 +1,13 @@
-import {
-  configure,
-  render,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
-import App from '../App';
+import {screen, userEvent, waitFor} from '@testing-library/react-native';
 import {repository} from '../src/stores/repository';
-import {useStartup} from '../src/stores/startup';
 import {fixtureBytes} from './storage/contract/formats';
+import {launchApp, press} from './support/phoneApp';
 import {phoneFaults, resetPhoneDatabase} from './support/phoneDatabase';
 
 const USER_VERSION_OFFSET = 60;
 
-// A screen's first use compiles its modules.
-configure({asyncUtilTimeout: 60_000});
-
-function launch() {
-  useStartup.setState(useStartup.getInitialState(), true);
-  return render(<App />);
-}
-
-const press = async name =>
-  userEvent.press(await screen.findByRole('button', {name}));
-
 test('a new project is there after a restart', async () => {
-  const app = launch();
+  const app = launchApp();
   await screen.findByText('No projects yet');
   await press('Create');
   // Behind the sheet, where a screen reader must not wander.
@@ -38,7 +20,7 @@ test('a new project is there after a restart', async () => {
   await screen.findByRole('button', {name: 'Back'});
   app.unmount();
 
-  launch();
+  launchApp();
   await screen.findByText('Bird walk');
   await waitFor(async () => {
     const [project] = await repository().projects.list();
@@ -54,7 +36,7 @@ test('a new project is there after a restart', async () => {
 test('a database that will not open shows an error, and Retry finds the work', async () => {
   await resetPhoneDatabase(fixtureBytes(1));
   phoneFaults.openError = 'unable to open database file (code 14)';
-  launch();
+  launchApp();
   await screen.findByText('Your work could not be opened');
   expect(screen.queryByText(/No projects yet|code 14/)).toBeNull();
 
@@ -70,7 +52,7 @@ test.each([
   const bytes = fixtureBytes(1);
   spoil(bytes);
   await resetPhoneDatabase(bytes);
-  launch();
+  launchApp();
   expect(await screen.findByText(message)).toHaveTextContent(
     /Nothing was deleted/,
   );

@@ -1,14 +1,6 @@
-import {
-  act,
-  configure,
-  render,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
-import App from '../App';
-import {useStartup} from '../src/stores/startup';
+import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {fixtureBytes} from './storage/contract/formats';
+import {launchApp} from './support/phoneApp';
 import {resetPhoneDatabase} from './support/phoneDatabase';
 import {findWebView} from './support/webView';
 
@@ -19,9 +11,6 @@ const HEAVY = {
     /node_modules\/(acorn|htmlparser2|jsonc-parser|marked|prettier|@lezer)\//,
 };
 
-// A screen's first use compiles its modules.
-configure({asyncUtilTimeout: 60_000});
-
 function heavyThingsEvaluated() {
   const paths = Object.keys(require.cache).join('\n').replaceAll('\\', '/');
   return Object.keys(HEAVY).filter(name => HEAVY[name].test(paths));
@@ -30,8 +19,7 @@ function heavyThingsEvaluated() {
 /** Ends on Projects, with the editor loaded ahead. */
 async function launch() {
   await resetPhoneDatabase(fixtureBytes(1));
-  useStartup.setState(useStartup.getInitialState(), true);
-  render(<App />);
+  launchApp();
   await screen.findByText('Bakery');
   await waitFor(() => expect(findWebView('editor')).toBeDefined());
   await say({type: 'ready'});

@@ -1,29 +1,14 @@
 import Clipboard from '@react-native-clipboard/clipboard';
-import {
-  act,
-  configure,
-  fireEvent,
-  render,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {Buffer} from 'node:buffer';
 import {appendFile} from 'react-native-fs';
 import Share from 'react-native-share';
-import App from '../App';
-import {useStartup} from '../src/stores/startup';
+import {launchApp, press} from './support/phoneApp';
 import {findWebView} from './support/webView';
-
-configure({asyncUtilTimeout: 60_000});
-
-const press = async (name, role = 'button') =>
-  userEvent.press(await screen.findByRole(role, {name}));
 
 async function openTool(name) {
   jest.clearAllMocks();
-  useStartup.setState(useStartup.getInitialState(), true);
-  render(<App />);
+  launchApp();
   await press('Tools', 'tab');
   await press(name);
 }

@@ -1,18 +1,10 @@
-import {
-  act,
-  configure,
-  render,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {BackHandler} from 'react-native';
-import App from '../../App';
 import {createProject} from '../../src/stores/projects';
 import {repository} from '../../src/stores/repository';
-import {useStartup} from '../../src/stores/startup';
 import {useWorkspaceState} from '../../src/stores/workspace/useWorkspace';
 import {useTheme} from '../../src/theme/context';
+import {launchApp} from '../support/phoneApp';
 import {setKeyboardHeight} from '../support/phoneKeyboard';
 import {findWebView} from '../support/webView';
 
@@ -26,12 +18,8 @@ jest.mock('../../src/theme/context', () => {
   return {...real, useTheme: jest.fn(real.useTheme)};
 });
 
-// A screen's first use compiles its modules.
-configure({asyncUtilTimeout: 60_000});
-
 async function openProject() {
-  useStartup.setState(useStartup.getInitialState(), true);
-  render(<App />);
+  launchApp();
   await screen.findByText('No projects yet');
   await act(() => createProject('Demo', 'blank'));
   await waitFor(() => expect(findWebView('editor')).toBeDefined());

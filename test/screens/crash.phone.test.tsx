@@ -1,15 +1,8 @@
-import {
-  act,
-  configure,
-  render,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
-import App from '../../App';
+import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {useRoom} from '../../src/components/workspace/useRoom';
 import {createProject} from '../../src/stores/projects';
 import {repository} from '../../src/stores/repository';
+import {launchApp} from '../support/phoneApp';
 import {findWebView} from '../support/webView';
 
 jest.mock('../../src/components/workspace/useRoom', () => {
@@ -17,11 +10,8 @@ jest.mock('../../src/components/workspace/useRoom', () => {
   return {...real, useRoom: jest.fn(real.useRoom)};
 });
 
-// A screen's first use compiles its modules.
-configure({asyncUtilTimeout: 60_000});
-
 test('a screen that throws saves the last keys, and shows a way back', async () => {
-  render(<App />);
+  launchApp();
   await screen.findByText('No projects yet');
   await act(() =>
     createProject('Demo', 'blank', [{name: 'index.html', content: 'Tea'}]),

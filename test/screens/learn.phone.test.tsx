@@ -1,20 +1,7 @@
-import {
-  act,
-  configure,
-  render,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
-import App from '../../App';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {repository} from '../../src/stores/repository';
+import {launchApp, press} from '../support/phoneApp';
 import {findWebView} from '../support/webView';
-
-// A screen's first use compiles its modules.
-configure({asyncUtilTimeout: 60_000});
-
-const press = async (name, role = 'button') =>
-  userEvent.press(await screen.findByRole(role, {name, disabled: false}));
 
 async function checkWith(verdict) {
   const view = findWebView('preview');
@@ -29,7 +16,7 @@ async function checkWith(verdict) {
 }
 
 test('a lesson leads to a challenge, which only a pass of every check completes', async () => {
-  render(<App />);
+  launchApp();
   await press('Learn', 'tab');
   await press('Start: Your first tag');
   for (const name of ['Next', 'Next', 'Next', 'Next', 'Finish']) {

@@ -1,7 +1,7 @@
 import {expect} from '@playwright/test';
-import {readFile} from 'node:fs/promises';
 import {field, openApp, openTab, tap} from './app';
 import {code} from './editor';
+import {downloadBy} from './transfer';
 
 export async function openTool(page, name) {
   await openApp(page);
@@ -23,12 +23,8 @@ export async function createDocument(page, title) {
   await expect(code(page)).toBeVisible();
 }
 
-/** The file that an action hands to the share sheet, which here is a download. */
+/** The text file that an action hands to the share sheet. */
 export async function sharedBy(page, action) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    action(),
-  ]);
-  const text = await readFile(await download.path(), 'utf8');
-  return {name: download.suggestedFilename(), text};
+  const {name, bytes} = await downloadBy(page, action);
+  return {name, text: bytes.toString()};
 }

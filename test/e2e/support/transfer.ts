@@ -1,6 +1,6 @@
 import {readFileSync} from 'node:fs';
-import {createServer} from 'node:http';
 import {dialog, tap} from './app';
+import {serveOnLoopback} from './loopback';
 import {chooseFromMore} from './workspace';
 
 /** Headless Chromium has no share sheet, so an export arrives as a download. */
@@ -24,17 +24,11 @@ const TYPES = {html: 'text/html', css: 'text/css', js: 'text/javascript'};
 
 /** Serves `{path: bytes}` as a bare static host would, while `visit` runs. */
 export async function servePlainly(files, visit) {
-  const server = createServer(({url}, response) => {
+  const {host, close} = await serveOnLoopback(({url}, response) => {
     const path = decodeURIComponent(url.slice(1)) || 'index.html';
     const type = TYPES[path.split('.').pop()] ?? 'application/octet-stream';
     response.writeHead(files[path] ? 200 : 404, {'content-type': type});
     response.end(files[path]);
   });
-  await new Promise(resolve => server.listen(0, '127.0.0.1', resolve));
-  try {
-    await visit(`http://127.0.0.1:${server.address().port}/`);
-  } finally {
-    server.closeAllConnections();
-    server.close();
-  }
+  await visit(`http://${host}/`).finally(close);
 }

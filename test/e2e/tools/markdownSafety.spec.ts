@@ -1,28 +1,25 @@
 import {expect, test} from '@playwright/test';
-import {once} from 'node:events';
-import {createServer} from 'node:http';
 import {marked} from 'marked';
 import {tap} from '../support/app';
 import {setCode} from '../support/editor';
+import {serveOnLoopback} from '../support/loopback';
 import {createDocument, openTool, rendered, sharedBy} from '../support/tools';
 import {chooseFromMore} from '../support/workspace';
 import {LINKS, linksTo, LOADS, loadsFrom} from './unsafeMarkdown';
 
-let server;
+let close;
 let host;
 let requests;
 
 test.beforeEach(async () => {
   requests = [];
-  server = createServer((request, response) => {
+  ({host, close} = await serveOnLoopback((request, response) => {
     requests.push(request.url.slice(1));
     response.end();
-  }).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  host = `127.0.0.1:${server.address().port}`;
+  }));
 });
 
-test.afterEach(() => server.close().closeAllConnections());
+test.afterEach(() => close());
 
 test('no script runs and nothing loads over http, in the preview or the export', async ({
   page,

@@ -76,7 +76,9 @@ test('files of many pieces come back whole', async () => {
   expect(await thereAndBack(await projectOf(files))).toEqual(files);
 });
 
-const withUnzip = spawnSync('unzip', ['-v']).error ? test.skip : test;
+// Windows has no unzip. CI installs it, and must never pass without it.
+const withUnzip =
+  spawnSync('unzip', ['-v']).error && !process.env.CI ? test.skip : test;
 
 withUnzip('unzip unpacks an export', async () => {
   const picture = noise(200_000);

@@ -1,14 +1,10 @@
 import {Buffer} from 'node:buffer';
 import {readFileSync} from 'node:fs';
-import {createServer} from 'node:http';
 import {join} from 'node:path';
 import previewHtml from '../../../../src/assets/generated/pages/preview';
-import {
-  fileTypeOf,
-  isTextType,
-  mediaTypeOf,
-} from '../../../../src/domain/fileTypes';
+import {isBinaryFile, mediaTypeOf} from '../../../../src/domain/fileTypes';
 import {pageWithToken} from '../../../../src/protocol/envelope';
+import {serveOnLoopback} from '../../support/loopback';
 
 const script = name => readFileSync(join(__dirname, name), 'utf8');
 
@@ -23,10 +19,10 @@ const RIG_PAGES = {
 
 /** Serves the rig at `/rig` and `files` from the root, and logs each request. */
 export async function startServer() {
-  const site = {files: {}, requests: [], origin: '', close};
+  const site = {files: {}, requests: []};
   const pathOf = ({url}) =>
     decodeURIComponent(url.slice(1).replace(/\?.*/, ''));
-  const server = createServer((request, response) => {
+  const {server, host, close} = await serveOnLoopback((request, response) => {
     const path = pathOf(request);
     const content = RIG_PAGES[path] ?? site.files[path];
     const type =
@@ -38,18 +34,12 @@ export async function startServer() {
       'content-type': `${type}; charset=utf-8`,
       'cache-control': 'no-store',
     });
-    const isText = isTextType(fileTypeOf(path) ?? 'text');
-    response.end(Buffer.from(content ?? '', isText ? 'utf8' : 'base64'));
+    const encoding = isBinaryFile(path) ? 'base64' : 'utf8';
+    response.end(Buffer.from(content ?? '', encoding));
   });
   server.on('upgrade', (request, socket) => {
     site.requests.push(pathOf(request));
     socket.destroy();
   });
-  function close() {
-    server.closeAllConnections();
-    server.close();
-  }
-  await new Promise(resolve => server.listen(0, '127.0.0.1', resolve));
-  site.origin = `http://127.0.0.1:${server.address().port}`;
-  return site;
+  return Object.assign(site, {origin: `http://${host}`, close});
 }

@@ -1,0 +1,20 @@
+import {
+  configure,
+  render,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
+import App from '../../App';
+import {useStartup} from '../../src/stores/startup';
+
+// A screen's first use compiles its modules.
+configure({asyncUtilTimeout: 60_000});
+
+/** Starts the whole app. Unmount it and call again for a restart. */
+export function launchApp() {
+  useStartup.setState(useStartup.getInitialState(), true);
+  return render(<App />);
+}
+
+export const press = async (name, role = 'button') =>
+  userEvent.press(await screen.findByRole(role, {name, disabled: false}));
