@@ -8,9 +8,4 @@ export function generate() {
     "import('../../domain/learning/tags').TagEntry[]",
     tags,
   );
-  writeDataModule(
-    'tagNames',
-    'string[]',
-    tags.map(({tag}) => tag),
-  );
 }

@@ -5,10 +5,6 @@ export async function loadTags(): Promise<TagEntry[]> {
   return (await import('../assets/generated/tags')).default;
 }
 
-export async function loadTagNames(): Promise<string[]> {
-  return (await import('../assets/generated/tagNames')).default;
-}
-
 /** Null for a tag that has no entry. */
 export async function loadTag(name: string): Promise<TagEntry | null> {
   const wanted = name.toLowerCase();

@@ -2,7 +2,6 @@ export const CODE_TYPES = ['html', 'css', 'js', 'json', 'php', 'md'] as const;
 export const TEXT_TYPES = [...CODE_TYPES, 'svg', 'text'] as const;
 export const BINARY_TYPES = ['image', 'font', 'audio', 'video'] as const;
 
-export type CodeType = (typeof CODE_TYPES)[number];
 export type TextType = (typeof TEXT_TYPES)[number];
 export type FileType = TextType | (typeof BINARY_TYPES)[number];
 

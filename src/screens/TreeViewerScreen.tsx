@@ -41,8 +41,7 @@ function TreeTopBar({onBack}: {onBack(): void}) {
 export default function TreeViewerScreen({
   navigation,
 }: StackProps<'TreeViewer'>) {
-  const {landscape, tablet} = useLayout();
-  const beside = landscape || tablet;
+  const {tablet, wide: beside} = useLayout();
   const cramped = useKeyboardUp() && !tablet;
   const {colors} = useTheme();
   const [focus, setFocus] = useState<'input' | 'search'>('input');

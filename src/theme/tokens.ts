@@ -9,9 +9,6 @@ export const CONTENT_WIDTH = 720;
 
 export const CLEAR = 'transparent';
 
-/** What a browser shows behind a page, whatever the theme. */
-export const PAGE_WHITE = '#ffffff';
-
 export const FILE_HUES: Record<FileType, string> = {
   html: '#e8552d',
   css: '#9f7aea',

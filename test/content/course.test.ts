@@ -3,7 +3,7 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {readCourse, readTags} from '../../scripts/readContent';
 import {ALL_ITEMS, loadItem} from '../../src/content/course';
-import {loadTag, loadTagNames} from '../../src/content/tags';
+import {loadTag, loadTags} from '../../src/content/tags';
 import {proseSpans} from '../../src/domain/learning/prose';
 
 const course = readCourse();
@@ -64,7 +64,8 @@ describe('the tag reference', () => {
     const current = require('@webref/elements/html.json')
       .elements.filter(({obsolete}) => !obsolete)
       .map(({name}) => name);
-    expect(await loadTagNames()).toEqual(current.sort());
+    const listed = (await loadTags()).map(({tag}) => tag);
+    expect(listed).toEqual(current.sort());
   });
 
   test('shows each element in all of its own examples', () => {

@@ -19,7 +19,7 @@ export const isShown = (element: Element) =>
     return display !== 'none' && opacity !== '0';
   });
 
-export const isField = (element: Element) =>
+const isField = (element: Element) =>
   element instanceof HTMLInputElement ||
   element instanceof HTMLTextAreaElement ||
   element instanceof HTMLSelectElement;

@@ -24,7 +24,7 @@ let at = 0;
 let touched = false;
 let leaving: Departure | undefined;
 
-export const pageUrl = () => visits[at]!.url;
+const pageUrl = () => visits[at]!.url;
 
 function record(visit: Visit, replace: boolean) {
   if (!replace) {

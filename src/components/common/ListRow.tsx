@@ -1,4 +1,3 @@
-import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {CardRow, type CardRowProps} from './CardRow';
 import type {Glyph} from './Icon';
@@ -12,18 +11,9 @@ export interface ListRowProps extends Omit<CardRowProps, 'children'> {
   detail?: string;
   /** Without it, the row's name is all of its text. */
   naming?: Naming;
-  /** Goes under the text. */
-  children?: ReactNode;
 }
 
-export function ListRow({
-  glyph,
-  title,
-  detail,
-  naming,
-  children,
-  ...rest
-}: ListRowProps) {
+export function ListRow({glyph, title, detail, naming, ...rest}: ListRowProps) {
   return (
     <CardRow {...naming?.control} {...rest}>
       <IconTile glyph={glyph} />
@@ -36,7 +26,6 @@ export function ListRow({
             {detail}
           </Text>
         )}
-        {children}
       </View>
     </CardRow>
   );

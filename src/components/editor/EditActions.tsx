@@ -5,15 +5,12 @@ import Wand from 'lucide-react-native/icons/wand-sparkles';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useShallow} from 'zustand/react/shallow';
-import {useEditorState} from '../../stores/editor';
+import {useEditorState, type EditorSession} from '../../stores/editor';
 import {IconButton} from '../common';
 import {KEEP_FOCUS} from './keepFocus';
 
 /** Undo, Redo, Format and Find, to go in a screen's toolbar. */
-export const EditActions = memo(function ({
-  session,
-  onFormat,
-}: EditActionsProps) {
+export const EditActions = memo(function ({session}: {session: EditorSession}) {
   const {undo, redo, format, find, finding} = useEditorState(
     session,
     useShallow(state => {

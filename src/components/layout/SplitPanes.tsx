@@ -43,8 +43,7 @@ export function SplitPanes({
   favour = 'neither',
 }: SplitPanesProps) {
   const {colors, radius} = useTheme();
-  const {landscape, tablet} = useLayout();
-  const across = landscape || tablet;
+  const across = useLayout().wide;
   const stackedReach = useKeyboardUp() ? REACH.typing : REACH.level;
   const [shares, setShares] = useState(FIRST_SHARES);
   const favoured = across ? 'neither' : favour;

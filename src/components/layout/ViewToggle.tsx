@@ -16,8 +16,7 @@ interface ViewToggleProps {
 
 /** Three buttons for a toolbar. */
 export const ViewToggle = memo(function ({view, onChange}: ViewToggleProps) {
-  const {landscape, tablet} = useLayout();
-  const split = landscape || tablet ? Columns : Rows;
+  const split = useLayout().wide ? Columns : Rows;
   const views = [
     {value: 'first', label: 'Editor view', glyph: Code},
     {value: 'both', label: 'Split view', glyph: split},

@@ -5,8 +5,12 @@ const NARROWEST_LANDSCAPE = 520;
 
 export function useLayout() {
   const {width, height} = useWindowSize();
+  const tablet = width >= 900 && height >= 600;
+  const landscape = width > height && width >= NARROWEST_LANDSCAPE;
   return {
-    tablet: width >= 900 && height >= 600,
-    landscape: width > height && width >= NARROWEST_LANDSCAPE,
+    tablet,
+    landscape,
+    /** Panes go side by side. */
+    wide: tablet || landscape,
   };
 }

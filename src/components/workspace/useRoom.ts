@@ -6,12 +6,12 @@ import {useLayout} from '../layout';
 const SHORT_WINDOW = 660;
 
 export function useRoom() {
-  const {tablet, landscape} = useLayout();
+  const {tablet, wide} = useLayout();
   const keyboardUp = useKeyboardUp();
   const short = useWindowSize().height < SHORT_WINDOW;
   return {
     tablet,
-    wide: tablet || landscape,
+    wide,
     keyboardUp,
     cramped: keyboardUp && short,
   };

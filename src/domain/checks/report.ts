@@ -19,7 +19,7 @@ export interface Problem {
 }
 
 /** Past this many, further problems are mostly echoes of the first. */
-export const MOST_PROBLEMS = 100;
+const MOST_PROBLEMS = 100;
 
 export const replacing = (
   label: string,

@@ -8,7 +8,7 @@ export type ProgressChange = Partial<
   Pick<Progress, 'status' | 'step' | 'hintsUsed'>
 >;
 
-export const isDone = (status?: ProgressStatus) =>
+const isDone = (status?: ProgressStatus) =>
   status === 'done' || status === 'done_with_help';
 
 /**

@@ -1,7 +1,7 @@
 // This brings in two parsers. `./addresses` and `./splice` need neither.
-export {relativeAddress, resolveAddress, type Target} from './addresses';
+export {relativeAddress, resolveAddress} from './addresses';
 export type {FileSource} from './Embedder';
 export * from './embedPage';
 export * from './findReferences';
-export type {Reference, ReferenceKind} from './reference';
+export type {Reference} from './reference';
 export * from './splice';

@@ -5,7 +5,7 @@ import type {Slices} from '../../domain/slices';
 import {flushEditors} from '../drafts';
 import {readerOf} from './readAhead';
 
-export const MOST_MATCHES = 500;
+const MOST_MATCHES = 500;
 
 export interface SearchOutcome {
   matches: (TextMatch & {file: FileInfo})[];

@@ -1,7 +1,7 @@
 import {readFileSync} from 'node:fs';
 import {BOOTSTRAP_FILES} from '../../../src/content/bootstrap';
 import {ALL_ITEMS, loadItem} from '../../../src/content/course';
-import {loadTagNames, loadTags} from '../../../src/content/tags';
+import {loadTags} from '../../../src/content/tags';
 import {loadTemplate} from '../../../src/content/templates';
 import {fileTypeOf} from '../../../src/domain/fileTypes';
 import {HTML_TAGS} from '../../../src/domain/htmlElements';
@@ -68,5 +68,6 @@ test('no tag example has a problem', async () => {
 });
 
 test('the editor knows exactly the tags that the reference has', async () => {
-  expect([...HTML_TAGS].sort()).toEqual([...(await loadTagNames())].sort());
+  const listed = (await loadTags()).map(({tag}) => tag);
+  expect([...HTML_TAGS].sort()).toEqual(listed.sort());
 });

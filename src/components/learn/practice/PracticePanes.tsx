@@ -38,7 +38,7 @@ export function PracticePanes({practice, typing}: PracticePanesProps) {
   const {editor, preview, sample, view, cramped} = practice;
   const navigation = useNavigation();
   const onScreen = useIsFocused();
-  const shared = useLayout().landscape ? 'width' : 'height';
+  const shared = useLayout().wide ? 'width' : 'height';
   const typingCode = useKeyboardIsEditors(editor, typing);
 
   let show = view;

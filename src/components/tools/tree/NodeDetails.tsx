@@ -1,6 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import {useMemo, useState} from 'react';
-import {Keyboard, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {describeChildren, wholeLetters} from '../../../domain/tree/labels';
 import {attributesOf, type TreeNode} from '../../../domain/tree/nodes';
 import {pathOf} from '../../../domain/tree/paths';
@@ -72,10 +72,7 @@ export function NodeDetails() {
         label="Details"
         variant="tinted"
         compact
-        onPress={() => {
-          Keyboard.dismiss();
-          setOpen(true);
-        }}
+        onPress={() => setOpen(true)}
       />
       {open && (
         <Sheet title={titleOf(node)} onClose={() => setOpen(false)}>
