@@ -33,6 +33,9 @@ body {
 .hanging > * {
   text-indent: 0;
 }
+.unbroken {
+  white-space: pre;
+}
 .cm-content ::selection {
   background: var(--selection);
 }

@@ -16,6 +16,10 @@ const hangs = Array.from({length: DEEPEST_HANG + 1}, (_, columns) =>
   }),
 );
 
+// Or a first word too long for its row would drop below the indentation, leaving a blank row.
+const unbroken = Decoration.mark({class: 'unbroken'});
+const LONG_WORD = /^\S{12}/;
+
 function hangRowsInView({state, visibleRanges}: EditorView) {
   const rows = new RangeSetBuilder<Decoration>();
   let position = 0;
@@ -28,6 +32,12 @@ function hangRowsInView({state, visibleRanges}: EditorView) {
       const hang = columns > 0 && hangs[Math.min(columns, DEEPEST_HANG)];
       if (hang) {
         rows.add(line.from, line.from, hang);
+        if (
+          columns <= DEEPEST_HANG &&
+          LONG_WORD.test(line.text.slice(indent))
+        ) {
+          rows.add(line.from, line.from + indent, unbroken);
+        }
       }
       position = line.to + 1;
     }

@@ -10,6 +10,7 @@ import {
   expectCursor,
   goToLine,
   pressKeys,
+  setCode,
 } from '../support/editor';
 import {LONG, misnumberedLines, numbered} from '../support/lineNumbers';
 import {openFile, openProjectWith} from '../support/workspace';
@@ -142,6 +143,11 @@ test('a wrapped line hangs under its indentation, until word wrap is turned off'
     });
   await expect.poll(async () => (await rowStarts()).length).toBe(3);
   await expect.poll(async () => new Set(await rowStarts()).size).toBe(1);
+
+  // One long word starts beside its number, and not under a blank row.
+  await setCode(page, `    <b>${'w'.repeat(50)}</b>`);
+  await expect.poll(rowStarts).toHaveLength(2);
+  await expect(currentLine(page)).toHaveCSS('height', '44px');
 
   await chooseEditing(page, 'Turn word wrap off');
   await expect.poll(rowStarts).toHaveLength(1);
