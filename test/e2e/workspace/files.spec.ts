@@ -55,6 +55,13 @@ test('Add file checks the name, and a new style sheet is linked with one tap', a
     'color',
     'rgb(1, 2, 3)',
   );
+
+  // A new page is started, and shown in place of index.html, with a tap each.
+  await addFile(page, 'menu.html');
+  await tap(page, 'Split view');
+  await tap(page, 'Add starter code');
+  await tap(page, 'Show it');
+  await expect(previewPage(page).locator('h1')).toHaveText('Menu');
 });
 
 test('a rename mends the page, and Undo of a delete brings back text and versions', async ({
