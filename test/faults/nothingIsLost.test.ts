@@ -4,9 +4,10 @@ import {ACTIONS, anyStep} from './actions';
 import {pass, World} from './World';
 
 jest.mock('../../src/native/files', () => ({}));
-jest.useFakeTimers();
 
 async function play(steps, seen) {
+  // Only meanwhile, since fast-check's time limit needs the real clock.
+  jest.useFakeTimers();
   const world = await World.create(seen);
   try {
     await pass(20);
@@ -17,20 +18,27 @@ async function play(steps, seen) {
     }
     await world.settle();
   } finally {
-    jest.clearAllTimers();
+    jest.useRealTimers();
     world.disk.db.close();
   }
 }
 
 test('under any faults, what was Saved or due is stored, and only in its own file', async () => {
   const seen = new Set();
+  const runs = propertyRuns(40);
+  let playing;
   await fc.assert(
     fc.asyncProperty(
       fc.noBias(fc.array(anyStep, {maxLength: 200, size: 'max'})),
-      steps => play(steps, seen),
+      steps => (playing = play(steps, seen)),
     ),
-    propertyRuns(40),
+    runs,
   );
+  await playing;
+  // A short fuzz may not get round to everything, but the seeded sessions must.
+  if (!runs.seed) {
+    return;
+  }
   expect([...seen].sort()).toEqual([
     'brought back',
     'failed',
