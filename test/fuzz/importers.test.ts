@@ -35,7 +35,7 @@ async function expectSoundData() {
   for (const tree of held.projects) {
     const names = tree.files.map(({name}) => name);
     const folders = allFolders(tree);
-    const keys = [...names, ...folders].map(nameKey);
+    const keys = [...names.map(nameKey), ...new Set(folders.map(nameKey))];
     expect([...new Set(keys)]).toEqual(keys);
     expect(names.filter(filePathProblem)).toEqual([]);
     expect(folders.filter(pathProblem)).toEqual([]);
@@ -129,7 +129,10 @@ test('a backup with any value changed restores soundly, or changes nothing', () 
         }
       },
     ),
-    propertyRuns(60),
+    {
+      ...propertyRuns(60),
+      examples: [['projects/2/project.json', 40, 'INDEX.HTML/a']],
+    },
   );
 });
 

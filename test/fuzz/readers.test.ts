@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {checkText} from '../../src/domain/checks';
 import {propertyRuns} from '../support/property';
 import {READERS} from './readers';
 import {jumble} from './scraps';
@@ -29,3 +30,7 @@ test.each([
 ])('%s of %j, then %j × %d, is read', (type, head, part, times, tail) =>
   expectRead(type, head + part.repeat(times) + tail),
 );
+
+test('a megabyte of cells, which SVG never closes by itself, is checked', () => {
+  expect(checkText('html', `<svg>${'<td>'.repeat(250_000)}`)).toHaveLength(1);
+});

@@ -15,6 +15,8 @@ import type {Tag} from './TagReader';
 interface Element extends Block {
   tag: Tag;
   parent?: Element;
+  /** The nearest element around it that needs a closing tag. */
+  holder?: Element;
   /** SVG or MathML, where any tag may close itself. */
   foreign: boolean;
   /** The last closing tag directly inside it that matched nothing. */
@@ -102,15 +104,13 @@ export class OpenElements {
 
   /** The innermost element that needs a closing tag. */
   private innermostToClose(): Element | undefined {
-    let element = this.top;
-    while (element && ENDED_BY.has(element.tag.name)) {
-      element = element.parent;
-    }
-    return element;
+    const {top} = this;
+    return top && ENDED_BY.has(top.tag.name) ? top.holder : top;
   }
 
   private push(tag: Tag, foreign: boolean, indent?: string) {
-    this.top = {tag, to: tag.to, parent: this.top, foreign, indent};
+    const holder = this.innermostToClose();
+    this.top = {tag, to: tag.to, parent: this.top, holder, foreign, indent};
     this.openCounts.set(tag.name, (this.openCounts.get(tag.name) ?? 0) + 1);
   }
 

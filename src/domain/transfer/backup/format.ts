@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import {filePathProblem, pathProblem} from '../../fileNames';
+import {filePathProblem, foldersAbove, pathProblem} from '../../fileNames';
 import {LIMITS} from '../../limits';
 import {nameKey, nameProblem} from '../../names';
 import {TEMPLATE_IDS} from '../../projects';
@@ -91,15 +91,25 @@ const ListedFile = v.object({
   ),
 });
 
-export const ProjectListing = v.object({
-  folders: v.array(textWithout(pathProblem)),
-  files: v.pipe(
-    v.array(ListedFile),
-    v.maxLength(LIMITS.projectFiles),
-    v.check(
-      files =>
-        new Set(files.map(({name}) => nameKey(name))).size === files.length,
+/** No file has the path of another, or of a folder. */
+function hasDistinctPaths(names: string[], folders: string[]) {
+  const keys = new Set(names.map(nameKey));
+  const all = [...folders, ...[...names, ...folders].flatMap(foldersAbove)];
+  return (
+    keys.size === names.length && !all.some(path => keys.has(nameKey(path)))
+  );
+}
+
+export const ProjectListing = v.pipe(
+  v.object({
+    folders: v.array(textWithout(pathProblem)),
+    files: v.pipe(v.array(ListedFile), v.maxLength(LIMITS.projectFiles)),
+  }),
+  v.check(({files, folders}) =>
+    hasDistinctPaths(
+      files.map(({name}) => name),
+      folders,
     ),
   ),
-});
+);
 export type ProjectListing = v.InferOutput<typeof ProjectListing>;
