@@ -112,14 +112,6 @@ inGroups(moments, KILLS_PER_PROFILE).forEach((group, index) => {
         const rest = found.slice(saved.length);
         expect(found.startsWith(saved)).toBe(true);
         expect(rest).toBe(typed.slice(0, Math.max(rest.length, due.length)));
-        console.log(
-          'KILL',
-          size,
-          JSON.stringify(moment),
-          typed.length,
-          due.length,
-          rest.length,
-        );
       }
     } finally {
       await page.context().close();
