@@ -2,6 +2,9 @@ import {cssLanguage} from '@codemirror/lang-css';
 import {html, htmlLanguage} from '@codemirror/lang-html';
 import {javascriptLanguage} from '@codemirror/lang-javascript';
 import {markdown, markdownLanguage} from '@codemirror/lang-markdown';
+import {Prec} from '@codemirror/state';
+import {keymap} from '@codemirror/view';
+import {leaveList} from './leaveList';
 
 const FENCED = new Map([
   ['html', htmlLanguage],
@@ -11,8 +14,11 @@ const FENCED = new Map([
   ['json', javascriptLanguage],
 ]);
 
-export default markdown({
-  base: markdownLanguage,
-  codeLanguages: name => FENCED.get(name.toLowerCase()) ?? null,
-  htmlTagLanguage: html({matchClosingTags: false, autoCloseTags: false}),
-});
+export default [
+  Prec.high(keymap.of([{key: 'Enter', run: leaveList}])),
+  markdown({
+    base: markdownLanguage,
+    codeLanguages: name => FENCED.get(name.toLowerCase()) ?? null,
+    htmlTagLanguage: html({matchClosingTags: false, autoCloseTags: false}),
+  }),
+];

@@ -1,3 +1,5 @@
+import {leaveList} from '../../../pages/editor/languages/leaveList';
+import markdown from '../../../pages/editor/languages/md';
 import {MARKDOWN_COMMANDS} from '../../../pages/editor/markdownCommands';
 import {editorWith} from '../../support/editorState';
 
@@ -19,4 +21,17 @@ test.each([
   const view = editorWith(before);
   MARKDOWN_COMMANDS[command](view);
   expect(view.marked()).toBe(after);
+});
+
+test.each([
+  ['- Tea\n- ‸', '- Tea\n\n‸'],
+  ['- [ ] Tea\n- [ ] ‸', '- [ ] Tea\n\n‸'],
+  ['1. Tea\n\n2. ‸', '1. Tea\n\n‸'],
+  ['- Tea\n- Jam‸', null],
+  ['- Tea\n  - ‸', null],
+  ['```\n- ‸\n```', null],
+])('Enter in %j ends the list as %j', (before, after) => {
+  const view = editorWith(before, markdown);
+  expect(leaveList(view)).toBe(after !== null);
+  expect(view.marked()).toBe(after ?? before);
 });
