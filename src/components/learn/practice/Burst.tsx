@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import Trophy from 'lucide-react-native/icons/trophy';
 import {useEffect, useState} from 'react';
-import {Animated, Easing, Platform, StyleSheet, View} from 'react-native';
+import {Animated, Easing, Platform, StyleSheet} from 'react-native';
 import {useReducedMotion, useTheme} from '../../../theme';
 import {IconTile} from '../../common';
 
@@ -28,6 +28,11 @@ export function Burst({trophy}: {trophy: boolean}) {
       inputRange: [0, 1],
       outputRange: outputRange as number[] | string[],
     });
+  const opacity = flight.interpolate({
+    inputRange: [0, 0.3],
+    outputRange: [0, 1],
+    extrapolate: 'clamp',
+  });
 
   useEffect(() => {
     const flying = Animated.timing(flight, {
@@ -43,7 +48,7 @@ export function Burst({trophy}: {trophy: boolean}) {
   }, [flight]);
 
   return (
-    <View aria-hidden style={styles.stage}>
+    <Animated.View aria-hidden style={[styles.stage, {opacity}]}>
       {SPARKS.map(({x, y, turn, tone}) => (
         <Animated.View
           key={turn}
@@ -67,7 +72,7 @@ export function Burst({trophy}: {trophy: boolean}) {
           size={60}
         />
       </Animated.View>
-    </View>
+    </Animated.View>
   );
 }
 

@@ -73,7 +73,10 @@ export function PracticeLayout({
   );
   const wantsRoom = typing || Boolean(results) || practice.view !== 'both';
   const taskAlone = wantsRoom || Boolean(explanation && folding?.folded);
-  const above = [styles.above, taskAlone && styles.aboveShort];
+  // A lesson's code is short, so a tall phone can spare the room for its whole task.
+  const narrowed =
+    explanation && !folding ? styles.wholeTask : styles.startOfTask;
+  const above = [styles.above, taskAlone && narrowed];
 
   return (
     <>
@@ -123,7 +126,8 @@ const styles = StyleSheet.create({
   fill: {flex: 1},
   across: {flexDirection: 'row'},
   above: {maxHeight: '42%', borderBottomWidth: 1},
-  aboveShort: {maxHeight: 136},
+  wholeTask: {maxHeight: 190},
+  startOfTask: {maxHeight: 136},
   beside: {width: '30%', minWidth: 321, borderRightWidth: 1},
   foot: {
     paddingHorizontal: space.m,
