@@ -6,7 +6,7 @@ import {Pressable, StyleSheet, View} from 'react-native';
 import {useKeyboardUp} from '../../native/keyboard';
 import {tally, usePreview} from '../../stores/preview';
 import {space, TOUCH_TARGET, useTheme} from '../../theme';
-import {Bar, Icon, Text} from '../common';
+import {Bar, Icon, namedByTitle, Text} from '../common';
 import {ConsolePanel} from './ConsolePanel';
 import type {SessionProps} from './props';
 import {useConsoleEntries} from './useConsoleEntries';
@@ -20,14 +20,14 @@ export const ConsoleStrip = memo(function ({session, onJump}: SessionProps) {
   const summary = tally(entries);
   const glimpse =
     entries.find(({level}) => level === 'error') ?? entries[entries.length - 1];
+  const naming = namedByTitle('Console', summary?.text, {
+    'aria-expanded': open,
+  });
 
   return (
     <View style={open && styles.open}>
       <Pressable
-        role="button"
-        aria-label="Console"
-        aria-expanded={open}
-        accessibilityHint={summary?.text}
+        {...naming.control}
         onPress={() => session.store.setState({consoleOpen: !open})}
       >
         {({pressed}) => (
@@ -40,7 +40,7 @@ export const ConsoleStrip = memo(function ({session, onJump}: SessionProps) {
             ]}
           >
             <Icon glyph={Terminal} size={14} tone="inkFaint" />
-            <Text variant="small" tone="inkSoft">
+            <Text variant="small" tone="inkSoft" {...naming.title}>
               Console
             </Text>
             <Text

@@ -1,16 +1,10 @@
 import {readFileSync} from 'node:fs';
 import {expect, test} from '@playwright/test';
-import {
-  button,
-  createProject,
-  dialog,
-  openApp,
-  openTab,
-  tap,
-} from '../support/app';
+import {createProject, dialog, openApp, openTab, tap} from '../support/app';
 import {expectCursor, setCode, typeCode} from '../support/editor';
 import {
   consoleLines,
+  consoleStrip,
   evaluateInConsole,
   inPreview,
   openConsole,
@@ -169,7 +163,7 @@ test('an error names its line, says what to do, and a tap goes there', async ({
   await openFile(page, 'script.js');
   await setCode(page, '// one\n// two\nmissing();\n// four');
   await openFile(page, 'index.html');
-  await expect(button(page, 'Console')).toContainText('1 error');
+  await expect(consoleStrip(page)).toContainText('1 error');
   await openConsole(page);
   await expect(consoleLines(page)).toHaveText([
     /missing is not defined.*Nothing here is called missing/,
@@ -214,13 +208,13 @@ test('a missing file is named until the page stops asking for it', async ({
     'index.html': '<h1>Me</h1>\n<img src="me.png">',
     'img/my photo.png': readFileSync('src/content/media/lemon.png'),
   });
-  await expect(button(page, 'Console')).toContainText('Missing file: me.png');
+  await expect(consoleStrip(page)).toContainText('Missing file: me.png');
   await setCode(page, '<img src="/img/my%20photo.png?v=2">');
   await expect(previewPage(page).locator('img')).toHaveJSProperty(
     'naturalWidth',
     160,
   );
-  await expect(button(page, 'Console')).toHaveText('Console');
+  await expect(consoleStrip(page)).toHaveText('Console');
 });
 
 test('Inspect shows a box and its line, and the page notices nothing', async ({

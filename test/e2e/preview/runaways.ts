@@ -1,7 +1,12 @@
 import {expect} from '@playwright/test';
-import {button, row, tap} from '../support/app';
+import {row, tap} from '../support/app';
 import {expectCode, setCode, typeCode} from '../support/editor';
-import {previewPage, previewProject, stoppedMessage} from '../support/preview';
+import {
+  consoleStrip,
+  previewPage,
+  previewProject,
+  stoppedMessage,
+} from '../support/preview';
 import {expectSaved, openFile} from '../support/workspace';
 
 export const withScript = script => ({
@@ -95,7 +100,7 @@ export function testGuards(test) {
     await row(page, 'Site').tap();
     await tap(page, 'Split view');
     await expect(blame).toBeVisible();
-    await expect(button(page, 'Console')).toHaveText('Console');
+    await expect(consoleStrip(page)).toHaveText('Console');
     await openFile(page, 'script.js');
     await expectCode(page, `${loop} // on`);
     await setCode(page, "document.querySelector('h1').append(' again')");

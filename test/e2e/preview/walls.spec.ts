@@ -2,6 +2,7 @@ import {expect} from '@playwright/test';
 import {button} from '../support/app';
 import {
   consoleLines,
+  consoleStrip,
   openConsole,
   previewPage,
   previewProject,
@@ -24,9 +25,7 @@ test('acceptance check 12: a script at an http address is not loaded', async ({
     <script src="${server.origin}/wall/script"></script><h1>Here</h1>`;
   await previewProject(page, {'index.html': html}, 'Preview view');
   await expect(previewPage(page).locator('h1')).toBeVisible();
-  await expect(button(page, 'Console')).toContainText(
-    'Blocked http://x.test/a.js',
-  );
+  await expect(consoleStrip(page)).toContainText('Blocked http://x.test/a.js');
   expect([...asked, ...arrivals(server)]).toEqual([]);
 });
 

@@ -22,6 +22,8 @@ export async function previewProject(page, files, view = 'Split view') {
   await tap(page, view);
 }
 
+export const consoleStrip = page => button(page, 'Console').locator('..');
+
 export async function openConsole(page) {
   await tap(page, 'Console');
   await expect(button(page, 'Console')).toHaveAttribute(
