@@ -1,4 +1,4 @@
-import {describeError} from '../src/domain/wording';
+import {describeError} from '../src/domain/text/wording';
 
 /** Runs a script's work. A failure shows its message alone, and exits with 1. */
 export function runCommand(work: () => Promise<void>) {

@@ -1,7 +1,7 @@
 import {spawnSync} from 'node:child_process';
 import {existsSync} from 'node:fs';
 import {chromium} from '@playwright/test';
-import {describeError} from '../src/domain/wording';
+import {describeError} from '../src/domain/text/wording';
 import {chromiumLaunch} from './chromium';
 import {runCommand} from './command';
 

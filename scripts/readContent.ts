@@ -7,7 +7,7 @@ import {
   itemSchema,
   tagSchema,
 } from '../src/domain/learning/schema';
-import {describeError} from '../src/domain/wording';
+import {describeError} from '../src/domain/text/wording';
 import {fromRoot} from './output';
 
 const CONTENT = fromRoot('src/content');

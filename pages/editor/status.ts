@@ -1,7 +1,7 @@
 import {redoDepth, undoDepth} from '@codemirror/commands';
 import type {EditorState} from '@codemirror/state';
 import type {EditorView} from '@codemirror/view';
-import type {TextType} from '../../src/domain/fileTypes';
+import type {TextType} from '../../src/domain/project/fileTypes';
 import type {EditorStatus} from '../../src/protocol/editor';
 import {languageAtCursor} from './languages';
 

@@ -1,4 +1,4 @@
-import {describeError} from '../../src/domain/wording';
+import {describeError} from '../../src/domain/text/wording';
 import type {FromMarkdown, ToMarkdown} from '../../src/protocol/markdown';
 import {applyTheme} from '../common/applyTheme';
 import {connectToApp} from '../common/bridge';

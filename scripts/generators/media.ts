@@ -1,5 +1,5 @@
 import {readdirSync, readFileSync} from 'node:fs';
-import {fileTypeOf, isTextType} from '../../src/domain/fileTypes';
+import {fileTypeOf, isTextType} from '../../src/domain/project/fileTypes';
 import {fromRoot, writeDataModule} from '../output';
 
 const FOLDER = 'src/content/media';

@@ -1,5 +1,5 @@
 import {readFileSync} from 'node:fs';
-import {TEMPLATE_IDS} from '../../src/domain/projects';
+import {TEMPLATE_IDS} from '../../src/domain/project/projects';
 import {fromRoot, writeDataModule} from '../output';
 
 const templateFiles = ['index.html', 'style.css', 'script.js'];
@@ -15,7 +15,7 @@ const bootstrapFile = (path: string) =>
 export function generate() {
   writeDataModule(
     'templates',
-    "Record<import('../../domain/projects').TemplateId, {name: string; content: string}[]>",
+    "Record<import('../../domain/project/projects').TemplateId, {name: string; content: string}[]>",
     Object.fromEntries(
       TEMPLATE_IDS.map(id => [
         id,

@@ -1,6 +1,6 @@
 import {mkdirSync, readFileSync, statSync} from 'node:fs';
 import {join, relative, resolve, sep} from 'node:path';
-import {describeSize} from '../../src/domain/wording';
+import {describeSize} from '../../src/domain/text/wording';
 import {fromRoot} from '../output';
 import {strayFiles} from './strays';
 import {packageFolder, reactNative, run} from './tools';

@@ -3,8 +3,8 @@ import SQLite, {
   type SQLiteDatabase,
   type Transaction,
 } from 'react-native-sqlite-storage';
-import type {OpenDatabase, SqlRow, Statement} from '../domain/database';
-import {StorageError} from '../domain/storageError';
+import type {OpenDatabase, SqlRow, Statement} from '../domain/data/database';
+import {StorageError} from '../domain/data/storageError';
 
 const OPEN_LIMIT_MS = 20_000;
 

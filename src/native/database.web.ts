@@ -1,5 +1,5 @@
-import type {OpenDatabase, SqlRow} from '../domain/database';
-import {StorageError} from '../domain/storageError';
+import type {OpenDatabase, SqlRow} from '../domain/data/database';
+import {StorageError} from '../domain/data/storageError';
 import type {DatabaseReply, DatabaseRequest} from './databaseWorker.web';
 
 // On a reload, the page that is leaving lets go well within this.

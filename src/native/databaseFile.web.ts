@@ -1,6 +1,6 @@
 import loadSqlite, {type Sqlite3Static} from '@sqlite.org/sqlite-wasm';
-import type {Driver} from '../domain/database';
-import {StorageError, toStorageError} from '../domain/storageError';
+import type {Driver} from '../domain/data/database';
+import {StorageError, toStorageError} from '../domain/data/storageError';
 import {wasmDriver} from './databaseWasm.web';
 
 const RELEASE_LIMIT_MS = 10_000;

@@ -1,5 +1,5 @@
 import type {Database} from '@sqlite.org/sqlite-wasm';
-import type {Driver, SqlRow, Statement} from '../domain/database';
+import type {Driver, SqlRow, Statement} from '../domain/data/database';
 
 export function wasmDriver(db: Database): Driver {
   const run = ({sql, values}: Statement) =>

@@ -1,6 +1,6 @@
-import type {Driver, SqlRow, Statement} from '../domain/database';
+import type {Driver, SqlRow, Statement} from '../domain/data/database';
+import type {StorageError} from '../domain/data/storageError';
 import {createQueue} from '../domain/queue';
-import type {StorageError} from '../domain/storageError';
 import {explainFailure, openDatabaseFile} from './databaseFile.web';
 
 export type DatabaseRequest =

@@ -1,5 +1,5 @@
 import type {Theme} from '../domain/appearance';
-import type {TextType} from '../domain/fileTypes';
+import type {TextType} from '../domain/project/fileTypes';
 import type {Settings} from '../domain/settings';
 import type {AssistPart, FromAssist, ListedProblem, ToAssist} from './assist';
 import type {Reply} from './requests';

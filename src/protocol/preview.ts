@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type {Check} from '../domain/learning/course';
-import type {RefreshCause} from '../domain/previewRules';
+import type {RefreshCause} from '../domain/preview/previewRules';
 import type {SiteFile} from '../domain/site';
 import {
   cappedText,

@@ -1,4 +1,4 @@
-import {RUN_LIMIT_MS} from '../domain/previewRules';
+import {RUN_LIMIT_MS} from '../domain/preview/previewRules';
 import type {Place, Stop} from './previewReports';
 
 const LIMIT = `${RUN_LIMIT_MS / 1000} seconds`;

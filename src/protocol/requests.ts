@@ -1,4 +1,4 @@
-import {describeError} from '../domain/wording';
+import {describeError} from '../domain/text/wording';
 
 export interface Reply {
   type: 'reply';

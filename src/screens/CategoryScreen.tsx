@@ -11,7 +11,7 @@ import {
 import {findCategory} from '../content/course';
 import type {ItemRef} from '../domain/learning/course';
 import type {ItemType} from '../domain/learning/record';
-import {countOf} from '../domain/wording';
+import {countOf} from '../domain/text/wording';
 import {space} from '../theme';
 import type {StackProps} from './routes';
 

@@ -4,7 +4,7 @@ import {IconButton, NameDialog} from '../components/common';
 import {TopBar} from '../components/layout';
 import {DocumentList} from '../components/tools/markdown/DocumentList';
 import {DocumentMenu} from '../components/tools/markdown/DocumentMenu';
-import type {DocumentInfo} from '../domain/documents';
+import type {DocumentInfo} from '../domain/markdown/documents';
 import {freeName, nameProblem} from '../domain/names';
 import {
   createDocument,

@@ -9,7 +9,7 @@ import {
   ProjectList,
   ProjectMenu,
 } from '../components/projects';
-import type {Project} from '../domain/projects';
+import type {Project} from '../domain/project/projects';
 import {useProjects} from '../stores/projects';
 import {importProjects} from '../stores/transfer';
 import type {TabProps} from './routes';

@@ -6,8 +6,8 @@ import {IconButton} from '../components/common';
 import {TopBar, useLayout} from '../components/layout';
 import {TreeInputPanel} from '../components/tools/tree/TreeInputPanel';
 import {TreeResult} from '../components/tools/tree/TreeResult';
-import {TYPE_TITLES} from '../domain/fileTypes';
-import {countOf} from '../domain/wording';
+import {TYPE_TITLES} from '../domain/project/fileTypes';
+import {countOf} from '../domain/text/wording';
 import {useKeyboardUp} from '../native/keyboard';
 import {
   dropTree,

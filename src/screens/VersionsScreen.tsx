@@ -2,7 +2,7 @@ import {useCallback} from 'react';
 import {Loaded} from '../components/common';
 import {TopBar} from '../components/layout';
 import {VersionList, VersionView} from '../components/versions';
-import {describeMoment} from '../domain/snapshotWording';
+import {describeMoment} from '../domain/versions/snapshotWording';
 import {listVersions, nameOfOpenFile} from '../stores/workspace';
 import type {StackProps} from './routes';
 

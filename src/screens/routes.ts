@@ -4,7 +4,7 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import type {VersionInfo} from '../domain/files';
+import type {VersionInfo} from '../domain/project/files';
 
 export type TabRoutes = {
   Projects: undefined;

@@ -1,5 +1,5 @@
-import type {Driver, SqlRow, Statement} from '../domain/database';
-import {toStorageError} from '../domain/storageError';
+import type {Driver, SqlRow, Statement} from '../domain/data/database';
+import {toStorageError} from '../domain/data/storageError';
 import {escapeText, unescapeText} from './escaping';
 
 /** A driver that carries any text unharmed, and fails in plain words. */

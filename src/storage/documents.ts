@@ -1,5 +1,5 @@
-import type {DocumentInfo, MarkdownDoc} from '../domain/documents';
-import type {Repository} from '../domain/repository';
+import type {Repository} from '../domain/data/repository';
+import type {DocumentInfo, MarkdownDoc} from '../domain/markdown/documents';
 import type {Database} from './database';
 import {insert, sql} from './statements';
 import {addTexts, readText, replaceText} from './texts';

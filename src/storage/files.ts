@@ -1,5 +1,9 @@
-import type {FileInfo, ProjectFile} from '../domain/files';
-import type {FileSave, Repository, TreeChanges} from '../domain/repository';
+import type {
+  FileSave,
+  Repository,
+  TreeChanges,
+} from '../domain/data/repository';
+import type {FileInfo, ProjectFile} from '../domain/project/files';
 import type {Database} from './database';
 import {insert, sql} from './statements';
 import {addTexts, readText, replaceText} from './texts';

@@ -1,5 +1,5 @@
-import type {Driver} from '../domain/database';
-import type {Repository} from '../domain/repository';
+import type {Driver} from '../domain/data/database';
+import type {Repository} from '../domain/data/repository';
 import {databaseOver} from './database';
 import {documentsIn} from './documents';
 import {filesIn} from './files';

@@ -1,5 +1,5 @@
+import type {LearningChanges, Repository} from '../domain/data/repository';
 import {NO_STREAK, type Progress, type Streak} from '../domain/learning/record';
-import type {LearningChanges, Repository} from '../domain/repository';
 import type {Database} from './database';
 import {insert, sql} from './statements';
 import {findText, replaceText} from './texts';

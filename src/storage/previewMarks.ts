@@ -1,4 +1,4 @@
-import type {Repository} from '../domain/repository';
+import type {Repository} from '../domain/data/repository';
 import type {Database} from './database';
 import {sql} from './statements';
 

@@ -1,6 +1,6 @@
-import type {Project} from '../domain/projects';
-import type {Repository} from '../domain/repository';
-import {StorageError} from '../domain/storageError';
+import type {Repository} from '../domain/data/repository';
+import {StorageError} from '../domain/data/storageError';
+import type {Project} from '../domain/project/projects';
 import type {Database} from './database';
 import {addFiles, copyTree} from './files';
 import {insert, sql} from './statements';

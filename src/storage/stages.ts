@@ -1,6 +1,6 @@
+import type {Stage} from '../domain/data/repository';
+import {toStorageError} from '../domain/data/storageError';
 import {newId} from '../domain/ids';
-import type {Stage} from '../domain/repository';
-import {toStorageError} from '../domain/storageError';
 import type {Database} from './database';
 import {addDocument} from './documents';
 import {addFiles, addFolders} from './files';

@@ -1,4 +1,4 @@
-import type {SqlValue, Statement} from '../domain/database';
+import type {SqlValue, Statement} from '../domain/data/database';
 
 // SQLite 3.22 binds at most 999 values to a statement.
 const ROWS_PER_INSERT = 50;

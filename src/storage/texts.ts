@@ -1,5 +1,5 @@
-import type {Statement} from '../domain/database';
-import {StorageError} from '../domain/storageError';
+import type {Statement} from '../domain/data/database';
+import {StorageError} from '../domain/data/storageError';
 import type {Database} from './database';
 import {inGroups, insert, sql} from './statements';
 

@@ -1,7 +1,7 @@
-import type {Statement} from '../domain/database';
-import type {FileVersion, VersionInfo} from '../domain/files';
+import type {Statement} from '../domain/data/database';
+import type {Repository} from '../domain/data/repository';
 import {LIMITS} from '../domain/limits';
-import type {Repository} from '../domain/repository';
+import type {FileVersion, VersionInfo} from '../domain/project/files';
 import type {Database} from './database';
 import {insert, sql} from './statements';
 import {addTexts, readText, replaceText} from './texts';

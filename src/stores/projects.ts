@@ -1,9 +1,13 @@
 import {create} from 'zustand';
 import {loadTemplate} from '../content/templates';
-import {newFile, type NamedContent} from '../domain/files';
 import {timestamp} from '../domain/ids';
 import {freeName} from '../domain/names';
-import {newProject, type Project, type TemplateId} from '../domain/projects';
+import {newFile, type NamedContent} from '../domain/project/files';
+import {
+  newProject,
+  type Project,
+  type TemplateId,
+} from '../domain/project/projects';
 import {requireSaved} from './drafts';
 import {repository} from './repository';
 

@@ -1,4 +1,4 @@
-import type {Repository} from '../domain/repository';
+import type {Repository} from '../domain/data/repository';
 
 let connected: Repository | null = null;
 

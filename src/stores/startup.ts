@@ -1,6 +1,6 @@
 import {create} from 'zustand';
-import type {Repository} from '../domain/repository';
-import {toStorageError, type StorageError} from '../domain/storageError';
+import type {Repository} from '../domain/data/repository';
+import {toStorageError, type StorageError} from '../domain/data/storageError';
 import {loadProjects} from './projects';
 import {connectRepository} from './repository';
 import {loadSettings} from './settings';

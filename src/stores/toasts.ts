@@ -1,6 +1,6 @@
 import {create} from 'zustand';
 import {newId} from '../domain/ids';
-import {describeError} from '../domain/wording';
+import {describeError} from '../domain/text/wording';
 
 export interface Toast {
   id: string;

@@ -1,4 +1,4 @@
-import type {FileType} from '../domain/fileTypes';
+import type {FileType} from '../domain/project/fileTypes';
 
 export const space = {xs: 4, s: 8, m: 12, l: 16, page: 18, xl: 24} as const;
 

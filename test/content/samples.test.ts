@@ -1,7 +1,7 @@
 import {readCourse, readTags} from '../../scripts/readContent';
 import {checkText} from '../../src/domain/checks';
-import {fileTypeOf} from '../../src/domain/fileTypes';
 import {projectFiles} from '../../src/domain/learning/samples';
+import {fileTypeOf} from '../../src/domain/project/fileTypes';
 import {allSamples} from '../support/courseCases';
 
 const samples = allSamples().filter(({showsError}) => !showsError);

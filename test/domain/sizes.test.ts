@@ -1,7 +1,7 @@
 import {Buffer} from 'node:buffer';
 import fc from 'fast-check';
-import {contentSize} from '../../src/domain/files';
-import {countOf, describeSize} from '../../src/domain/wording';
+import {contentSize} from '../../src/domain/project/files';
+import {countOf, describeSize} from '../../src/domain/text/wording';
 import {propertyRuns} from '../support/property';
 
 test('a text file’s size is its length in UTF-8', () => {

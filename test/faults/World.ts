@@ -1,6 +1,6 @@
+import {newFile} from '../../src/domain/project/files';
+import {newProject} from '../../src/domain/project/projects';
 import {wasmDriver} from '../../src/native/databaseWasm.web';
-import {newFile} from '../../src/domain/files';
-import {newProject} from '../../src/domain/projects';
 import {openRepository} from '../../src/storage';
 import {Disk, HEALTHY} from './Disk';
 import {Ledger} from './Ledger';

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {itemOf} from '../../src/domain/projectTree';
+import {itemOf} from '../../src/domain/project/projectTree';
 import {HEALTHY} from './Disk';
 import {pass} from './World';
 

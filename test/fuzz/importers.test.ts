@@ -1,3 +1,18 @@
+import fc from 'fast-check';
+import {strFromU8, unzipSync} from 'fflate';
+import {Buffer} from 'node:buffer';
+import {readFileSync} from 'node:fs';
+import {nameKey} from '../../src/domain/names';
+import {filePathProblem, pathProblem} from '../../src/domain/project/fileNames';
+import {allFolders} from '../../src/domain/project/projectTree';
+import {startSlices} from '../../src/domain/slices';
+import {
+  decodeText,
+  encodeText,
+  UnreadableText,
+} from '../../src/domain/transfer/text';
+import {backUp, exportZip} from '../../src/stores/transfer';
+import {propertyRuns} from '../support/property';
 import {
   everything,
   filesOf,
@@ -7,21 +22,6 @@ import {
   sharedBy,
   toast,
 } from '../support/transfer';
-import fc from 'fast-check';
-import {strFromU8, unzipSync} from 'fflate';
-import {Buffer} from 'node:buffer';
-import {readFileSync} from 'node:fs';
-import {filePathProblem, pathProblem} from '../../src/domain/fileNames';
-import {nameKey} from '../../src/domain/names';
-import {allFolders} from '../../src/domain/projectTree';
-import {startSlices} from '../../src/domain/slices';
-import {
-  decodeText,
-  encodeText,
-  UnreadableText,
-} from '../../src/domain/transfer/text';
-import {backUp, exportZip} from '../../src/stores/transfer';
-import {propertyRuns} from '../support/property';
 import {handMadeZip, zipOf} from '../support/zips';
 
 const IN_PLAIN_WORDS = /^Nothing was \w+\. \w+\.zip: (It|The path|A project) /;

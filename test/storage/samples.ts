@@ -1,7 +1,7 @@
-import {newFile} from '../../src/domain/files';
 import {newId} from '../../src/domain/ids';
 import {byteLength} from '../../src/domain/limits';
-import {newProject} from '../../src/domain/projects';
+import {newFile} from '../../src/domain/project/files';
+import {newProject} from '../../src/domain/project/projects';
 
 export const at = minute =>
   new Date(Date.UTC(2027, 0, 1, 0, minute)).toISOString();

@@ -1,5 +1,5 @@
 import {AppLink} from '../../pages/editor/assist/AppLink';
-import {HTML_TAGS} from '../../src/domain/htmlElements';
+import {HTML_TAGS} from '../../src/domain/languages/htmlElements';
 import {connectAssist} from '../../src/stores/assist';
 import {showToast, useToast} from '../../src/stores/toasts';
 

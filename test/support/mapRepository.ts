@@ -1,7 +1,7 @@
+import type {Repository} from '../../src/domain/data/repository';
+import {StorageError} from '../../src/domain/data/storageError';
 import {LIMITS} from '../../src/domain/limits';
-import type {Repository} from '../../src/domain/repository';
 import {DEFAULT_SETTINGS} from '../../src/domain/settings';
-import {StorageError} from '../../src/domain/storageError';
 
 const noLearning = () => ({
   progress: new Map(),

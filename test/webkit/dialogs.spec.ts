@@ -1,6 +1,6 @@
 import {expect} from '@playwright/test';
 import {until} from 'selenium-webdriver';
-import {RUN_LIMIT_MS} from '../../src/domain/previewRules';
+import {RUN_LIMIT_MS} from '../../src/domain/preview/previewRules';
 import {withScript} from '../e2e/preview/runaways';
 import {test} from './support';
 import {previewText} from './support/preview';

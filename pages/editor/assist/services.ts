@@ -1,5 +1,5 @@
 import {Facet} from '@codemirror/state';
-import type {FileType} from '../../../src/domain/fileTypes';
+import type {FileType} from '../../../src/domain/project/fileTypes';
 import type {
   AssistPart,
   FromAssist,

@@ -1,5 +1,5 @@
 import {logException, ViewPlugin, type EditorView} from '@codemirror/view';
-import {HTML_TAGS} from '../../../src/domain/htmlElements';
+import {HTML_TAGS} from '../../../src/domain/languages/htmlElements';
 import {proseSpans} from '../../../src/domain/learning/prose';
 import type {TagSummary} from '../../../src/protocol/assist';
 import {treeAround} from '../nearbyTree';

@@ -4,7 +4,7 @@ import {javascript, javascriptLanguage} from '@codemirror/lang-javascript';
 import {json} from '@codemirror/lang-json';
 import {syntaxTree} from '@codemirror/language';
 import type {EditorState, Extension} from '@codemirror/state';
-import type {TextType} from '../../../src/domain/fileTypes';
+import type {TextType} from '../../../src/domain/project/fileTypes';
 import {LANGUAGE_PARTS} from './partList';
 import {runPart} from './runPart';
 

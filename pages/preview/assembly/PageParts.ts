@@ -1,10 +1,10 @@
-import {positionFinder} from '../../../src/domain/checks/positions';
-import {fileTypeOf} from '../../../src/domain/fileTypes';
+import {fileTypeOf} from '../../../src/domain/project/fileTypes';
 import {
   Embedder,
   type FileSource,
   type Source,
 } from '../../../src/domain/references/Embedder';
+import {positionFinder} from '../../../src/domain/text/positions';
 import type {ConsoleEntry, Place} from '../../../src/protocol/previewReports';
 import {BLOCKED_ADDRESS, label, widenSelectors} from '../shared/labels';
 import {describeLeftOut} from '../shared/leftOut';

@@ -1,5 +1,5 @@
-import {positionFinder} from '../../../src/domain/checks/positions';
 import type {Source} from '../../../src/domain/references/Embedder';
+import {positionFinder} from '../../../src/domain/text/positions';
 import type {Place} from '../../../src/protocol/previewReports';
 import {guardCode, type Need} from '../guards/guardCode';
 import {siteUrl} from '../shared/siteAddress';

@@ -1,4 +1,4 @@
-import {fileTypeOf, isTextType} from '../../../src/domain/fileTypes';
+import {fileTypeOf, isTextType} from '../../../src/domain/project/fileTypes';
 import {buildImportMap} from '../../../src/domain/references/importMap';
 import {splice} from '../../../src/domain/references/splice';
 import {scanTags} from '../../../src/domain/references/tags';

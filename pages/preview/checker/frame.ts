@@ -1,6 +1,6 @@
 // Runs inside the hidden copy of the learner's page, before their own scripts.
 import {judge} from '../../../src/domain/learning/checks';
-import {describeError} from '../../../src/domain/wording';
+import {describeError} from '../../../src/domain/text/wording';
 import type {CheckResult} from '../../../src/protocol/checker';
 import {finishAnimations, perform} from './actions';
 import {readCall} from './call';

@@ -1,5 +1,5 @@
 import type {Finding} from '../../../src/domain/learning/checks';
-import {countOf} from '../../../src/domain/wording';
+import {countOf} from '../../../src/domain/text/wording';
 
 // Layout snaps to the device's pixels, so equal lengths can differ by a fraction.
 const TOLERANCE = 0.75;

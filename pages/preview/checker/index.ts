@@ -1,6 +1,6 @@
 import {judge, withGiven} from '../../../src/domain/learning/checks';
 import type {Check, CheckAction} from '../../../src/domain/learning/course';
-import {PREVIEW_WIDTHS} from '../../../src/domain/previewRules';
+import {PREVIEW_WIDTHS} from '../../../src/domain/preview/previewRules';
 import type {CheckResult, Verdict} from '../../../src/protocol/checker';
 import type {HiddenPage, OpenHiddenPage} from '../host/hiddenPage';
 import script from './frame?source';

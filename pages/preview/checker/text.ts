@@ -1,4 +1,4 @@
-import {shorten} from '../../../src/domain/wording';
+import {shorten} from '../../../src/domain/text/wording';
 import {isShown} from './elements';
 
 const QUOTED_LENGTH = 80;

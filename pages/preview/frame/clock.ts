@@ -1,7 +1,7 @@
 import {
   RUN_LIMIT_MS,
   TYPING_RUN_LIMIT_MS,
-} from '../../../src/domain/previewRules';
+} from '../../../src/domain/preview/previewRules';
 import type {Stop} from '../../../src/protocol/previewReports';
 import {placeOfSite} from '../shared/injected';
 import {page, tellHost} from './host';

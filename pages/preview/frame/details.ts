@@ -1,5 +1,5 @@
 import {LIMITS} from '../../../src/domain/limits';
-import {shorten} from '../../../src/domain/wording';
+import {shorten} from '../../../src/domain/text/wording';
 import type {ConsoleEntry} from '../../../src/protocol/previewReports';
 import {isObject, membersOf, summarise, type Members} from './values';
 

@@ -1,4 +1,4 @@
-import {describeError} from '../../../src/domain/wording';
+import {describeError} from '../../../src/domain/text/wording';
 import type {FileRequest} from '../shared/messages';
 import {requests, tellHost} from './host';
 import {log} from './log';

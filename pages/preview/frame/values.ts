@@ -1,4 +1,4 @@
-import {shorten} from '../../../src/domain/wording';
+import {shorten} from '../../../src/domain/text/wording';
 
 const MOST_MEMBERS = 100;
 const UNREAD = Symbol('a getter, which only the page may call');

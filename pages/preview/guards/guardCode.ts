@@ -1,5 +1,8 @@
 import {parse, type AnyNode, type Options, type Program} from 'acorn';
-import {nodesInsideOut, type Nested} from '../../../src/domain/scriptNodes';
+import {
+  nodesInsideOut,
+  type Nested,
+} from '../../../src/domain/languages/scriptNodes';
 import {siteUrl} from '../shared/siteAddress';
 import {
   evaluatedText,

@@ -1,6 +1,6 @@
 // What WebKit needs so that the console can say what went wrong, and where.
 import type {AnyNode, Program} from 'acorn';
-import type {Nested} from '../../../src/domain/scriptNodes';
+import type {Nested} from '../../../src/domain/languages/scriptNodes';
 import type {Wraps} from './Wraps';
 
 const RETHROW = '}catch(e){__tw.rethrow(e)}';

@@ -1,8 +1,8 @@
 import {
   strongerCause,
   type RefreshCause,
-} from '../../../src/domain/previewRules';
-import {describeError} from '../../../src/domain/wording';
+} from '../../../src/domain/preview/previewRules';
+import {describeError} from '../../../src/domain/text/wording';
 import type {RenderRequest} from '../../../src/protocol/preview';
 import type {PageStorage} from '../../../src/protocol/previewReports';
 import {assemble, type Assembly} from '../assembly/assemble';

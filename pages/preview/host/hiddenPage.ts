@@ -1,5 +1,5 @@
-import {ENTRY_PAGE} from '../../../src/domain/files';
 import {LIMITS} from '../../../src/domain/limits';
+import {ENTRY_PAGE} from '../../../src/domain/project/files';
 import type {PageStorage} from '../../../src/protocol/previewReports';
 import {describeStop} from '../../../src/protocol/previewStops';
 import {assemble} from '../assembly/assemble';

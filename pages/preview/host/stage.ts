@@ -1,4 +1,4 @@
-import {PREVIEW_WIDTHS} from '../../../src/domain/previewRules';
+import {PREVIEW_WIDTHS} from '../../../src/domain/preview/previewRules';
 import type {Box} from '../../../src/protocol/previewReports';
 import './stage.css';
 

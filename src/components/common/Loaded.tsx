@@ -1,5 +1,5 @@
 import {useEffect, useState, type ReactNode} from 'react';
-import {describeError} from '../../domain/wording';
+import {describeError} from '../../domain/text/wording';
 import {Failure} from './Failure';
 import {Loading} from './Loading';
 

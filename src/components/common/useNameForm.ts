@@ -1,5 +1,5 @@
 import {useRef, useState} from 'react';
-import {describeError} from '../../domain/wording';
+import {describeError} from '../../domain/text/wording';
 
 export interface NameForm {
   initial?: string;

@@ -2,7 +2,7 @@ import {useLayoutEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector, usePinchGesture} from 'react-native-gesture-handler';
 import {LIMITS} from '../../domain/limits';
-import {describeSize} from '../../domain/wording';
+import {describeSize} from '../../domain/text/wording';
 import {PageView} from '../../native/PageView';
 import {
   followPinches,

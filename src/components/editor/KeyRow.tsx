@@ -1,7 +1,7 @@
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
 import {memo, useEffect, useMemo, useState} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
-import type {TextType} from '../../domain/fileTypes';
+import type {TextType} from '../../domain/project/fileTypes';
 import {useEditorState, type EditorSession} from '../../stores/editor';
 import {TOUCH_TARGET, useTheme} from '../../theme';
 import {Bar, Icon, IconButton, Tappable, Text} from '../common';

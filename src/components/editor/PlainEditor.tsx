@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet, TextInput} from 'react-native';
-import {positionFinder} from '../../domain/checks/positions';
 import {LIMITS} from '../../domain/limits';
+import {positionFinder} from '../../domain/text/positions';
 import type {EditorSession, ShownDocument} from '../../stores/editor';
 import {useSettings} from '../../stores/settings';
 import {space, useTheme} from '../../theme';

@@ -1,8 +1,8 @@
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import {useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {TYPE_TITLES} from '../../domain/fileTypes';
-import {countOf} from '../../domain/wording';
+import {TYPE_TITLES} from '../../domain/project/fileTypes';
+import {countOf} from '../../domain/text/wording';
 import {useKeyboardUp} from '../../native/keyboard';
 import {
   useEditorState,

@@ -16,7 +16,7 @@ import ListTodo from 'lucide-react-native/icons/list-todo';
 import ListX from 'lucide-react-native/icons/list-x';
 import MessageSquareCode from 'lucide-react-native/icons/message-square-code';
 import SquareDashedText from 'lucide-react-native/icons/square-dashed-text';
-import type {TextType} from '../../domain/fileTypes';
+import type {TextType} from '../../domain/project/fileTypes';
 import type {NamedKey} from '../../protocol/editor';
 import type {EditorCommand} from '../../stores/editor';
 import type {Glyph} from '../common';

@@ -6,9 +6,13 @@ import {
   pathProblem,
   tidyPath,
   withExtension,
-} from '../../domain/fileNames';
-import {newFileProblem} from '../../domain/projectTree';
-import {CODE_TYPES, fileTypeOf, type FileType} from '../../domain/fileTypes';
+} from '../../domain/project/fileNames';
+import {
+  CODE_TYPES,
+  fileTypeOf,
+  type FileType,
+} from '../../domain/project/fileTypes';
+import {newFileProblem} from '../../domain/project/projectTree';
 import {createFile} from '../../stores/workspace';
 import {addFromDevice} from '../../stores/workspace/assets';
 import {space} from '../../theme';

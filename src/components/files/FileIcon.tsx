@@ -6,7 +6,7 @@ import Image from 'lucide-react-native/icons/image';
 import Music from 'lucide-react-native/icons/music';
 import Type from 'lucide-react-native/icons/type';
 import {View} from 'react-native';
-import type {FileType} from '../../domain/fileTypes';
+import type {FileType} from '../../domain/project/fileTypes';
 import {FILE_HUES} from '../../theme';
 import type {Glyph} from '../common';
 

@@ -3,10 +3,10 @@ import Folder from 'lucide-react-native/icons/folder';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import {useMemo, useState} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
-import {isAsset} from '../../domain/assets';
-import {baseNameOf} from '../../domain/fileNames';
-import type {TreeItem} from '../../domain/projectTree';
-import {itemRows} from '../../domain/projectTreeRows';
+import {isAsset} from '../../domain/project/assets';
+import {baseNameOf} from '../../domain/project/fileNames';
+import type {TreeItem} from '../../domain/project/projectTree';
+import {itemRows} from '../../domain/project/projectTreeRows';
 import {useWorkspaceState} from '../../stores/workspace/useWorkspace';
 import {space} from '../../theme';
 import {

@@ -5,7 +5,7 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
-import {destinationsOf, type TreeItem} from '../../domain/projectTree';
+import {destinationsOf, type TreeItem} from '../../domain/project/projectTree';
 import {addFromDevice} from '../../stores/workspace/assets';
 import {ActionSheet} from '../common';
 import {AddFileSheet} from './AddFileSheet';

@@ -1,8 +1,8 @@
 import Folder from 'lucide-react-native/icons/folder';
 import FolderRoot from 'lucide-react-native/icons/folder-root';
 import {FlatList, StyleSheet} from 'react-native';
-import {baseNameOf} from '../../domain/fileNames';
-import {destinationsOf, type TreeItem} from '../../domain/projectTree';
+import {baseNameOf} from '../../domain/project/fileNames';
+import {destinationsOf, type TreeItem} from '../../domain/project/projectTree';
 import {attempt} from '../../stores/toasts';
 import {Icon, Sheet, Text, TreeRow, treeRowLayout} from '../common';
 import {moveAndShow} from './itemCommands';

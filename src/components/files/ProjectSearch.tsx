@@ -1,7 +1,7 @@
 import {useCallback, useState} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import type {Slices} from '../../domain/slices';
-import {countOf} from '../../domain/wording';
+import {countOf} from '../../domain/text/wording';
 import {searchProject, type SearchOutcome} from '../../stores/workspace';
 import {useSiteQuery} from '../../stores/workspace/useSiteQuery';
 import {space} from '../../theme';

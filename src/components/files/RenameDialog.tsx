@@ -5,9 +5,9 @@ import {
   pathProblem,
   tidyPath,
   withExtension,
-} from '../../domain/fileNames';
-import {moveProblem, type TreeItem} from '../../domain/projectTree';
-import {extensionOf} from '../../domain/fileTypes';
+} from '../../domain/project/fileNames';
+import {extensionOf} from '../../domain/project/fileTypes';
+import {moveProblem, type TreeItem} from '../../domain/project/projectTree';
 import {NameDialog} from '../common';
 import {moveAndShow} from './itemCommands';
 import type {ProjectProps} from './projectProps';

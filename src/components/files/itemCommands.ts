@@ -1,5 +1,5 @@
-import {isTextFile} from '../../domain/fileTabs';
-import type {TreeItem} from '../../domain/projectTree';
+import {isTextFile} from '../../domain/project/fileTabs';
+import type {TreeItem} from '../../domain/project/projectTree';
 import {
   deleteItem,
   moveItem,

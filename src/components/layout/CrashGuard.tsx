@@ -1,5 +1,5 @@
 import {Component, type PropsWithChildren} from 'react';
-import {describeError} from '../../domain/wording';
+import {describeError} from '../../domain/text/wording';
 import {saveDrafts} from '../../stores/drafts';
 import {Failure} from '../common';
 

@@ -1,6 +1,6 @@
 import AppWindow from 'lucide-react-native/icons/app-window';
 import type {PropsWithChildren} from 'react';
-import type {StorageFault} from '../../domain/storageError';
+import type {StorageFault} from '../../domain/data/storageError';
 import {useStartup} from '../../stores/startup';
 import {EmptyState, Failure, Loading} from '../common';
 import {Screen} from './Screen';

@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {baseNameOf} from '../../domain/fileNames';
+import {baseNameOf} from '../../domain/project/fileNames';
 import type {Place} from '../../protocol/previewReports';
 import {describePlace} from '../../protocol/previewStops';
 import {space} from '../../theme';

@@ -7,7 +7,7 @@ import SquareDashedMousePointer from 'lucide-react-native/icons/square-dashed-mo
 import Tablet from 'lucide-react-native/icons/tablet';
 import {memo, useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
-import {PREVIEW_WIDTHS} from '../../domain/previewRules';
+import {PREVIEW_WIDTHS} from '../../domain/preview/previewRules';
 import {usePreview} from '../../stores/preview';
 import {space} from '../../theme';
 import {

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import {ENTRY_PAGE} from '../../domain/files';
+import {ENTRY_PAGE} from '../../domain/project/files';
 import {usePreview} from '../../stores/preview';
 import {Button, IconButton, Notice} from '../common';
 import type {SessionProps} from './props';

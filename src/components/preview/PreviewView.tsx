@@ -1,5 +1,5 @@
 import {memo, useEffect, useState} from 'react';
-import {describeError} from '../../domain/wording';
+import {describeError} from '../../domain/text/wording';
 import {PageView} from '../../native/PageView';
 import type {SessionProps} from './props';
 

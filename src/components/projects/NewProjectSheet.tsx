@@ -7,7 +7,7 @@ import {
   TEMPLATE_TITLES,
   type Project,
   type TemplateId,
-} from '../../domain/projects';
+} from '../../domain/project/projects';
 import {createProject, projectNames} from '../../stores/projects';
 import {
   Button,

@@ -4,7 +4,7 @@ import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 import {nameProblem} from '../../domain/names';
-import type {Project} from '../../domain/projects';
+import type {Project} from '../../domain/project/projects';
 import {
   deleteProject,
   duplicateProject,

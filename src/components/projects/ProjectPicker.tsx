@@ -1,7 +1,7 @@
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
-import type {Project} from '../../domain/projects';
+import type {Project} from '../../domain/project/projects';
 import {useProjects} from '../../stores/projects';
 import {Button, EmptyState, IconButton, Sheet} from '../common';
 import {NewProjectSheet} from './NewProjectSheet';

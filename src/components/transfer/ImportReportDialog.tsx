@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
+import {countOf, groupDigits} from '../../domain/text/wording';
 import type {Remark} from '../../domain/transfer/importPlan';
-import {countOf, groupDigits} from '../../domain/wording';
 import {
   closeImportReport,
   useImportReport,

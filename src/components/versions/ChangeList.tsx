@@ -1,8 +1,8 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useMemo} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
-import {lineChanges, type ChangeRow} from '../../domain/lineChanges';
-import {countOf, shorten} from '../../domain/wording';
+import {countOf, shorten} from '../../domain/text/wording';
+import {lineChanges, type ChangeRow} from '../../domain/versions/lineChanges';
 import {CLEAR, space, useTheme} from '../../theme';
 import {EmptyState, Text} from '../common';
 

@@ -3,10 +3,13 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import {FlatList, StyleSheet} from 'react-native';
-import type {VersionInfo} from '../../domain/files';
 import {LIMITS} from '../../domain/limits';
-import {describeMoment, REASON_TITLES} from '../../domain/snapshotWording';
-import {describeAge} from '../../domain/times';
+import type {VersionInfo} from '../../domain/project/files';
+import {describeAge} from '../../domain/text/times';
+import {
+  describeMoment,
+  REASON_TITLES,
+} from '../../domain/versions/snapshotWording';
 import {space} from '../../theme';
 import {EmptyState, ListRow, Text, useMinute} from '../common';
 import {PAGE_LIST} from '../layout';

@@ -3,7 +3,7 @@ import FileDiff from 'lucide-react-native/icons/file-diff';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import {useCallback, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import type {VersionInfo} from '../../domain/files';
+import type {VersionInfo} from '../../domain/project/files';
 import {useEditorSession} from '../../stores/editor';
 import {readVersion, restoreVersion} from '../../stores/workspace';
 import {CONTENT_WIDTH, space} from '../../theme';

@@ -1,7 +1,7 @@
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import {StyleSheet, View} from 'react-native';
-import {ENTRY_PAGE} from '../../domain/files';
-import {isTextFile} from '../../domain/fileTabs';
+import {ENTRY_PAGE} from '../../domain/project/files';
+import {isTextFile} from '../../domain/project/fileTabs';
 import {attempt} from '../../stores/toasts';
 import {createFile} from '../../stores/workspace';
 import {useWorkspaceState} from '../../stores/workspace/useWorkspace';

@@ -1,8 +1,8 @@
 import X from 'lucide-react-native/icons/x';
 import {memo, useEffect, useMemo, useRef, useState} from 'react';
 import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
-import {baseNameOf} from '../../domain/fileNames';
-import {tabsOf, type FileTab} from '../../domain/fileTabs';
+import {baseNameOf} from '../../domain/project/fileNames';
+import {tabsOf, type FileTab} from '../../domain/project/fileTabs';
 import {useUnsaved} from '../../stores/drafts';
 import {useWorkspaceState} from '../../stores/workspace/useWorkspace';
 import type {Workspace} from '../../stores/workspace/Workspace';

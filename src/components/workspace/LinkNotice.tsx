@@ -1,7 +1,7 @@
 import Link from 'lucide-react-native/icons/link';
 import {useCallback, useState} from 'react';
-import {baseNameOf} from '../../domain/fileNames';
-import type {FileInfo} from '../../domain/files';
+import {baseNameOf} from '../../domain/project/fileNames';
+import type {FileInfo} from '../../domain/project/files';
 import type {Slices} from '../../domain/slices';
 import {attempt, showToast} from '../../stores/toasts';
 import {linkFile, pageToLink, type OpenProject} from '../../stores/workspace';

@@ -1,5 +1,5 @@
 import {useSyncExternalStore} from 'react';
-import type {FileInfo} from '../../domain/files';
+import type {FileInfo} from '../../domain/project/files';
 import {onDraftText, type Draft} from '../../stores/drafts';
 import {attempt} from '../../stores/toasts';
 import {startPage, type OpenProject} from '../../stores/workspace';

@@ -1,6 +1,6 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Play from 'lucide-react-native/icons/play';
-import {baseNameOf} from '../../domain/fileNames';
+import {baseNameOf} from '../../domain/project/fileNames';
 import {useProjects} from '../../stores/projects';
 import {useWorkspaceState} from '../../stores/workspace/useWorkspace';
 import type {Workspace} from '../../stores/workspace/Workspace';

@@ -1,4 +1,4 @@
-import {itemOf} from '../../domain/projectTree';
+import {itemOf} from '../../domain/project/projectTree';
 import {useWorkspaceState} from '../../stores/workspace/useWorkspace';
 import {Sheet} from '../common';
 import {EditingSheet} from '../editor/EditingSheet';

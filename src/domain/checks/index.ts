@@ -1,4 +1,4 @@
-import type {FileType} from '../fileTypes';
+import type {FileType} from '../project/fileTypes';
 import {inspectCss} from './css';
 import {inspectHtml} from './html';
 import {inspectJs} from './js';

@@ -1,4 +1,5 @@
 import {printParseErrorCode, visit} from 'jsonc-parser/lib/esm/main.js';
+import {matchAt, trimBack} from '../text/positions';
 import {
   blameLookAlike,
   BLANKS,
@@ -8,7 +9,6 @@ import {
   reportBlanks,
   reportCurlyQuotes,
 } from './lookAlikes';
-import {matchAt, trimBack} from './positions';
 import {
   adding,
   brief,

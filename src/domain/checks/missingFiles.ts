@@ -1,7 +1,7 @@
 import {distance} from 'fastest-levenshtein';
-import {baseNameOf} from '../fileNames';
-import {ENTRY_PAGE} from '../files';
-import {fileTypeOf, type FileType} from '../fileTypes';
+import {baseNameOf} from '../project/fileNames';
+import {ENTRY_PAGE} from '../project/files';
+import {fileTypeOf, type FileType} from '../project/fileTypes';
 import {findReferences, resolveAddress} from '../references';
 import {addressLike} from '../references/addresses';
 import {brief, replacing, type Report} from './report';

@@ -1,4 +1,4 @@
-import {matchAt, trimBack} from './positions';
+import {matchAt, trimBack} from '../text/positions';
 import {adding, type Fix} from './report';
 
 /**

@@ -1,5 +1,5 @@
 import type {Splice} from '../references/splice';
-import {positionFinder} from './positions';
+import {positionFinder} from '../text/positions';
 
 export interface Fix {
   label: string;

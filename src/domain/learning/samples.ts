@@ -1,4 +1,4 @@
-import {ENTRY_PAGE, type NamedContent} from '../files';
+import {ENTRY_PAGE, type NamedContent} from '../project/files';
 import type {LessonStep} from './course';
 
 /** Code to practise on. CSS and JavaScript act on the fixed markup in `html`. */

@@ -1,6 +1,6 @@
-import {fileTypeOf, isBinaryFile, mediaTypeOf} from '../fileTypes';
 import {LIMITS} from '../limits';
-import {describeSize} from '../wording';
+import {fileTypeOf, isBinaryFile, mediaTypeOf} from '../project/fileTypes';
+import {describeSize} from '../text/wording';
 import {
   escapeTail,
   moduleName,

@@ -1,4 +1,4 @@
-import {ENTRY_PAGE} from '../files';
+import {ENTRY_PAGE} from '../project/files';
 
 export type Target =
   /** `query` and `hash` keep their `?` and `#`, or are empty. */

@@ -1,4 +1,4 @@
-import {fileTypeOf} from '../fileTypes';
+import {fileTypeOf} from '../project/fileTypes';
 import {resolveAddress} from './addresses';
 import {Embedder, type FileSource} from './Embedder';
 import {buildImportMap, findImportMap} from './importMap';

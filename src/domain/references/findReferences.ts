@@ -1,4 +1,4 @@
-import type {FileType} from '../fileTypes';
+import type {FileType} from '../project/fileTypes';
 import {referencesInCss} from './inCss';
 import {referencesInHtml} from './inHtml';
 import {referencesInScript} from './inScript';

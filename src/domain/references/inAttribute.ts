@@ -1,4 +1,4 @@
-import {scriptKind} from '../scriptKind';
+import {scriptKind} from '../languages/scriptKind';
 import {referencesInCss} from './inCss';
 import type {Reference, ReferenceKind} from './reference';
 

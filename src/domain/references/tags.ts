@@ -1,6 +1,6 @@
 import {Parser} from 'htmlparser2';
-import {matchAt} from '../checks/positions';
-import {scriptKind} from '../scriptKind';
+import {scriptKind} from '../languages/scriptKind';
+import {matchAt} from '../text/positions';
 
 export interface Attribute {
   /** With character references decoded. */

@@ -1,6 +1,6 @@
 import {fromBase64, toBase64} from '@exodus/bytes/base64.js';
-import type {NamedContent} from '../files';
-import {isBinaryFile} from '../fileTypes';
+import type {NamedContent} from '../project/files';
+import {isBinaryFile} from '../project/fileTypes';
 import {inPieces, type Slices} from '../slices';
 import {joinBytes, PIECE_BYTES, type PickedFile} from './bytes';
 import {checkFileSize} from './refusals';

@@ -1,13 +1,13 @@
+import {LIMITS} from '../limits';
+import {nameKey} from '../names';
 import {
   filePathProblem,
   foldersAbove,
   joinPath,
   pathProblem,
-} from '../fileNames';
-import {ENTRY_PAGE} from '../files';
-import {limitProblem} from '../projectTree';
-import {LIMITS} from '../limits';
-import {nameKey} from '../names';
+} from '../project/fileNames';
+import {ENTRY_PAGE} from '../project/files';
+import {limitProblem} from '../project/projectTree';
 import {inPieces, type Slices} from '../slices';
 import {checkFileSize, refuseFor} from './refusals';
 import type {ZipEntry} from './zip/directory';

@@ -1,10 +1,10 @@
-import {filePathProblem, withoutExtension} from '../fileNames';
-import {ENTRY_PAGE, type NamedContent} from '../files';
-import {extensionOf, fileTypeOf} from '../fileTypes';
 import {LIMITS} from '../limits';
 import {nameKey} from '../names';
+import {filePathProblem, withoutExtension} from '../project/fileNames';
+import {ENTRY_PAGE, type NamedContent} from '../project/files';
+import {extensionOf, fileTypeOf} from '../project/fileTypes';
 import {inTurn, type Slices} from '../slices';
-import {countOf} from '../wording';
+import {countOf} from '../text/wording';
 import {BACKUP_PATHS} from './backup/paths';
 import type {PickedFile} from './bytes';
 import {contentFromBytes, readPickedContent} from './fileContent';

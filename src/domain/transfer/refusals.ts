@@ -1,9 +1,9 @@
-import {filePathProblem} from '../fileNames';
-import {limitProblem} from '../projectTree';
+import {StorageError} from '../data/storageError';
 import {LIMITS} from '../limits';
+import {filePathProblem} from '../project/fileNames';
+import {limitProblem} from '../project/projectTree';
 import {Cancelled} from '../slices';
-import {StorageError} from '../storageError';
-import {describeError, describeSize} from '../wording';
+import {describeError, describeSize} from '../text/wording';
 import type {PickedFile} from './bytes';
 
 export function checkFileSize(size: number, maxBytes: number, subject = 'It') {

@@ -1,7 +1,7 @@
 import {isomorphicDecode, TextDecoder} from '@exodus/bytes/encoding.js';
 import {utf8fromStringLoose} from '@exodus/bytes/utf8.js';
 import {getEncoding} from 'encoding-sniffer/sniffer';
-import {mediaTypeOf} from '../fileTypes';
+import {mediaTypeOf} from '../project/fileTypes';
 import {Cancelled, inPieces, type Slices} from '../slices';
 import {PIECE_BYTES} from './bytes';
 

@@ -1,5 +1,5 @@
 import {LIMITS} from '../limits';
-import {countOf} from '../wording';
+import {countOf} from '../text/wording';
 import type {NodeKind, TreeNode} from './nodes';
 
 export class TooDeep extends Error {

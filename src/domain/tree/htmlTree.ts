@@ -1,5 +1,5 @@
 import {Parser} from 'htmlparser2';
-import {wordsOf} from '../htmlElements';
+import {wordsOf} from '../languages/htmlElements';
 import {inPieces, type Slices} from '../slices';
 import type {Tree} from './nodes';
 import {TreeBuilder} from './TreeBuilder';

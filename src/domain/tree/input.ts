@@ -1,5 +1,5 @@
 import {isLargerThan, LIMITS} from '../limits';
-import {describeSize} from '../wording';
+import {describeSize} from '../text/wording';
 import type {TreeFormat} from './nodes';
 
 export type TreeMode = TreeFormat | 'auto';

@@ -1,5 +1,5 @@
 import type {ColorName} from '../appearance';
-import {countOf} from '../wording';
+import {countOf} from '../text/wording';
 import {attributesOf, type TreeNode} from './nodes';
 
 export type LabelPart = [text: string, tone: ColorName];

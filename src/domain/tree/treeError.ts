@@ -1,5 +1,5 @@
-import {positionFinder, type Position} from '../checks/positions';
 import type {Problem} from '../checks/report';
+import {positionFinder, type Position} from '../text/positions';
 import {wholeLetters} from './labels';
 
 const SIDE_LENGTH = 16;

@@ -1,4 +1,4 @@
-import {StorageError} from '../../domain/storageError';
+import {StorageError} from '../../domain/data/storageError';
 import type {Database} from '../database';
 import {sql} from '../statements';
 import {firstTables} from './001-first-tables';

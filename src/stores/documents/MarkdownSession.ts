@@ -2,7 +2,7 @@ import {is} from 'valibot';
 import {createStore} from 'zustand';
 import type {Theme} from '../../domain/appearance';
 import {newId} from '../../domain/ids';
-import {shorten} from '../../domain/wording';
+import {shorten} from '../../domain/text/wording';
 import type {PageHandle} from '../../native/pageViewProps';
 import {FromMarkdown, type ToMarkdown} from '../../protocol/markdown';
 import {THEMES} from '../../theme/themes';

@@ -1,7 +1,7 @@
 import {create} from 'zustand';
-import type {DocumentInfo} from '../../domain/documents';
 import {newId, timestamp} from '../../domain/ids';
-import {describeError} from '../../domain/wording';
+import type {DocumentInfo} from '../../domain/markdown/documents';
+import {describeError} from '../../domain/text/wording';
 import {discardDraft, type DraftHome} from '../drafts';
 import {repository} from '../repository';
 

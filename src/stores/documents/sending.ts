@@ -1,4 +1,4 @@
-import type {Project} from '../../domain/projects';
+import type {Project} from '../../domain/project/projects';
 import {saveDrafts, type Draft} from '../drafts';
 import {attempt, showToast} from '../toasts';
 import {exportText} from '../transfer';

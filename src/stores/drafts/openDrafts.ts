@@ -1,5 +1,5 @@
 import {create} from 'zustand';
-import {describeError} from '../../domain/wording';
+import {describeError} from '../../domain/text/wording';
 import {showToast} from '../toasts';
 import {Draft, type DraftHome, type SaveState} from './Draft';
 

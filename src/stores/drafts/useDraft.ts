@@ -1,5 +1,5 @@
 import {useCallback, useEffect, useState} from 'react';
-import {describeError} from '../../domain/wording';
+import {describeError} from '../../domain/text/wording';
 import type {Draft, DraftHome} from './Draft';
 import {holdDraft} from './openDrafts';
 import {lastKeys} from './saving';

@@ -1,4 +1,4 @@
-import {describeError} from '../../domain/wording';
+import {describeError} from '../../domain/text/wording';
 import type {EditorPart} from '../../protocol/editor';
 import {ASSIST_PARTS} from '../assist/parts';
 import {showToast} from '../toasts';

@@ -1,5 +1,5 @@
 import {createStore} from 'zustand';
-import type {TextType} from '../../domain/fileTypes';
+import type {TextType} from '../../domain/project/fileTypes';
 import type {ListedProblem} from '../../protocol/assist';
 import type {EditorStatus, FindQuery, Matches} from '../../protocol/editor';
 import type {Draft} from '../drafts';

@@ -13,7 +13,7 @@ import {
 } from '../../domain/learning/record';
 import {extendStreak, localDate} from '../../domain/learning/streak';
 import {createQueue} from '../../domain/queue';
-import {describeError} from '../../domain/wording';
+import {describeError} from '../../domain/text/wording';
 import {discardDraft, findDraft, useUnsaved} from '../drafts';
 import {repository} from '../repository';
 import {showToast} from '../toasts';

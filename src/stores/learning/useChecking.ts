@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import * as v from 'valibot';
 import type {Challenge} from '../../domain/learning/course';
-import {describeError} from '../../domain/wording';
+import {describeError} from '../../domain/text/wording';
 import {verdictSchema, type Verdict} from '../../protocol/checker';
 import {flushEditors} from '../drafts';
 import {completeItem} from './record';

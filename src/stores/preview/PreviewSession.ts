@@ -1,5 +1,5 @@
 import type {Check} from '../../domain/learning/course';
-import type {RefreshCause} from '../../domain/previewRules';
+import type {RefreshCause} from '../../domain/preview/previewRules';
 import type {Site, SiteChange} from '../../domain/site';
 import type {FromPreview, PageAddress} from '../../protocol/preview';
 import type {PageStorage, Stop} from '../../protocol/previewReports';

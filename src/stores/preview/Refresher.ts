@@ -1,8 +1,11 @@
-import {fileTypeOf} from '../../domain/fileTypes';
-import {strongerCause, type RefreshCause} from '../../domain/previewRules';
+import {
+  strongerCause,
+  type RefreshCause,
+} from '../../domain/preview/previewRules';
+import {fileTypeOf} from '../../domain/project/fileTypes';
 import {createQueue} from '../../domain/queue';
 import type {Site} from '../../domain/site';
-import {describeError} from '../../domain/wording';
+import {describeError} from '../../domain/text/wording';
 import {flushEditors} from '../drafts';
 import {SiteFeed} from './SiteFeed';
 import {NEW_SITE, type PreviewStore} from './state';

@@ -1,4 +1,4 @@
-import type {RefreshCause} from '../../domain/previewRules';
+import type {RefreshCause} from '../../domain/preview/previewRules';
 
 const REFRESH_AFTER_MS = 300;
 const PAUSED_AFTER_MS = 1500;

@@ -1,4 +1,4 @@
-import {RUN_LIMIT_MS} from '../../domain/previewRules';
+import {RUN_LIMIT_MS} from '../../domain/preview/previewRules';
 import {onForegroundChange} from '../../native/lifecycle';
 
 const PING_EVERY_MS = 500;

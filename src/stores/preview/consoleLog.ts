@@ -1,5 +1,5 @@
 import {LIMITS} from '../../domain/limits';
-import {countOf} from '../../domain/wording';
+import {countOf} from '../../domain/text/wording';
 import {isRepeat} from '../../protocol/previewConsole';
 import type {ConsoleEntry} from '../../protocol/previewReports';
 

@@ -1,5 +1,5 @@
-import {ENTRY_PAGE} from '../../domain/files';
-import {fileTypeOf} from '../../domain/fileTypes';
+import {ENTRY_PAGE} from '../../domain/project/files';
+import {fileTypeOf} from '../../domain/project/fileTypes';
 import {resolveAddress} from '../../domain/references/addresses';
 import type {Departure} from '../../protocol/previewReports';
 import type {PreviewNotice} from './state';

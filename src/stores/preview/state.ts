@@ -1,6 +1,6 @@
 import {createStore} from 'zustand';
-import {ENTRY_PAGE} from '../../domain/files';
-import {PREVIEW_WIDTHS} from '../../domain/previewRules';
+import {PREVIEW_WIDTHS} from '../../domain/preview/previewRules';
+import {ENTRY_PAGE} from '../../domain/project/files';
 import type {PageAddress} from '../../protocol/preview';
 import type {Inspected, Stop} from '../../protocol/previewReports';
 import type {LoggedEntry} from './consoleLog';

@@ -1,9 +1,9 @@
 import {utf8fromStringLoose} from '@exodus/bytes/utf8.js';
 import {parse} from 'valibot';
-import {isBinaryFile} from '../../domain/fileTypes';
 import {timestamp} from '../../domain/ids';
 import {localDate} from '../../domain/learning/streak';
-import type {Project} from '../../domain/projects';
+import {isBinaryFile} from '../../domain/project/fileTypes';
+import type {Project} from '../../domain/project/projects';
 import {inTurn, type Slices} from '../../domain/slices';
 import {checkBackupSize} from '../../domain/transfer/backup/BackupReader';
 import {

@@ -1,10 +1,10 @@
 import {BOOTSTRAP_FILES, BOOTSTRAP_LICENCE} from '../../content/bootstrap';
-import {baseNameOf, folderOf, joinPath} from '../../domain/fileNames';
-import type {FileInfo, NamedContent} from '../../domain/files';
-import {isBinaryFile} from '../../domain/fileTypes';
 import {timestamp} from '../../domain/ids';
 import {nameKey} from '../../domain/names';
-import type {Project} from '../../domain/projects';
+import {baseNameOf, folderOf, joinPath} from '../../domain/project/fileNames';
+import type {FileInfo, NamedContent} from '../../domain/project/files';
+import {isBinaryFile} from '../../domain/project/fileTypes';
+import type {Project} from '../../domain/project/projects';
 import {inTurn, type Slices} from '../../domain/slices';
 import type {ByteSink} from '../../domain/transfer/bytes';
 import {contentToBytes} from '../../domain/transfer/fileContent';

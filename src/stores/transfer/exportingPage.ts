@@ -1,14 +1,14 @@
 import {utf8fromStringLoose} from '@exodus/bytes/utf8.js';
 import {BOOTSTRAP_LICENCE} from '../../content/bootstrap';
-import {baseNameOf} from '../../domain/fileNames';
-import {ENTRY_PAGE} from '../../domain/files';
 import {LIMITS} from '../../domain/limits';
-import type {Project} from '../../domain/projects';
+import {baseNameOf} from '../../domain/project/fileNames';
+import {ENTRY_PAGE} from '../../domain/project/files';
+import type {Project} from '../../domain/project/projects';
 import {inTurn, type Slices} from '../../domain/slices';
+import {countOf, describeSize} from '../../domain/text/wording';
 import type {ByteSink} from '../../domain/transfer/bytes';
 import {planSinglePage} from '../../domain/transfer/singlePage/planSinglePage';
 import {byteOrderMarkFor} from '../../domain/transfer/text';
-import {countOf, describeSize} from '../../domain/wording';
 import {saveDrafts} from '../drafts';
 import {repository} from '../repository';
 import {showToast} from '../toasts';

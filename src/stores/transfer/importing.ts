@@ -1,10 +1,11 @@
 import {BOOTSTRAP_FILES} from '../../content/bootstrap';
-import {newFile, type NamedContent} from '../../domain/files';
-import {limitProblem} from '../../domain/projectTree';
+import type {Stage} from '../../domain/data/repository';
 import {freeName} from '../../domain/names';
-import {newProject, type Project} from '../../domain/projects';
-import type {Stage} from '../../domain/repository';
+import {newFile, type NamedContent} from '../../domain/project/files';
+import {newProject, type Project} from '../../domain/project/projects';
+import {limitProblem} from '../../domain/project/projectTree';
 import {inTurn, type Slices} from '../../domain/slices';
+import {countOf} from '../../domain/text/wording';
 import type {PickedFile} from '../../domain/transfer/bytes';
 import type {Remark} from '../../domain/transfer/importPlan';
 import {
@@ -14,7 +15,6 @@ import {
   type Unpacked,
 } from '../../domain/transfer/incoming';
 import {reasonFor, refuseFor} from '../../domain/transfer/refusals';
-import {countOf} from '../../domain/wording';
 import {loadProjects, projectNames} from '../projects';
 import {repository} from '../repository';
 import {showToast} from '../toasts';

@@ -1,6 +1,6 @@
 // What screens call. Each reports its own errors, and loads its code on first use.
-import type {FileInfo, NamedContent} from '../../domain/files';
-import type {Project} from '../../domain/projects';
+import type {FileInfo, NamedContent} from '../../domain/project/files';
+import type {Project} from '../../domain/project/projects';
 import {attemptJob, withPickedFiles} from './jobs';
 
 const NOT_IMPORTED = 'Nothing was imported.';

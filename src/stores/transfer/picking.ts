@@ -1,5 +1,5 @@
-import {isBinaryFile} from '../../domain/fileTypes';
 import {LIMITS} from '../../domain/limits';
+import {isBinaryFile} from '../../domain/project/fileTypes';
 import {inTurn} from '../../domain/slices';
 import type {PickedFile} from '../../domain/transfer/bytes';
 import {readPickedContent} from '../../domain/transfer/fileContent';

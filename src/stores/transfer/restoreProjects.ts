@@ -1,8 +1,8 @@
-import {newFile, type FileVersion} from '../../domain/files';
-import {allFolders} from '../../domain/projectTree';
+import type {Stage} from '../../domain/data/repository';
 import {newId} from '../../domain/ids';
-import type {Project} from '../../domain/projects';
-import type {Stage} from '../../domain/repository';
+import {newFile, type FileVersion} from '../../domain/project/files';
+import type {Project} from '../../domain/project/projects';
+import {allFolders} from '../../domain/project/projectTree';
 import {inTurn, type Slices} from '../../domain/slices';
 import {
   checkBackupSize,

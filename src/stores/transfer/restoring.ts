@@ -1,8 +1,9 @@
 import {format} from 'date-fns/format';
 import {shallow} from 'zustand/shallow';
+import type {LearningChanges, Stage} from '../../domain/data/repository';
 import {newId} from '../../domain/ids';
-import type {LearningChanges, Stage} from '../../domain/repository';
 import {inTurn, type Slices} from '../../domain/slices';
+import {countOf, groupDigits} from '../../domain/text/wording';
 import {BackupReader} from '../../domain/transfer/backup/BackupReader';
 import type {BackupIndex} from '../../domain/transfer/backup/format';
 import {mergeLearning} from '../../domain/transfer/backup/mergeLearning';
@@ -10,7 +11,6 @@ import {BACKUP_PATHS} from '../../domain/transfer/backup/paths';
 import {RestoredNames} from '../../domain/transfer/backup/RestoredNames';
 import type {PickedFile} from '../../domain/transfer/bytes';
 import {concerning} from '../../domain/transfer/refusals';
-import {countOf, groupDigits} from '../../domain/wording';
 import {requireSaved} from '../drafts';
 import {reloadLearning} from '../learning';
 import {loadProjects} from '../projects';

@@ -1,5 +1,5 @@
-import type {NamedContent} from '../../domain/files';
-import {extensionOf, mediaTypeOf} from '../../domain/fileTypes';
+import type {NamedContent} from '../../domain/project/files';
+import {extensionOf, mediaTypeOf} from '../../domain/project/fileTypes';
 import {Cancelled, inPieces, type Slices} from '../../domain/slices';
 import {PIECE_BYTES, type ByteSink} from '../../domain/transfer/bytes';
 import {contentToBytes} from '../../domain/transfer/fileContent';

@@ -1,5 +1,5 @@
+import type {Stage} from '../../domain/data/repository';
 import {MB} from '../../domain/limits';
-import type {Stage} from '../../domain/repository';
 
 const BATCH = {characters: MB, rows: 200};
 

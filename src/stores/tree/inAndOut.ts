@@ -1,5 +1,5 @@
-import {withoutExtension} from '../../domain/fileNames';
 import {LIMITS} from '../../domain/limits';
+import {withoutExtension} from '../../domain/project/fileNames';
 import {nextTask} from '../../domain/slices';
 import {exportTree} from '../../domain/tree/exportTree';
 import {formatOf} from '../../domain/tree/input';

@@ -1,5 +1,5 @@
 import {Cancelled, startSlices, type Slices} from '../../domain/slices';
-import {describeError} from '../../domain/wording';
+import {describeError} from '../../domain/text/wording';
 import {useTreeView} from './state';
 
 type View = ReturnType<typeof useTreeView.getState>;

@@ -1,9 +1,9 @@
 import {createStore, type StoreApi} from 'zustand';
-import type {FileInfo, VersionReason} from '../../domain/files';
-import {changedTree, type ProjectTree} from '../../domain/projectTree';
+import type {TreeChanges} from '../../domain/data/repository';
 import {timestamp} from '../../domain/ids';
-import type {TreeChanges} from '../../domain/repository';
-import {newSnapshot} from '../../domain/snapshots';
+import type {FileInfo, VersionReason} from '../../domain/project/files';
+import {changedTree, type ProjectTree} from '../../domain/project/projectTree';
+import {newSnapshot} from '../../domain/versions/snapshots';
 import {
   discardDraft,
   findDraft,

@@ -1,14 +1,14 @@
 import {createStore} from 'zustand';
-import {foldersAbove} from '../../domain/fileNames';
-import type {FileInfo} from '../../domain/files';
+import {foldersAbove} from '../../domain/project/fileNames';
+import type {FileInfo} from '../../domain/project/files';
 import {
   isTextFile,
   openingFile,
   tabsOf,
   type TextFile,
-} from '../../domain/fileTabs';
-import {fileNamed, type ProjectTree} from '../../domain/projectTree';
-import {describeError} from '../../domain/wording';
+} from '../../domain/project/fileTabs';
+import {fileNamed, type ProjectTree} from '../../domain/project/projectTree';
+import {describeError} from '../../domain/text/wording';
 import type {Place} from '../../protocol/editor';
 import type {Draft} from '../drafts';
 import type {EditorSession} from '../editor';

@@ -1,11 +1,13 @@
-import {filePathProblem, firstFreeName} from '../../domain/fileNames';
+import {LIMITS} from '../../domain/limits';
+import {nameKey} from '../../domain/names';
+import {filePathProblem, firstFreeName} from '../../domain/project/fileNames';
 import {
   newFile,
   type FileInfo,
   type NamedContent,
   type ProjectFile,
-} from '../../domain/files';
-import {isTextFile} from '../../domain/fileTabs';
+} from '../../domain/project/files';
+import {isTextFile} from '../../domain/project/fileTabs';
 import {
   fileNamed,
   inKnownFolders,
@@ -13,11 +15,9 @@ import {
   limitProblem,
   parentProblem,
   type ProjectTree,
-} from '../../domain/projectTree';
-import {LIMITS} from '../../domain/limits';
-import {nameKey} from '../../domain/names';
+} from '../../domain/project/projectTree';
+import {countOf} from '../../domain/text/wording';
 import {checkFileSize, refuseFor} from '../../domain/transfer/refusals';
-import {countOf} from '../../domain/wording';
 import {ask} from '../questions';
 import {repository} from '../repository';
 import type {OpenProject} from './OpenProject';

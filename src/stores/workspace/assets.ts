@@ -1,11 +1,11 @@
 import type {Palette} from '../../domain/appearance';
-import {codeFor, isAsset, viewerPage} from '../../domain/assets';
-import {joinPath} from '../../domain/fileNames';
-import {ENTRY_PAGE, type FileInfo} from '../../domain/files';
-import {extensionOf} from '../../domain/fileTypes';
+import {codeFor, isAsset, viewerPage} from '../../domain/project/assets';
+import {joinPath} from '../../domain/project/fileNames';
+import {ENTRY_PAGE, type FileInfo} from '../../domain/project/files';
+import {extensionOf} from '../../domain/project/fileTypes';
 import {relativeAddress} from '../../domain/references/addresses';
 import type {Site} from '../../domain/site';
-import {countOf} from '../../domain/wording';
+import {countOf} from '../../domain/text/wording';
 import {flushEditors} from '../drafts';
 import {attempt, showToast} from '../toasts';
 import {pickContents} from '../transfer';
@@ -57,7 +57,7 @@ export function viewerSite(asset: FileInfo, colors: Palette): Site {
 /** At the cursor; or at the end of the body, if a tag at the cursor would not show. */
 export async function insertAsset(workspace: Workspace, asset: FileInfo) {
   const [{isInBody, withTagIn}] = await Promise.all([
-    import('../../domain/pageTags'),
+    import('../../domain/languages/pageTags'),
     flushEditors(),
   ]);
   const {project, current} = workspace.state;

@@ -1,9 +1,9 @@
-import {newFile, type FileInfo} from '../../domain/files';
+import {newFile, type FileInfo} from '../../domain/project/files';
 import {
   inKnownFolders,
   newFileProblem,
   newFolderProblem,
-} from '../../domain/projectTree';
+} from '../../domain/project/projectTree';
 import {refuseFor} from '../../domain/transfer/refusals';
 import {checkRoom} from './addFiles';
 import type {OpenProject} from './OpenProject';

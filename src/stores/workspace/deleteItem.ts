@@ -1,18 +1,18 @@
-import {baseNameOf} from '../../domain/fileNames';
+import {baseNameOf} from '../../domain/project/fileNames';
 import {
   contentSize,
   type FileInfo,
   type FileVersion,
   type ProjectFile,
-} from '../../domain/files';
+} from '../../domain/project/files';
 import {
   newFolderProblem,
   partOf,
   planRemoval,
   type TreeItem,
-} from '../../domain/projectTree';
+} from '../../domain/project/projectTree';
 import {inTurn, type Slices} from '../../domain/slices';
-import {countOf, describeError} from '../../domain/wording';
+import {countOf, describeError} from '../../domain/text/wording';
 import {findDraft, saveDrafts, type Draft} from '../drafts';
 import {confirmAction} from '../questions';
 import {repository} from '../repository';

@@ -1,7 +1,7 @@
-import type {FileInfo, VersionInfo} from '../../domain/files';
 import {timestamp} from '../../domain/ids';
 import {byteLength} from '../../domain/limits';
-import {isSnapshotDue, newSnapshot} from '../../domain/snapshots';
+import type {FileInfo, VersionInfo} from '../../domain/project/files';
+import {isSnapshotDue, newSnapshot} from '../../domain/versions/snapshots';
 import type {DraftHome} from '../drafts';
 import {noteProjectChanged} from '../projects';
 import {repository} from '../repository';

@@ -1,6 +1,6 @@
-import type {FileInfo} from '../../domain/files';
-import {openingFile} from '../../domain/fileTabs';
-import type {FileType} from '../../domain/fileTypes';
+import type {FileInfo} from '../../domain/project/files';
+import {openingFile} from '../../domain/project/fileTabs';
+import type {FileType} from '../../domain/project/fileTypes';
 import {relativeAddress} from '../../domain/references/addresses';
 import type {Slices} from '../../domain/slices';
 import type {OpenProject} from './OpenProject';
@@ -23,7 +23,7 @@ async function mentionsOf(project: OpenProject, source: FileInfo) {
   if (cached && cached.stamp === stamp) {
     return cached.paths;
   }
-  const {pathsMentioned} = await import('../../domain/fileMentions');
+  const {pathsMentioned} = await import('../../domain/references/fileMentions');
   const paths = pathsMentioned(source, await readLatest(source));
   known.set(source.name, {stamp, paths});
   return paths;
@@ -57,7 +57,7 @@ export async function linkFile(
   file: FileInfo,
   page: FileInfo,
 ) {
-  const {withLinkTo} = await import('../../domain/pageTags');
+  const {withLinkTo} = await import('../../domain/languages/pageTags');
   const linked = {type: file.type, text: await readLatest(file)};
   const address = relativeAddress(page.name, file.name);
   await project.rewrite(page, html => withLinkTo(html, address, linked));
@@ -65,7 +65,7 @@ export async function linkFile(
 
 /** Gives an empty page its outline, styled as the site's first page is. */
 export async function startPage(project: OpenProject, page: FileInfo) {
-  const {starterPage} = await import('../../domain/starterPage');
+  const {starterPage} = await import('../../domain/project/starterPage');
   const first = openingFile(project.tree.getState().files) ?? page;
   const model = {path: first.name, text: await readLatest(first)};
   await project.rewrite(page, text => text || starterPage(page.name, model));

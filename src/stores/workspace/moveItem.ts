@@ -1,15 +1,15 @@
-import {baseNameOf} from '../../domain/fileNames';
-import type {FileInfo} from '../../domain/files';
+import {baseNameOf} from '../../domain/project/fileNames';
+import type {FileInfo} from '../../domain/project/files';
 import {
   inKnownFolders,
   moveProblem,
   planMove,
   treeWithout,
   type TreeItem,
-} from '../../domain/projectTree';
+} from '../../domain/project/projectTree';
 import {inTurn} from '../../domain/slices';
+import {countOf} from '../../domain/text/wording';
 import {refuseFor} from '../../domain/transfer/refusals';
-import {countOf} from '../../domain/wording';
 import {flushEditors} from '../drafts';
 import {confirmAction} from '../questions';
 import {attemptJob, withProgress} from '../transfer/jobs';
@@ -56,7 +56,8 @@ function listOf(files: FileInfo[]) {
 }
 
 async function updateReferences(project: OpenProject, {to, pathsAfter}: Move) {
-  const {withMovedAddresses} = await import('../../domain/fileMentions');
+  const {withMovedAddresses} =
+    await import('../../domain/references/fileMentions');
   const pathsBefore = new Map(
     Array.from(pathsAfter)
       .filter(([before, after]) => before !== after)

@@ -1,5 +1,5 @@
 import {BOOTSTRAP_FILES} from '../../content/bootstrap';
-import type {FileInfo} from '../../domain/files';
+import type {FileInfo} from '../../domain/project/files';
 import type {Site, SiteChange, SiteFile} from '../../domain/site';
 import {findDraft} from '../drafts';
 import {repository} from '../repository';

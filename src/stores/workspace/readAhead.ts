@@ -1,4 +1,4 @@
-import type {FileInfo} from '../../domain/files';
+import type {FileInfo} from '../../domain/project/files';
 import {readLatest} from './projectSite';
 
 const BATCH_FILES = 16;

@@ -1,7 +1,7 @@
-import type {FileInfo} from '../../domain/files';
-import {isTextFile} from '../../domain/fileTabs';
-import {findMatches, type TextMatch} from '../../domain/search';
+import type {FileInfo} from '../../domain/project/files';
+import {isTextFile} from '../../domain/project/fileTabs';
 import type {Slices} from '../../domain/slices';
+import {findMatches, type TextMatch} from '../../domain/text/search';
 import {flushEditors} from '../drafts';
 import {readerOf} from './readAhead';
 

@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
 import type {Site, SiteChange} from '../../domain/site';
 import {Cancelled, startSlices, type Slices} from '../../domain/slices';
-import {describeError} from '../../domain/wording';
+import {describeError} from '../../domain/text/wording';
 
 type Query<Value> = (slices: Slices) => Promise<Value>;
 

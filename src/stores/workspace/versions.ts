@@ -1,5 +1,5 @@
-import type {VersionInfo} from '../../domain/files';
-import {isTextFile} from '../../domain/fileTabs';
+import type {VersionInfo} from '../../domain/project/files';
+import {isTextFile} from '../../domain/project/fileTabs';
 import {findDraft, saveDrafts} from '../drafts';
 import {confirmAction} from '../questions';
 import {repository} from '../repository';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {HtmlValidate} from 'html-validate';
 import {checkText} from '../../../src/domain/checks';
-import {positionFinder} from '../../../src/domain/checks/positions';
+import {positionFinder} from '../../../src/domain/text/positions';
 import {propertyRuns} from '../../support/property';
 import {cssLines, htmlLines, soup} from './generated';
 import {mended, messagesFor} from './support';

@@ -3,8 +3,8 @@ import {BOOTSTRAP_FILES} from '../../../src/content/bootstrap';
 import {ALL_ITEMS, loadItem} from '../../../src/content/course';
 import {loadTags} from '../../../src/content/tags';
 import {loadTemplate} from '../../../src/content/templates';
-import {fileTypeOf} from '../../../src/domain/fileTypes';
-import {HTML_TAGS} from '../../../src/domain/htmlElements';
+import {HTML_TAGS} from '../../../src/domain/languages/htmlElements';
+import {fileTypeOf} from '../../../src/domain/project/fileTypes';
 import {messagesFor} from './support';
 
 const itemsOf = type =>

@@ -1,5 +1,5 @@
+import {toStorageError} from '../../../src/domain/data/storageError';
 import {MB} from '../../../src/domain/limits';
-import {toStorageError} from '../../../src/domain/storageError';
 import {openRepository} from '../../../src/storage';
 import {sql} from '../../../src/storage/statements';
 import {addSite, aSave, readEverything} from '../samples';

@@ -1,5 +1,5 @@
-import {allFolders} from '../../../src/domain/projectTree';
 import {MB} from '../../../src/domain/limits';
+import {allFolders} from '../../../src/domain/project/projectTree';
 import {useToast} from '../../../src/stores/toasts';
 import {
   addFilesToProject,

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import {allFolders} from '../../../src/domain/projectTree';
 import {nameKey} from '../../../src/domain/names';
+import {allFolders} from '../../../src/domain/project/projectTree';
 import {startSlices} from '../../../src/domain/slices';
 import {
   createFile,

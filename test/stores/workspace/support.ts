@@ -1,4 +1,4 @@
-import {itemOf} from '../../../src/domain/projectTree';
+import {itemOf} from '../../../src/domain/project/projectTree';
 import {createProject} from '../../../src/stores/projects';
 import {useQuestion} from '../../../src/stores/questions';
 import {hideToast} from '../../../src/stores/toasts';

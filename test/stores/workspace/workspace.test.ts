@@ -1,4 +1,4 @@
-import {tabsOf} from '../../../src/domain/fileTabs';
+import {tabsOf} from '../../../src/domain/project/fileTabs';
 import {EditorSession} from '../../../src/stores/editor/EditorSession';
 import {useToast} from '../../../src/stores/toasts';
 import {createFile, deleteItem, moveItem} from '../../../src/stores/workspace';

@@ -2,7 +2,7 @@ import {expect} from '@playwright/test';
 import {readdirSync} from 'node:fs';
 import {Key} from 'selenium-webdriver';
 import {fromRoot} from '../../../scripts/output';
-import {fileTypeOf} from '../../../src/domain/fileTypes';
+import {fileTypeOf} from '../../../src/domain/project/fileTypes';
 import {readBuilt} from '../../support/built';
 import {test as base} from '.';
 import {openAsOnPhone} from './phonePage';

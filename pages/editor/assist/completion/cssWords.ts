@@ -1,4 +1,4 @@
-import {wordsOf} from '../../../../src/domain/htmlElements';
+import {wordsOf} from '../../../../src/domain/languages/htmlElements';
 import {wordLists} from './wordLists';
 
 // Each list has the most used first.

@@ -1,5 +1,5 @@
-import type {FileType} from '../../../../src/domain/fileTypes';
-import {wordsOf} from '../../../../src/domain/htmlElements';
+import {wordsOf} from '../../../../src/domain/languages/htmlElements';
+import type {FileType} from '../../../../src/domain/project/fileTypes';
 import {wordLists} from './wordLists';
 
 export const GLOBAL_ATTRIBUTES = wordsOf(

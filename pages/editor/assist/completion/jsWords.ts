@@ -1,4 +1,4 @@
-import {wordsOf} from '../../../../src/domain/htmlElements';
+import {wordsOf} from '../../../../src/domain/languages/htmlElements';
 import {PROPERTIES} from './cssWords';
 import {wordLists} from './wordLists';
 

@@ -1,5 +1,8 @@
 import type {EditorState} from '@codemirror/state';
-import {fileTypeOf, type FileType} from '../../../../src/domain/fileTypes';
+import {
+  fileTypeOf,
+  type FileType,
+} from '../../../../src/domain/project/fileTypes';
 import type {SiteFile} from '../../../../src/domain/site';
 import {assistedFile, type Services} from '../services';
 import type {FileNames} from './suggestion';

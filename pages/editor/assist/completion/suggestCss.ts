@@ -1,4 +1,4 @@
-import {HTML_TAGS} from '../../../../src/domain/htmlElements';
+import {HTML_TAGS} from '../../../../src/domain/languages/htmlElements';
 import {cssAtEnd, ending} from '../surroundings';
 import * as words from './cssWords';
 import {PICTURES} from './htmlWords';

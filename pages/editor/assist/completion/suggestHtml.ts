@@ -1,4 +1,4 @@
-import {HTML_TAGS} from '../../../../src/domain/htmlElements';
+import {HTML_TAGS} from '../../../../src/domain/languages/htmlElements';
 import {ending, openTagAtEnd} from '../surroundings';
 import * as words from './htmlWords';
 import {

@@ -1,4 +1,4 @@
-import {HTML_TAGS} from '../../../../src/domain/htmlElements';
+import {HTML_TAGS} from '../../../../src/domain/languages/htmlElements';
 import {ending} from '../surroundings';
 import {PICTURES} from './htmlWords';
 import * as words from './jsWords';

@@ -1,8 +1,11 @@
 import type {Completion} from '@codemirror/autocomplete';
-import {fileTypeOf, type FileType} from '../../../../src/domain/fileTypes';
+import type {StyleNames} from '../../../../src/domain/languages/styleNames';
+import {
+  fileTypeOf,
+  type FileType,
+} from '../../../../src/domain/project/fileTypes';
 import {addressLike} from '../../../../src/domain/references/addresses';
 import type {SiteFile} from '../../../../src/domain/site';
-import type {StyleNames} from '../../../../src/domain/styleNames';
 import type {Place} from '../place';
 import {ending} from '../surroundings';
 

@@ -1,4 +1,4 @@
-import {wordsOf} from '../../../../src/domain/htmlElements';
+import {wordsOf} from '../../../../src/domain/languages/htmlElements';
 
 /** A key may be several words, which then share the list. */
 export const wordLists = (lists: Record<string, string>) =>

@@ -3,7 +3,7 @@ import expandAbbreviation, {
   markupAbbreviation,
   resolveConfig,
 } from 'emmet';
-import {HTML_TAGS} from '../../../../src/domain/htmlElements';
+import {HTML_TAGS} from '../../../../src/domain/languages/htmlElements';
 import type {Place} from '../place';
 import {cssAtEnd, ending, openTagAtEnd} from '../surroundings';
 

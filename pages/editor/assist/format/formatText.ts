@@ -1,6 +1,6 @@
 import {format} from 'prettier/standalone';
 import type {Splice} from '../../../../src/domain/references/splice';
-import {describeError} from '../../../../src/domain/wording';
+import {describeError} from '../../../../src/domain/text/wording';
 import {difference} from '../../difference';
 import {followCursor} from './followCursor';
 import {FORMATTERS, type FormatType} from './formatters';

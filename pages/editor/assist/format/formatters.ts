@@ -1,4 +1,4 @@
-import type {FileType} from '../../../../src/domain/fileTypes';
+import type {FileType} from '../../../../src/domain/project/fileTypes';
 import type {FormatPlugin} from '../../../../src/protocol/assist';
 
 /** Prettier is large, so a language loads only the plugins that it needs. */

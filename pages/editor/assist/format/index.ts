@@ -1,6 +1,6 @@
 import {isolateHistory} from '@codemirror/commands';
 import type {EditorView} from '@codemirror/view';
-import {TYPE_TITLES} from '../../../../src/domain/fileTypes';
+import {TYPE_TITLES} from '../../../../src/domain/project/fileTypes';
 import {assistedFile, type Services} from '../services';
 import {isFormatType, type FormatType} from './formatters';
 import type {FormatOutcome} from './formatText';

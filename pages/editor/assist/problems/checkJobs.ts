@@ -1,5 +1,5 @@
 import {checkText} from '../../../../src/domain/checks';
-import {findStyleNames} from '../../../../src/domain/styleNames';
+import {findStyleNames} from '../../../../src/domain/languages/styleNames';
 import type {AssistedFile} from '../services';
 
 interface CheckInput extends AssistedFile {

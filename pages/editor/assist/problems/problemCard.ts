@@ -3,7 +3,7 @@ import {forceLinting} from '@codemirror/lint';
 import type {EditorState} from '@codemirror/state';
 import {EditorView} from '@codemirror/view';
 import type {Fix} from '../../../../src/domain/checks';
-import {HTML_TAGS} from '../../../../src/domain/htmlElements';
+import {HTML_TAGS} from '../../../../src/domain/languages/htmlElements';
 import type {AppLink} from '../AppLink';
 import {cardButton, showCard} from '../card';
 import {element, icon} from '../dom';

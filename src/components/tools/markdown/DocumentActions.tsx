@@ -2,7 +2,7 @@ import FileCode from 'lucide-react-native/icons/file-code';
 import FileText from 'lucide-react-native/icons/file-text';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import {useState} from 'react';
-import type {DocumentInfo} from '../../../domain/documents';
+import type {DocumentInfo} from '../../../domain/markdown/documents';
 import type {MarkdownSession} from '../../../stores/documents/MarkdownSession';
 import {exportHtml, exportMarkdown} from '../../../stores/documents/sending';
 import type {Draft} from '../../../stores/drafts';

@@ -2,7 +2,7 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Play from 'lucide-react-native/icons/play';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import type {DocumentInfo} from '../../../domain/documents';
+import type {DocumentInfo} from '../../../domain/markdown/documents';
 import {useKeyboardUp} from '../../../native/keyboard';
 import {useUnsaved, type Draft} from '../../../stores/drafts';
 import {useEditorSession} from '../../../stores/editor';

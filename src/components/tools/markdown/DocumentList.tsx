@@ -2,8 +2,8 @@ import FilePlus from 'lucide-react-native/icons/file-plus';
 import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
 import {FlatList} from 'react-native';
-import type {DocumentInfo} from '../../../domain/documents';
-import {describeAge} from '../../../domain/times';
+import type {DocumentInfo} from '../../../domain/markdown/documents';
+import {describeAge} from '../../../domain/text/times';
 import {loadDocuments, useDocuments} from '../../../stores/documents/documents';
 import {
   Button,

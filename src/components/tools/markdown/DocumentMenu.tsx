@@ -1,7 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
-import type {DocumentInfo} from '../../../domain/documents';
+import type {DocumentInfo} from '../../../domain/markdown/documents';
 import {nameProblem} from '../../../domain/names';
 import {
   deleteDocument,

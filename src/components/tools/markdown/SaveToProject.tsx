@@ -3,8 +3,8 @@ import {
   markdownFileName,
   markdownFileProblem,
   suggestedFileName,
-} from '../../../domain/markdownFiles';
-import type {Project} from '../../../domain/projects';
+} from '../../../domain/markdown/markdownFiles';
+import type {Project} from '../../../domain/project/projects';
 import {saveToProject} from '../../../stores/documents/sending';
 import type {Draft} from '../../../stores/drafts';
 import {NameDialog} from '../../common';

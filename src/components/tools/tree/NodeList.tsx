@@ -1,7 +1,7 @@
 import {useEffect, useMemo, useRef, useState} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
+import {groupDigits} from '../../../domain/text/wording';
 import type {Outline} from '../../../domain/tree/outline';
-import {groupDigits} from '../../../domain/wording';
 import {useTreeView} from '../../../stores/tree';
 import {treeRowLayout} from '../../common';
 import {NodeRow} from './NodeRow';

@@ -1,7 +1,7 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {groupDigits} from '../../../domain/text/wording';
 import type {TreeError} from '../../../domain/tree/treeError';
-import {groupDigits} from '../../../domain/wording';
 import {space, useTheme} from '../../../theme';
 import {Bar, Button, Icon, Surface, Text} from '../../common';
 

@@ -1,7 +1,7 @@
 import Collapse from 'lucide-react-native/icons/chevrons-down-up';
 import Expand from 'lucide-react-native/icons/chevrons-up-down';
 import {StyleSheet, View} from 'react-native';
-import {countOf, groupDigits} from '../../../domain/wording';
+import {countOf, groupDigits} from '../../../domain/text/wording';
 import {
   searchTree,
   setAllExpanded,

@@ -1,3 +1,4 @@
+import {findFrom, matchAt, trimBack} from '../../text/positions';
 import {
   CURLY_QUOTES,
   endsInCurlyQuote,
@@ -8,7 +9,6 @@ import {
   reportCurlyQuotes,
   reportLookAlike,
 } from '../lookAlikes';
-import {findFrom, matchAt, trimBack} from '../positions';
 import {adding, replacing, type Report} from '../report';
 
 /** A declaration, a selector or an at-rule, without the comments around it. */

@@ -1,3 +1,4 @@
+import {matchAt} from '../../text/positions';
 import {reportBlanks} from '../lookAlikes';
 import {
   closing,
@@ -6,7 +7,6 @@ import {
   noteCloser,
   type Block,
 } from '../nesting';
-import {matchAt} from '../positions';
 import {adding, brief, replacing, type Report} from '../report';
 import {inspectDeclaration, propertyPlaces} from './declarations';
 import {StatementReader, type Statement} from './StatementReader';

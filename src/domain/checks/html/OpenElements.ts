@@ -1,6 +1,6 @@
-import {VOID_TAGS} from '../../htmlElements';
+import {VOID_TAGS} from '../../languages/htmlElements';
+import {matchAt, trimBack} from '../../text/positions';
 import {indentBefore, noteChild, noteCloser, type Block} from '../nesting';
-import {matchAt, trimBack} from '../positions';
 import type {Report} from '../report';
 import {
   ENDED_BY,

@@ -1,3 +1,4 @@
+import {matchAt, trimBack} from '../../text/positions';
 import {
   BLANKS,
   INVISIBLE,
@@ -6,7 +7,6 @@ import {
   quotedEnd,
   reportCurlyQuotes,
 } from '../lookAlikes';
-import {matchAt, trimBack} from '../positions';
 import {adding, brief, replacing, type Report} from '../report';
 
 export interface Span {

@@ -1,4 +1,4 @@
-import {scriptKind} from '../../scriptKind';
+import {scriptKind} from '../../languages/scriptKind';
 import {inspectCss} from '../css';
 import {inspectJs} from '../js';
 import {inspectJson} from '../json';

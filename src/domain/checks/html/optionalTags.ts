@@ -1,4 +1,4 @@
-import {wordsOf} from '../../htmlElements';
+import {wordsOf} from '../../languages/htmlElements';
 
 const ROW_GROUPS = 'thead tbody tfoot';
 

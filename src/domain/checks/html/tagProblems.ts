@@ -1,6 +1,6 @@
-import {HTML_TAGS} from '../../htmlElements';
+import {HTML_TAGS} from '../../languages/htmlElements';
+import {trimBack} from '../../text/positions';
 import {closing, type Block} from '../nesting';
-import {trimBack} from '../positions';
 import {brief, replacing, type Problem, type Report} from '../report';
 import type {Tag} from './TagReader';
 

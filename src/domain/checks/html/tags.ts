@@ -1,6 +1,6 @@
-import {wordsOf} from '../../htmlElements';
+import {wordsOf} from '../../languages/htmlElements';
+import {findFrom, matchAt} from '../../text/positions';
 import {reportBlanks} from '../lookAlikes';
-import {findFrom, matchAt} from '../positions';
 import {Report, replacing, type Problem} from '../report';
 import {OpenElements} from './OpenElements';
 import {missingSlash, swallowsTheRest} from './tagProblems';

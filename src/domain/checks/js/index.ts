@@ -1,9 +1,9 @@
+import {matchAt} from '../../text/positions';
 import {
   blameLookAlike,
   endsInCurlyQuote,
   reportCurlyQuotes,
 } from '../lookAlikes';
-import {matchAt} from '../positions';
 import type {Report} from '../report';
 import {findFailure, type JsKind} from './parse';
 import {explainReason} from './reasons';

@@ -1,4 +1,5 @@
 import {tokTypes, type Token} from 'acorn';
+import {matchAt} from '../../text/positions';
 import {
   closing,
   indentBefore,
@@ -6,7 +7,6 @@ import {
   noteCloser,
   type Block,
 } from '../nesting';
-import {matchAt} from '../positions';
 import {
   adding,
   brief,

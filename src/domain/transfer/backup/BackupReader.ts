@@ -1,8 +1,8 @@
 import {utf8toString} from '@exodus/bytes/utf8.js';
 import {getDotPath, safeParse, type GenericSchema} from 'valibot';
-import {isBinaryFile} from '../../fileTypes';
+import {isBinaryFile} from '../../project/fileTypes';
 import {Cancelled, type Slices} from '../../slices';
-import {describeSize} from '../../wording';
+import {describeSize} from '../../text/wording';
 import type {ByteSource} from '../bytes';
 import {bytesToBase64} from '../fileContent';
 import {refuseFor} from '../refusals';

@@ -1,8 +1,12 @@
 import * as v from 'valibot';
-import {filePathProblem, foldersAbove, pathProblem} from '../../fileNames';
 import {LIMITS} from '../../limits';
 import {nameKey, nameProblem} from '../../names';
-import {TEMPLATE_IDS} from '../../projects';
+import {
+  filePathProblem,
+  foldersAbove,
+  pathProblem,
+} from '../../project/fileNames';
+import {TEMPLATE_IDS} from '../../project/projects';
 import {DARK_MODES, FONT_SIZES, TAB_SIZES, THEME_IDS} from '../../settings';
 
 export const BACKUP_FORMAT = 1;

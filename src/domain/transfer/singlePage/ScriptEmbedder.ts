@@ -1,4 +1,4 @@
-import {extensionOf, fileTypeOf, isBinaryFile} from '../../fileTypes';
+import {extensionOf, fileTypeOf, isBinaryFile} from '../../project/fileTypes';
 import {
   percentDecode,
   relativeAddress,

@@ -1,5 +1,5 @@
-import {fileTypeOf, isBinaryFile} from '../../fileTypes';
 import {newId} from '../../ids';
+import {fileTypeOf, isBinaryFile} from '../../project/fileTypes';
 import {embedPage, type FileSource} from '../../references';
 import type {Site} from '../../site';
 import type {Slices} from '../../slices';

@@ -1,5 +1,5 @@
 import {parse, type AnyNode} from 'acorn';
-import {nodesInsideOut} from '../../scriptNodes';
+import {nodesInsideOut} from '../../languages/scriptNodes';
 
 /** Stands for a part of a string that is only known when the script runs. */
 export const GAP = '\0';

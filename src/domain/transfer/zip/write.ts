@@ -1,5 +1,5 @@
 import {Zip, ZipDeflate, ZipPassThrough} from 'fflate';
-import {isBinaryFile} from '../../fileTypes';
+import {isBinaryFile} from '../../project/fileTypes';
 import {inPieces, type Slices} from '../../slices';
 import {joinBytes, PIECE_BYTES, type ByteSink} from '../bytes';
 

@@ -2,7 +2,10 @@ import {Buffer} from 'node:buffer';
 import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import previewHtml from '../../../../src/assets/generated/pages/preview';
-import {isBinaryFile, mediaTypeOf} from '../../../../src/domain/fileTypes';
+import {
+  isBinaryFile,
+  mediaTypeOf,
+} from '../../../../src/domain/project/fileTypes';
 import {pageWithToken} from '../../../../src/protocol/envelope';
 import {serveOnLoopback} from '../../support/loopback';
 

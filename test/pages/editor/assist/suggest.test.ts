@@ -1,5 +1,5 @@
 import {suggest} from '../../../../pages/editor/assist/completion/suggest';
-import {findStyleNames} from '../../../../src/domain/styleNames';
+import {findStyleNames} from '../../../../src/domain/languages/styleNames';
 
 const PATHS = [
   'index.html',

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
+import {isInBody, withTagIn} from '../../../src/domain/languages/pageTags';
+import {fileTypeOf} from '../../../src/domain/project/fileTypes';
+import {relativeAddress} from '../../../src/domain/references';
 import {
   pathsMentioned,
   withMovedAddresses,
-} from '../../src/domain/fileMentions';
-import {fileTypeOf} from '../../src/domain/fileTypes';
-import {isInBody, withTagIn} from '../../src/domain/pageTags';
-import {relativeAddress} from '../../src/domain/references';
-import {propertyRuns} from '../support/property';
+} from '../../../src/domain/references/fileMentions';
+import {propertyRuns} from '../../support/property';
 
 const sourceOf = name => ({name, type: fileTypeOf(name)});
 

@@ -1,5 +1,5 @@
-import {matchAt} from './checks/positions';
-import {escapeForPattern} from './text/patterns';
+import {escapeForPattern} from './patterns';
+import {matchAt} from './positions';
 
 const LEAD_LENGTH = 18;
 const TAIL_LENGTH = 80;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import {lineChanges} from '../../src/domain/lineChanges';
-import {propertyRuns} from '../support/property';
+import {lineChanges} from '../../../src/domain/versions/lineChanges';
+import {propertyRuns} from '../../support/property';
 
 function applied(before, rows) {
   const lines = before.split('\n');

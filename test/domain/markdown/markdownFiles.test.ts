@@ -2,7 +2,7 @@ import {
   markdownFileName,
   markdownFileProblem,
   suggestedFileName,
-} from '../../src/domain/markdownFiles';
+} from '../../../src/domain/markdown/markdownFiles';
 
 test.each([
   ['Trip: day 1/2', 'Trip-day-1-2.md'],

@@ -1,4 +1,4 @@
-import {newId, timestamp} from './ids';
+import {newId, timestamp} from '../ids';
 
 export const TEMPLATE_IDS = ['blank', 'bootstrap', 'landing'] as const;
 export type TemplateId = (typeof TEMPLATE_IDS)[number];

@@ -1,6 +1,6 @@
+import {newId, timestamp} from '../ids';
+import {byteLength} from '../limits';
 import {fileTypeOf, isTextType, type FileType} from './fileTypes';
-import {newId, timestamp} from './ids';
-import {byteLength} from './limits';
 
 export const ENTRY_PAGE = 'index.html';
 

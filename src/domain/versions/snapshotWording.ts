@@ -1,6 +1,6 @@
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {format} from 'date-fns/format';
-import type {VersionReason} from './files';
+import type {VersionReason} from '../project/files';
 
 export const REASON_TITLES: Record<VersionReason, string> = {
   autosave: 'Autosave',

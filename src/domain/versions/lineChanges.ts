@@ -1,5 +1,5 @@
 import {diffArrays} from 'diff/lib/diff/array.js';
-import {sharedEnds} from './text/sharedEnds';
+import {sharedEnds} from '../text/sharedEnds';
 
 const CONTEXT_LINES = 2;
 /** The search for the shortest difference takes the square of this. */

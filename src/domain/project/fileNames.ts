@@ -1,5 +1,5 @@
+import {byteLength} from '../limits';
 import {extensionOf, fileTypeOf} from './fileTypes';
-import {byteLength} from './limits';
 
 // What file systems allow, so that an exported project unpacks anywhere.
 const LONGEST_SEGMENT_BYTES = 255;

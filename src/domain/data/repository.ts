@@ -1,8 +1,13 @@
-import type {DocumentInfo, MarkdownDoc} from './documents';
-import type {FileInfo, FileVersion, ProjectFile, VersionInfo} from './files';
-import type {LearningRecord, PracticeDraft} from './learning/record';
-import type {Project} from './projects';
-import type {Settings} from './settings';
+import type {LearningRecord, PracticeDraft} from '../learning/record';
+import type {DocumentInfo, MarkdownDoc} from '../markdown/documents';
+import type {
+  FileInfo,
+  FileVersion,
+  ProjectFile,
+  VersionInfo,
+} from '../project/files';
+import type {Project} from '../project/projects';
+import type {Settings} from '../settings';
 
 export interface FileSave extends Pick<
   ProjectFile,

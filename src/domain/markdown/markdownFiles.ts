@@ -1,5 +1,5 @@
-import {filePathProblem, tidyPath, withExtension} from './fileNames';
-import {extensionOf} from './fileTypes';
+import {filePathProblem, tidyPath, withExtension} from '../project/fileNames';
+import {extensionOf} from '../project/fileTypes';
 
 /** "Trip: day 1" gives `Trip-day-1.md`, which needs no escaping in a link. */
 export function suggestedFileName(title: string): string {

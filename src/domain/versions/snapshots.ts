@@ -1,5 +1,5 @@
-import type {VersionInfo, VersionReason} from './files';
-import {newId, timestamp} from './ids';
+import {newId, timestamp} from '../ids';
+import type {VersionInfo, VersionReason} from '../project/files';
 
 const AUTOSAVE_SNAPSHOT_GAP_MS = 5 * 60_000;
 

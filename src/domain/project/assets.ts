@@ -1,4 +1,4 @@
-import type {Palette} from './appearance';
+import type {Palette} from '../appearance';
 import {baseNameOf, withoutExtension} from './fileNames';
 import type {FileInfo} from './files';
 import {isTextType, type FileType} from './fileTypes';

@@ -1,4 +1,4 @@
-import {describeError} from './wording';
+import {describeError} from '../text/wording';
 
 const MESSAGES = {
   full: 'There is no storage space left. Free some space on this device.',

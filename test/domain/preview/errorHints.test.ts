@@ -1,4 +1,4 @@
-import {hintFor} from '../../src/domain/errorHints';
+import {hintFor} from '../../../src/domain/preview/errorHints';
 
 test.each([
   ['ReferenceError: total is not defined', 'Nothing here is called total.'],

@@ -1,4 +1,4 @@
-import {MB} from './limits';
+import {MB} from '../limits';
 
 export const groupDigits = (count: number) =>
   String(count).replace(/\B(?=(\d{3})+$)/g, ',');

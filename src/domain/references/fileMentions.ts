@@ -1,12 +1,7 @@
-import {ENTRY_PAGE, type FileInfo} from './files';
-import {
-  findReferences,
-  resolveAddress,
-  splice,
-  type Reference,
-} from './references';
-import {addressLike, escapeTail} from './references/addresses';
-import {scanTags} from './references/tags';
+import {ENTRY_PAGE, type FileInfo} from '../project/files';
+import {findReferences, resolveAddress, splice, type Reference} from '.';
+import {addressLike, escapeTail} from './addresses';
+import {scanTags} from './tags';
 
 type Source = Pick<FileInfo, 'name' | 'type'>;
 

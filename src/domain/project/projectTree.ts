@@ -1,3 +1,7 @@
+import type {TreeChanges} from '../data/repository';
+import {LIMITS} from '../limits';
+import {nameKey} from '../names';
+import {countOf, describeSize} from '../text/wording';
 import {
   baseNameOf,
   filePathProblem,
@@ -9,10 +13,6 @@ import {
 } from './fileNames';
 import type {FileInfo} from './files';
 import {extensionOf, fileTypeOf, isTextType} from './fileTypes';
-import {LIMITS} from './limits';
-import {nameKey} from './names';
-import type {TreeChanges} from './repository';
-import {countOf, describeSize} from './wording';
 
 export interface ProjectTree {
   files: FileInfo[];

@@ -1,3 +1,4 @@
+import {nameKey} from '../names';
 import {baseNameOf, folderOf} from './fileNames';
 import {
   allFolders,
@@ -5,7 +6,6 @@ import {
   type ProjectTree,
   type TreeItem,
 } from './projectTree';
-import {nameKey} from './names';
 
 export interface ItemRow extends TreeItem {
   depth: number;

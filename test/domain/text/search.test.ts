@@ -1,4 +1,4 @@
-import {findMatches} from '../../src/domain/search';
+import {findMatches} from '../../../src/domain/text/search';
 
 test('a search is for plain text in any case, and gives lines and columns', () => {
   expect(findMatches('\n  f(a.b) F(A.B)\nf(axb)', 'f(a.b)', 9)).toEqual([

@@ -2,14 +2,14 @@ import {
   firstFreeName,
   tidyPath,
   withExtension,
-} from '../../src/domain/fileNames';
-import {newFile} from '../../src/domain/files';
+} from '../../../src/domain/project/fileNames';
+import {newFile} from '../../../src/domain/project/files';
 import {
   itemOf,
   moveProblem,
   newFileProblem,
-} from '../../src/domain/projectTree';
-import {itemRows} from '../../src/domain/projectTreeRows';
+} from '../../../src/domain/project/projectTree';
+import {itemRows} from '../../../src/domain/project/projectTreeRows';
 
 const treeOf = (...names) => ({
   files: names.map(name => newFile('project', {name, content: ''})),

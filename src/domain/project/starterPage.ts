@@ -1,7 +1,7 @@
+import {relativeAddress, resolveAddress} from '../references/addresses';
+import type {Source} from '../references/Embedder';
+import {referencesInHtml} from '../references/inHtml';
 import {baseNameOf} from './fileNames';
-import {relativeAddress, resolveAddress} from './references/addresses';
-import type {Source} from './references/Embedder';
-import {referencesInHtml} from './references/inHtml';
 
 const escaped = (text: string) =>
   text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/"/g, '&quot;');

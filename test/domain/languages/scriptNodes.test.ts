@@ -1,7 +1,7 @@
 import {readFileSync} from 'node:fs';
 import {parse} from 'acorn';
 import {fullAncestor} from 'acorn-walk';
-import {nodesInsideOut} from '../../src/domain/scriptNodes';
+import {nodesInsideOut} from '../../../src/domain/languages/scriptNodes';
 
 const place = (node, parent) => `${node.type} ${node.start} in ${parent?.type}`;
 
