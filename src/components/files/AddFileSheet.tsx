@@ -12,7 +12,7 @@ import {
   fileTypeOf,
   type FileType,
 } from '../../domain/project/fileTypes';
-import {newFileProblem} from '../../domain/project/projectTree';
+import {newFileProblem} from '../../domain/project/treeProblems';
 import {createFile} from '../../stores/workspace';
 import {addFromDevice} from '../../stores/workspace/assets';
 import {space} from '../../theme';

@@ -1,5 +1,5 @@
 import {joinPath, pathProblem, tidyPath} from '../../domain/project/fileNames';
-import {newFolderProblem} from '../../domain/project/projectTree';
+import {newFolderProblem} from '../../domain/project/treeProblems';
 import {createFolder} from '../../stores/workspace';
 import {NameDialog} from '../common';
 import type {ProjectProps} from './projectProps';

@@ -7,7 +7,8 @@ import {
   withExtension,
 } from '../../domain/project/fileNames';
 import {extensionOf} from '../../domain/project/fileTypes';
-import {moveProblem, type TreeItem} from '../../domain/project/projectTree';
+import type {TreeItem} from '../../domain/project/projectTree';
+import {moveProblem} from '../../domain/project/treeProblems';
 import {NameDialog} from '../common';
 import {moveAndShow} from './itemCommands';
 import type {ProjectProps} from './projectProps';

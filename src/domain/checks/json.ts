@@ -1,5 +1,6 @@
 import {printParseErrorCode, visit} from 'jsonc-parser/lib/esm/main.js';
-import {matchAt, trimBack} from '../text/positions';
+import {matchAt} from '../text/patterns';
+import {trimBack} from '../text/positions';
 import {
   blameLookAlike,
   BLANKS,

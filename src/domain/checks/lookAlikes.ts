@@ -1,4 +1,4 @@
-import {matchAt} from '../text/positions';
+import {matchAt} from '../text/patterns';
 import {replacing, type Report} from './report';
 
 // Each list of characters is for use inside a pattern's square brackets.

@@ -1,4 +1,5 @@
-import {matchAt, trimBack} from '../text/positions';
+import {matchAt} from '../text/patterns';
+import {trimBack} from '../text/positions';
 import {adding, type Fix} from './report';
 
 /**

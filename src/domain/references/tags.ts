@@ -1,6 +1,6 @@
 import {Parser} from 'htmlparser2';
 import {scriptKind} from '../languages/scriptKind';
-import {matchAt} from '../text/positions';
+import {matchAt} from '../text/patterns';
 
 export interface Attribute {
   /** With character references decoded. */

@@ -1,5 +1,4 @@
-import {escapeForPattern} from './patterns';
-import {matchAt} from './positions';
+import {escapeForPattern, matchAt} from './patterns';
 
 const LEAD_LENGTH = 18;
 const TAIL_LENGTH = 80;

@@ -7,7 +7,7 @@ import {
   pathProblem,
 } from '../project/fileNames';
 import {ENTRY_PAGE} from '../project/files';
-import {limitProblem} from '../project/projectTree';
+import {limitProblem} from '../project/treeProblems';
 import {inPieces, type Slices} from '../slices';
 import {checkFileSize, refuseFor} from './refusals';
 import type {ZipEntry} from './zip/directory';

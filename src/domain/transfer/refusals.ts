@@ -1,7 +1,7 @@
 import {StorageError} from '../data/storageError';
 import {LIMITS} from '../limits';
 import {filePathProblem} from '../project/fileNames';
-import {limitProblem} from '../project/projectTree';
+import {limitProblem} from '../project/treeProblems';
 import {Cancelled} from '../slices';
 import {describeError, describeSize} from '../text/wording';
 import type {PickedFile} from './bytes';

@@ -3,7 +3,7 @@ import type {Stage} from '../../domain/data/repository';
 import {freeName} from '../../domain/names';
 import {newFile, type NamedContent} from '../../domain/project/files';
 import {newProject, type Project} from '../../domain/project/projects';
-import {limitProblem} from '../../domain/project/projectTree';
+import {limitProblem} from '../../domain/project/treeProblems';
 import {inTurn, type Slices} from '../../domain/slices';
 import {countOf} from '../../domain/text/wording';
 import type {PickedFile} from '../../domain/transfer/bytes';

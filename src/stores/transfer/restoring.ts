@@ -1,14 +1,12 @@
 import {format} from 'date-fns/format';
 import {shallow} from 'zustand/shallow';
-import type {LearningChanges, Stage} from '../../domain/data/repository';
-import {newId} from '../../domain/ids';
+import type {LearningChanges} from '../../domain/data/repository';
 import {inTurn, type Slices} from '../../domain/slices';
 import {countOf, groupDigits} from '../../domain/text/wording';
 import {BackupReader} from '../../domain/transfer/backup/BackupReader';
 import type {BackupIndex} from '../../domain/transfer/backup/format';
 import {mergeLearning} from '../../domain/transfer/backup/mergeLearning';
 import {BACKUP_PATHS} from '../../domain/transfer/backup/paths';
-import {RestoredNames} from '../../domain/transfer/backup/RestoredNames';
 import type {PickedFile} from '../../domain/transfer/bytes';
 import {concerning} from '../../domain/transfer/refusals';
 import {requireSaved} from '../drafts';
@@ -19,33 +17,9 @@ import {repository} from '../repository';
 import {changeSettings, useSettings} from '../settings';
 import {showToast} from '../toasts';
 import {withProgress} from './jobs';
+import {restoreDocuments} from './restoreDocuments';
 import {restoreProjects} from './restoreProjects';
 import {abandon} from './staging';
-
-async function restoreDocuments(
-  backup: BackupReader,
-  documents: BackupIndex['documents'],
-  stage: Stage,
-  slices: Slices,
-): Promise<string[]> {
-  const here = await repository().documents.list();
-  const names = new RestoredNames(
-    here.map(({id, title}) => ({id, name: title})),
-    documents.map(({title}) => title),
-  );
-  const added = await inTurn(documents, slices, async (saved, part, number) => {
-    const content = await backup.content(BACKUP_PATHS.document(number), part);
-    for (const id of names.candidates(saved.title)) {
-      if (content === (await repository().documents.read(id))) {
-        return [];
-      }
-    }
-    const title = names.give(saved.title);
-    await stage.addDocument({...saved, id: newId(), title, content});
-    return [title];
-  });
-  return added.flat();
-}
 
 async function learningChanges(
   backup: BackupReader,

@@ -12,10 +12,9 @@ import {
   fileNamed,
   inKnownFolders,
   itemAt,
-  limitProblem,
-  parentProblem,
   type ProjectTree,
 } from '../../domain/project/projectTree';
+import {limitProblem, parentProblem} from '../../domain/project/treeProblems';
 import {countOf} from '../../domain/text/wording';
 import {checkFileSize, refuseFor} from '../../domain/transfer/refusals';
 import {ask} from '../questions';

@@ -1,9 +1,9 @@
 import {newFile, type FileInfo} from '../../domain/project/files';
+import {inKnownFolders} from '../../domain/project/projectTree';
 import {
-  inKnownFolders,
   newFileProblem,
   newFolderProblem,
-} from '../../domain/project/projectTree';
+} from '../../domain/project/treeProblems';
 import {refuseFor} from '../../domain/transfer/refusals';
 import {checkRoom} from './addFiles';
 import type {OpenProject} from './OpenProject';

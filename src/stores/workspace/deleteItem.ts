@@ -6,11 +6,11 @@ import {
   type ProjectFile,
 } from '../../domain/project/files';
 import {
-  newFolderProblem,
   partOf,
   planRemoval,
   type TreeItem,
 } from '../../domain/project/projectTree';
+import {newFolderProblem} from '../../domain/project/treeProblems';
 import {inTurn, type Slices} from '../../domain/slices';
 import {countOf, describeError} from '../../domain/text/wording';
 import {findDraft, saveDrafts, type Draft} from '../drafts';

@@ -2,11 +2,11 @@ import {baseNameOf} from '../../domain/project/fileNames';
 import type {FileInfo} from '../../domain/project/files';
 import {
   inKnownFolders,
-  moveProblem,
   planMove,
   treeWithout,
   type TreeItem,
 } from '../../domain/project/projectTree';
+import {moveProblem} from '../../domain/project/treeProblems';
 import {inTurn} from '../../domain/slices';
 import {countOf} from '../../domain/text/wording';
 import {refuseFor} from '../../domain/transfer/refusals';

@@ -4,12 +4,12 @@ import {
   withExtension,
 } from '../../../src/domain/project/fileNames';
 import {newFile} from '../../../src/domain/project/files';
+import {itemOf} from '../../../src/domain/project/projectTree';
+import {itemRows} from '../../../src/domain/project/projectTreeRows';
 import {
-  itemOf,
   moveProblem,
   newFileProblem,
-} from '../../../src/domain/project/projectTree';
-import {itemRows} from '../../../src/domain/project/projectTreeRows';
+} from '../../../src/domain/project/treeProblems';
 
 const treeOf = (...names) => ({
   files: names.map(name => newFile('project', {name, content: ''})),

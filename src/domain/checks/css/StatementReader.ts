@@ -1,4 +1,5 @@
-import {findFrom, matchAt, trimBack} from '../../text/positions';
+import {findFrom, matchAt} from '../../text/patterns';
+import {trimBack} from '../../text/positions';
 import {
   CURLY_QUOTES,
   endsInCurlyQuote,

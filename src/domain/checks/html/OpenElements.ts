@@ -1,5 +1,6 @@
 import {VOID_TAGS} from '../../languages/htmlElements';
-import {matchAt, trimBack} from '../../text/positions';
+import {matchAt} from '../../text/patterns';
+import {trimBack} from '../../text/positions';
 import {indentBefore, noteChild, noteCloser, type Block} from '../nesting';
 import type {Report} from '../report';
 import {

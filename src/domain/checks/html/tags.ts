@@ -1,5 +1,5 @@
 import {wordsOf} from '../../languages/htmlElements';
-import {findFrom, matchAt} from '../../text/positions';
+import {findFrom, matchAt} from '../../text/patterns';
 import {reportBlanks} from '../lookAlikes';
 import {Report, replacing, type Problem} from '../report';
 import {OpenElements} from './OpenElements';

@@ -1,4 +1,4 @@
-import {matchAt} from '../../text/positions';
+import {matchAt} from '../../text/patterns';
 import {
   blameLookAlike,
   endsInCurlyQuote,

@@ -1,5 +1,5 @@
 import {tokTypes, type Token} from 'acorn';
-import {matchAt} from '../../text/positions';
+import {matchAt} from '../../text/patterns';
 import {
   closing,
   indentBefore,
