@@ -48,6 +48,10 @@ const LONGEST_HIDDEN_WAIT_MS = 5000;
 /** A frame that is out of sight is never painted. */
 const LONGEST_PAINT_MS = 50;
 
+/** Inlined, each of a check's rare branches would have the user's loop compiled again. */
+const neverInlined = <Check extends object>(check: Check) =>
+  new Proxy(check, {});
+
 function connectGuards() {
   Object.assign(__tw, {
     begin(site) {
@@ -56,8 +60,8 @@ function connectGuards() {
       currentRun().halted = false;
       checkCall(site);
     },
-    loop: checkLoop,
-    call: checkCall,
+    loop: neverInlined(checkLoop),
+    call: neverInlined(checkCall),
     code: (site, code) =>
       typeof code === 'string' ? (__tw.guardText?.(code, site) ?? code) : code,
     failLate,
