@@ -1,4 +1,8 @@
 const SLICE_MS = 16;
+// Drawing a progress bar can take as long as a slice.
+const PROGRESS_EVERY_MS = 250;
+
+const since = (time: number) => Math.abs(Date.now() - time);
 
 /** Thrown by `breathe` once the work has been cancelled. */
 export class Cancelled extends Error {}
@@ -24,6 +28,7 @@ export function startSlices(
   let cancelled = false;
   let reached = 0;
   let sliceStart = Date.now();
+  let reportedAt = sliceStart;
   let nextTurn: Promise<void> | undefined;
 
   // A timer is held back by some milliseconds, so it is set while the slice runs.
@@ -33,8 +38,11 @@ export function startSlices(
   const between = (from: number, span: number): Slices => ({
     async breathe(done = 0) {
       reached = Math.max(reached, from + done * span);
-      if (Math.abs(Date.now() - sliceStart) >= SLICE_MS && !cancelled) {
-        onProgress?.(reached);
+      if (since(sliceStart) >= SLICE_MS && !cancelled) {
+        if (since(reportedAt) >= PROGRESS_EVERY_MS) {
+          reportedAt = Date.now();
+          onProgress?.(reached);
+        }
         await (nextTurn ?? bookTurn());
         bookTurn();
         sliceStart = Date.now();

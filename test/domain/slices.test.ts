@@ -29,10 +29,17 @@ test('nested steps report their share of the whole, by weight', async () => {
   await inTurn(
     [100, 300],
     slices,
-    (size, part) => inPieces(size, 100, part, () => (now += 20)),
+    (size, part) => inPieces(size, 100, part, () => (now += 250)),
     size => size,
   );
   expect([...reports]).toEqual([0.25, 0.5, 0.75, 1]);
+});
+
+test('progress is reported a few times a second, not after every slice', async () => {
+  const reports = [];
+  const slices = startSlices(done => reports.push(done));
+  await inPieces(20, 1, slices, () => (now += 25));
+  expect(reports).toEqual([0.5, 1]);
 });
 
 test('a cancel during a pause stops the work before its next step', async () => {

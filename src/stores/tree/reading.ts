@@ -14,7 +14,6 @@ import {useTreeInput, useTreeView} from './state';
 
 // Half-typed text is always broken; an error after every key would be noise.
 const TYPING_PAUSE_MS = 300;
-const PROGRESS_EVERY_MS = 200;
 // The check's slices would crowd out those in which React draws the rows.
 const ROWS_FIRST_MS = 300;
 const NO_TREE = {
@@ -28,12 +27,9 @@ const NO_TREE = {
 };
 
 let typingTimer: ReturnType<typeof setTimeout> | undefined;
-let progressShownAt = 0;
 
 const reading = latestJob(done => {
-  const due = Math.abs(Date.now() - progressShownAt) >= PROGRESS_EVERY_MS;
-  if (due && useTreeView.getState().percent !== undefined) {
-    progressShownAt = Date.now();
+  if (useTreeView.getState().percent !== undefined) {
     useTreeView.setState({percent: done * 100});
   }
 });
@@ -58,7 +54,6 @@ export async function showTree() {
   await reading.run(async (slices, publish) => {
     const isLong = text.length > LONGEST_EDITABLE_INPUT;
     if (isLong) {
-      progressShownAt = Date.now();
       publish({...NO_TREE, percent: 0});
       // Taking the text in has already used up this slice.
       await nextTask();
