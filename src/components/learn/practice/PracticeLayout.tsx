@@ -46,8 +46,7 @@ export function PracticeLayout({
 }: PracticeLayoutProps) {
   const navigation = useNavigation();
   const {colors} = useTheme();
-  const {landscape, tablet} = useLayout();
-  const across = landscape || tablet;
+  const {tablet, wide: across} = useLayout();
   const keyboardUp = useKeyboardUp();
   const typing = keyboardUp && !tablet;
   const unsaved = useUnsaved(states => states[practice.id] === 'failed');
