@@ -1,5 +1,9 @@
 import {defineConfig} from '@playwright/test';
-import {chromiumLaunch, phoneScreen} from './scripts/chromium';
+import {
+  isolatedLaunch,
+  oneRendererLaunch,
+  phoneScreen,
+} from './scripts/chromium';
 
 const port = Number(process.env.TEST_PORT ?? 4748);
 
@@ -18,9 +22,20 @@ export default defineConfig({
     actionTimeout: 20_000,
     // Or each test would fetch the whole app. Tests of offline use allow it.
     serviceWorkers: 'block',
-    launchOptions: chromiumLaunch,
     contextOptions: {reducedMotion: 'reduce'},
   },
+  projects: [
+    {
+      name: 'one renderer',
+      testIgnore: 'preview/!(guards).spec.ts',
+      use: {launchOptions: oneRendererLaunch},
+    },
+    {
+      name: 'isolated frames',
+      testMatch: 'preview/*.spec.ts',
+      use: {launchOptions: isolatedLaunch},
+    },
+  ],
   webServer: {
     command: `node --import tsx scripts/serve.ts --port ${port}`,
     port,

@@ -46,7 +46,7 @@ for (const [size, lines] of [
     );
     const question = await startClosing(page);
     await expect.poll(() => database.evaluate('globalThis.asked')).toBe(true);
-    await question.accept();
+    await Promise.all([page.waitForEvent('close'), question.accept()]);
 
     const again = await context.newPage();
     await again.clock.resume();
