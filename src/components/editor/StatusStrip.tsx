@@ -6,6 +6,7 @@ import {countOf} from '../../domain/text/wording';
 import {useKeyboardUp} from '../../native/keyboard';
 import {
   useEditorState,
+  useShownCursor,
   type EditorSession,
   type EditorSessionState,
 } from '../../stores/editor';
@@ -94,13 +95,10 @@ export function StatusStrip({session, onProblems, children}: StatusStripProps) {
 
 /** On its own, since it is all that a key press renders. */
 function CursorLabel({session}: {session: EditorSession}) {
-  const label = useEditorState(
-    session,
-    ({cursor}) => `Ln ${cursor.line}, Col ${cursor.column}`,
-  );
+  const {line, column} = useShownCursor(session);
   return (
     <Text variant="caption" tone="inkFaint" style={styles.figures}>
-      {label}
+      {`Ln ${line}, Col ${column}`}
     </Text>
   );
 }

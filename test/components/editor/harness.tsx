@@ -65,18 +65,16 @@ export async function openFile(text, cursorLine = 1) {
   return {id, name: 'index.html', type: 'html', draft, saved};
 }
 
+const PARTS = {EditActions, CodeEditor, StatusStrip, KeyRow};
+
 /** The editor and its bars. `renders` names each of them as it renders. */
 export async function mountEditor(first) {
   const session = new EditorSession();
   const renders = [];
   const tree = document => (
     <AppFrame>
-      {[EditActions, CodeEditor, StatusStrip, KeyRow].map(Part => (
-        <Profiler
-          key={Part.name}
-          id={Part.name}
-          onRender={id => renders.push(id)}
-        >
+      {Object.entries(PARTS).map(([name, Part]) => (
+        <Profiler key={name} id={name} onRender={id => renders.push(id)}>
           <Part session={session} document={document} />
         </Profiler>
       ))}

@@ -39,6 +39,24 @@ test('typing is saved, is never sent back, and renders only the status strip', a
   expect(screen.getByText('Ln 1, Col 5')).toBeOnTheScreen();
 });
 
+test('a quick run of keys renders the first column and the last, and a new line at once', async () => {
+  const file = await openFile('<p>', 1);
+  const {renders} = await readyEditor(file);
+  await say(status(file, 1, 2));
+  expect(screen.getByText('Ln 1, Col 2')).toBeOnTheScreen();
+  renders.length = 0;
+
+  for (const column of [3, 4, 5]) {
+    await wait(100);
+    await say(status(file, 1, column));
+  }
+  expect(renders).toEqual([]);
+  await wait(100);
+  expect(screen.getByText('Ln 1, Col 5')).toBeOnTheScreen();
+  await say(status(file, 2, 1));
+  expect(screen.getByText('Ln 2, Col 1')).toBeOnTheScreen();
+});
+
 test('a page cannot write to a file that it was not given, nor a frame to any', async () => {
   const [file, other] = [await openFile('mine'), await openFile('other')];
   await readyEditor(file);
