@@ -25,7 +25,7 @@ export async function loadProjects() {
   useProjects.setState({projects: await repository().projects.list()});
 }
 
-function putFirst(project: Project) {
+export function listFirst(project: Project) {
   useProjects.setState(({projects}) => ({
     projects: [project, ...projects.filter(({id}) => id !== project.id)],
   }));
@@ -43,14 +43,14 @@ export async function createProject(
     project,
     contents.map(content => newFile(project.id, content)),
   );
-  putFirst(project);
+  listFirst(project);
   return project;
 }
 
 export async function renameProject(project: Project, name: string) {
   const updatedAt = timestamp();
   await repository().projects.rename(project.id, name, updatedAt);
-  putFirst({...project, name, updatedAt});
+  listFirst({...project, name, updatedAt});
 }
 
 export async function duplicateProject(source: Project) {
@@ -61,7 +61,7 @@ export async function duplicateProject(source: Project) {
     imported: source.imported,
   };
   await repository().projects.duplicate(source.id, copy);
-  putFirst(copy);
+  listFirst(copy);
 }
 
 export async function deleteProject(project: Project) {
@@ -77,6 +77,6 @@ export function noteProjectChanged(projectId: string, updatedAt: string) {
     .getState()
     .projects.find(({id}) => id === projectId);
   if (project) {
-    putFirst({...project, updatedAt});
+    listFirst({...project, updatedAt});
   }
 }

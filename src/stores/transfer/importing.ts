@@ -5,7 +5,7 @@ import {newFile, type NamedContent} from '../../domain/project/files';
 import {newProject, type Project} from '../../domain/project/projects';
 import {limitProblem} from '../../domain/project/treeProblems';
 import {inTurn, type Slices} from '../../domain/slices';
-import {countOf} from '../../domain/text/wording';
+import {countOf, describeError} from '../../domain/text/wording';
 import type {PickedFile} from '../../domain/transfer/bytes';
 import type {Remark} from '../../domain/transfer/importPlan';
 import {
@@ -15,7 +15,7 @@ import {
   type Unpacked,
 } from '../../domain/transfer/incoming';
 import {reasonFor, refuseFor} from '../../domain/transfer/refusals';
-import {loadProjects, projectNames} from '../projects';
+import {listFirst, projectNames} from '../projects';
 import {repository} from '../repository';
 import {showToast} from '../toasts';
 import {useImportReport} from './importReport';
@@ -86,16 +86,22 @@ async function importEach(files: PickedFile[], slices: Slices) {
         refused.push({name: incoming.fileName, reason: reasonFor(error)});
       }
     });
-    for (const {stage} of staged) {
-      await stage.reveal();
-    }
-    return {staged, refused};
   } catch (error) {
     await abandon(...staged.map(({stage}) => stage));
     throw error;
-  } finally {
-    await loadProjects();
   }
+
+  const revealed: Staged[] = [];
+  for (const each of staged) {
+    try {
+      await each.stage.reveal();
+      revealed.push(each);
+    } catch (error) {
+      await abandon(each.stage);
+      refused.push({name: each.project.name, reason: describeError(error)});
+    }
+  }
+  return {staged: revealed, refused};
 }
 
 function announce(staged: Staged[], refused: Remark[]) {
@@ -136,6 +142,7 @@ export async function importPicked(files: PickedFile[]): Promise<Project[]> {
   if (refusal && staged.length + refused.length === 1) {
     throw new Error(`${refusal.name}: ${refusal.reason}`);
   }
+  staged.forEach(({project}) => listFirst(project));
   announce(staged, refused);
   return staged.map(({project}) => project);
 }

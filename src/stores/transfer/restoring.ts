@@ -15,7 +15,7 @@ import {loadProjects} from '../projects';
 import {ask} from '../questions';
 import {repository} from '../repository';
 import {changeSettings, useSettings} from '../settings';
-import {showToast} from '../toasts';
+import {attempt, showToast} from '../toasts';
 import {withProgress} from './jobs';
 import {restoreDocuments} from './restoreDocuments';
 import {restoreProjects} from './restoreProjects';
@@ -119,8 +119,10 @@ export const restoreFrom = (file: PickedFile) =>
     const added = await withProgress('Restoring', slices =>
       addBackup(backup, index, slices),
     );
-    await Promise.all([loadProjects(), reloadLearning()]);
-    showToast(describeOutcome(index, added));
+    await attempt('Backup restored. Restart Tagwren to see it.', async () => {
+      await Promise.all([loadProjects(), reloadLearning()]);
+      showToast(describeOutcome(index, added));
+    });
     if (answer === 'Restore') {
       await changeSettings(index.settings);
     }

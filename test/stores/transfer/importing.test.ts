@@ -164,3 +164,21 @@ test('cancelling the picker is silent', async () => {
   expect(await importFiles({})).toEqual([]);
   expect(toast()).toBeUndefined();
 });
+
+test('a hand-in that fails at the last step is named, and the others are reported as imported', async () => {
+  const {stage} = repository();
+  jest
+    .spyOn(repository(), 'stage')
+    .mockImplementationOnce(stage)
+    .mockImplementationOnce(() => ({
+      ...stage(),
+      reveal: () => Promise.reject(new Error('No room.')),
+    }));
+  await importFiles({'first.html': '<p>1', 'second.html': '<p>2'});
+  expect(report()).toMatchObject({
+    title: 'Imported “first”',
+    refused: [{name: 'second', reason: 'No room.'}],
+  });
+  expect(projectNames()).toEqual(['first']);
+  expect(await repository().projects.list()).toMatchObject([{name: 'first'}]);
+});
