@@ -74,12 +74,6 @@ A **selector** picks what a rule styles.
 - [ ] The [box model](#study-notes)
 `;
 
-export const TIDE_TABLE = JSON.stringify({
-  harbour: 'North Quay',
-  open: true,
-  tides: [
-    {time: '06:12', metres: 4.8},
-    {time: '18:40', metres: 5.1},
-  ],
-  warning: null,
-});
+export const TIDE_TABLE = `{"harbour": "North Quay", "open": true,
+ "tides": [{"at": "06:12", "metres": 4.8},
+   {"at": "18:40", "metres": 5.1}]}`;

@@ -25,6 +25,17 @@ export const README_PICTURES: Record<string, Phone[]> = {
 
 const GAP = 20;
 
+// Too fine to see, but it spares the file the grain of Chromium's gradients.
+const COLOUR_STEP = 3;
+
+function shrink(picture: Buffer) {
+  const png = PNG.sync.read(picture);
+  png.data.forEach((value, index) => {
+    png.data[index] = Math.round(value / COLOUR_STEP) * COLOUR_STEP;
+  });
+  return PNG.sync.write(png, {colorType: 2, filterType: 0, deflateStrategy: 0});
+}
+
 async function sideBySide(browser: Browser, pictures: Buffer[]) {
   const {width, height} = SIZES.phone;
   const page = await browser.newPage({
@@ -42,11 +53,7 @@ async function sideBySide(browser: Browser, pictures: Buffer[]) {
   `);
   const picture = await page.screenshot();
   await page.close();
-  // Chromium compresses for speed.
-  return PNG.sync.write(PNG.sync.read(picture), {
-    colorType: 2,
-    deflateStrategy: 0,
-  });
+  return shrink(picture);
 }
 
 export async function makePicture(

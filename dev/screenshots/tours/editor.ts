@@ -65,7 +65,7 @@ const sheets: Tour = async (page, stop) => {
 };
 
 const versions: Tour = async (page, stop) => {
-  const version = page.getByRole('button', {name: /ago$/}).first();
+  const version = page.getByRole('button', {name: /Before format/});
   await chooseFromMore(page, 'Versions');
   await stop('versions', version);
   await version.tap();
