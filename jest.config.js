@@ -43,6 +43,7 @@ module.exports = {
     {
       ...common,
       displayName: 'node',
+      setupFilesAfterEnv: ['<rootDir>/test/support/nodeSetup.ts'],
       testMatch: ['**/*.test.ts', '!**/*.phone.test.ts'],
     },
     phone('android'),

@@ -3,8 +3,6 @@ import {propertyRuns} from '../support/property';
 import {ACTIONS, anyStep} from './actions';
 import {pass, World} from './World';
 
-jest.mock('../../src/native/files', () => ({}));
-
 async function play(steps, seen) {
   // Only meanwhile, since fast-check's time limit needs the real clock.
   jest.useFakeTimers();

@@ -5,7 +5,11 @@ export function editorWith(marked, extensions = []) {
   const anchor = marked.indexOf('‸');
   const head = Math.max(anchor, marked.lastIndexOf('‸') - 1);
   const view = {
-    state: EditorState.create({doc: marked.replaceAll('‸', ''), selection: {anchor, head}, extensions}),
+    state: EditorState.create({
+      doc: marked.replaceAll('‸', ''),
+      selection: {anchor, head},
+      extensions,
+    }),
     dispatch(transaction) {
       view.state = transaction.state;
     },

@@ -1,4 +1,3 @@
-// Import this before the stores: it stands in for the picker and the share sheet.
 import {Buffer} from 'node:buffer';
 import {sourceOf} from '../../src/domain/transfer/bytes';
 import {pickFiles} from '../../src/native/files';
@@ -11,9 +10,6 @@ import {hideToast, useToast} from '../../src/stores/toasts';
 import {importProjects, restoreBackup} from '../../src/stores/transfer';
 import {closeImportReport} from '../../src/stores/transfer/importReport';
 import {connectTestRepository, memoryDriver} from './repository';
-
-jest.mock('../../src/native/files', () => ({pickFiles: jest.fn()}));
-jest.mock('../../src/native/share', () => ({shareFile: jest.fn()}));
 
 export const toast = () => useToast.getState().toast?.message;
 

@@ -20,7 +20,6 @@ import {
 import {label, rowLabels} from '../../support/tree';
 
 jest.mock('../../../src/native/clipboard', () => ({readClipboard: jest.fn()}));
-jest.mock('../../../src/native/files', () => ({}));
 jest.mock('../../../src/stores/transfer', () => ({exportText: jest.fn()}));
 
 const view = () => useTreeView.getState();
