@@ -57,9 +57,14 @@ export async function drag(page, target, {from = 0, by}) {
     ['touchStart', at(0)],
     ['touchMove', at(by / 2)],
     ['touchMove', at(by)],
-    ['touchEnd', []],
   ]) {
     await touch.send('Input.dispatchTouchEvent', {type, touchPoints});
   }
+  // A finger that lifts while moving starts a fling, which swallows the next tap.
+  await page.waitForTimeout(150);
+  await touch.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+  });
   await touch.detach();
 }
