@@ -39,6 +39,7 @@ const phone = platform => ({
 
 module.exports = {
   testTimeout: 120000,
+  maxWorkers: '100%',
   projects: [
     {
       ...common,

@@ -1,9 +1,13 @@
-import {mkdirSync, writeFileSync} from 'node:fs';
+import {existsSync, mkdirSync, readFileSync, writeFileSync} from 'node:fs';
 import {dirname, join} from 'node:path';
 
 export const fromRoot = (...parts: string[]) => join(__dirname, '..', ...parts);
 
+/** Leaves an unchanged file alone, since Metro may be reading it. */
 export function writeOutput(path: string, content: string | Uint8Array) {
+  if (existsSync(path) && readFileSync(path).equals(Buffer.from(content))) {
+    return;
+  }
   mkdirSync(dirname(path), {recursive: true});
   writeFileSync(path, content);
 }
