@@ -1,6 +1,6 @@
-import {printParseErrorCode, visit} from 'jsonc-parser/lib/esm/main.js';
 import {matchAt} from '../text/patterns';
 import {trimBack} from '../text/positions';
+import {findFault, isJson, type Fault, type SoundPart} from './jsonFault';
 import {
   blameLookAlike,
   BLANKS,
@@ -19,14 +19,6 @@ import {
   type Report,
 } from './report';
 
-interface Fault {
-  code: ReturnType<typeof printParseErrorCode>;
-  from: number;
-  to: number;
-  /** The innermost bracket that is open there. */
-  bracket?: number;
-}
-
 const LOOK_ALIKE = new RegExp(`[${LOOK_ALIKES}]`);
 const STRING_OR_BLANK = new RegExp(
   `"[^"\\\\]*(?:\\\\.[^"\\\\]*)*"?|[${BLANKS}]`,
@@ -34,49 +26,6 @@ const STRING_OR_BLANK = new RegExp(
 );
 const SINGLE_QUOTED = /'[^'"\\\n]*'/y;
 const BARE_KEY = /[\w$-]+(?=\s*:)/y;
-
-function isJson(text: string): boolean {
-  try {
-    JSON.parse(text);
-    return true;
-  } catch {
-    return false;
-  }
-}
-
-/** JSON.parse often gives no position, so a second parser finds it. */
-function findFault(text: string): Fault | undefined {
-  const open: number[] = [];
-  let fault: Fault | undefined;
-  const enter = (offset: number) => {
-    open.push(offset);
-  };
-  const leave = (offset: number) => offset < text.length && open.pop();
-  try {
-    visit(
-      text,
-      {
-        onObjectBegin: enter,
-        onArrayBegin: enter,
-        onObjectEnd: leave,
-        onArrayEnd: leave,
-        onError(error, from, length) {
-          const code = printParseErrorCode(error);
-          fault = {code, from, to: from + length, bracket: open.pop()};
-          throw new SyntaxError(code);
-        },
-      },
-      {disallowComments: true},
-    );
-  } catch (error) {
-    // It stops at the first fault, or when nesting uses up the stack.
-    if (!fault && !(error instanceof RangeError)) {
-      throw error;
-    }
-    fault ??= {code: '<unknown ParseErrorCode>', from: 0, to: 1};
-  }
-  return fault;
-}
 
 function explainSymbol(report: Report, {from, to}: Fault): Problem {
   const {text} = report;
@@ -171,12 +120,12 @@ function explain(report: Report, fault: Fault): Problem {
   }
 }
 
-export function inspectJson(report: Report) {
+export function inspectJson(report: Report, sound?: SoundPart) {
   const {text} = report;
   // A new, empty file is not a mistake yet.
   const isEmpty = trimBack(text, text.length) === 0;
   // An engine's JSON.parse may refuse valid text for its depth alone.
-  const fault = !isEmpty && !isJson(text) && findFault(text);
+  const fault = !isEmpty && !isJson(text) && findFault(text, sound);
   if (!fault) {
     return;
   }
@@ -196,4 +145,5 @@ export function inspectJson(report: Report) {
 }
 
 /** At most one problem: the first. */
-export const checkJson = (text: string) => problemsOf(text, inspectJson);
+export const checkJson = (text: string, sound?: SoundPart) =>
+  problemsOf(text, report => inspectJson(report, sound));

@@ -1,8 +1,8 @@
 import {checkTagsInSteps} from '../checks/html/tags';
-import {checkJson} from '../checks/json';
 import type {Slices} from '../slices';
 import {htmlTree} from './htmlTree';
 import {formatOf, type TreeMode} from './input';
+import {findJsonProblem} from './jsonProblem';
 import {isJsonBehindComment} from './jsonTokens';
 import {jsonTree} from './jsonTree';
 import type {Tree} from './nodes';
@@ -20,8 +20,8 @@ export async function readTree(
       return {tree: await htmlTree(text, slices)};
     }
     // Built first, since that refuses nesting too deep for the check to follow.
-    const tree = await jsonTree(text, slices);
-    const [problem] = checkJson(text);
+    const tree = await jsonTree(text, slices.part(0, 9, 10));
+    const problem = await findJsonProblem(text, slices.part(9, 1, 10));
     return problem ? {error: treeError(text, problem)} : {tree};
   } catch (error) {
     if (!(error instanceof TooDeep)) {
