@@ -15,7 +15,7 @@ const SMALLEST_SHARE = 0.2;
 const SCREEN_READER_STEP = 0.1;
 const ADJUSTMENTS = [{name: 'increment'}, {name: 'decrement'}];
 
-const FIRST_SHARES = {neither: 0.5, first: 0.8, second: 0.25};
+const FIRST_SHARES = {neither: 0.5, first: 0.8, second: 0.25, narrow: 0.68};
 
 // Around the grip, and clear of a bar's buttons below or of the typing above.
 const REACH = {
@@ -32,7 +32,9 @@ interface SplitPanesProps {
   first: ReactNode;
   second: ReactNode;
   /** The pane that needs more height for now. Each choice keeps its own divider place. */
-  favour?: keyof typeof FIRST_SHARES;
+  favour?: 'neither' | 'first' | 'second';
+  /** Side by side there is little width, so the first pane starts with most of it. */
+  narrow?: boolean;
 }
 
 /** Two panes that stay mounted, stacked or side by side, with a divider that drags. */
@@ -41,12 +43,14 @@ export function SplitPanes({
   first,
   second,
   favour = 'neither',
+  narrow,
 }: SplitPanesProps) {
   const {colors, radius} = useTheme();
   const across = useLayout().wide;
   const stackedReach = useKeyboardUp() ? REACH.typing : REACH.level;
   const [shares, setShares] = useState(FIRST_SHARES);
-  const favoured = across ? 'neither' : favour;
+  const favouredAcross = narrow ? 'narrow' : 'neither';
+  const favoured = across ? favouredAcross : favour;
   const share = shares[favoured];
   const setShare = (next: number) => setShares({...shares, [favoured]: next});
   const [dragging, setDragging] = useState(false);

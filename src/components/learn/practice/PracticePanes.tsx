@@ -38,7 +38,8 @@ export function PracticePanes({practice, typing}: PracticePanesProps) {
   const {editor, preview, sample, view, cramped} = practice;
   const navigation = useNavigation();
   const onScreen = useIsFocused();
-  const shared = useLayout().wide ? 'width' : 'height';
+  const {wide, tablet} = useLayout();
+  const shared = wide ? 'width' : 'height';
   const typingCode = useKeyboardIsEditors(editor, typing);
 
   let show = view;
@@ -97,7 +98,7 @@ export function PracticePanes({practice, typing}: PracticePanesProps) {
         practice.setCramped(nativeEvent.layout[shared] < ROOM_FOR_BOTH[shared])
       }
     >
-      <SplitPanes show={show} first={code} second={result} />
+      <SplitPanes show={show} narrow={!tablet} first={code} second={result} />
     </View>
   );
 }
