@@ -1,3 +1,4 @@
+import type {Page} from '@playwright/test';
 import {button, field, row, tap} from '../../../test/e2e/support/app';
 import {card, markers, suggestions} from '../../../test/e2e/support/assist';
 import {
@@ -10,6 +11,10 @@ import {words} from '../../../test/e2e/support/learn';
 import {consoleLines, previewPage} from '../../../test/e2e/support/preview';
 import {chooseFromMore} from '../../../test/e2e/support/workspace';
 import {stopAndClose, withKeyboard, type Tour} from '../steps';
+
+/** A tablet shows problems, search and files in panels, with nothing to close. */
+const closeAnySheet = async (page: Page) =>
+  (await button(page, 'Close').count()) > 0 && tap(page, 'Close');
 
 const previewing: Tour = async (page, stop) => {
   const heading = previewPage(page).locator('h1');
@@ -37,7 +42,8 @@ const typing: Tour = async (page, stop) => {
   await markers(page).tap();
   await stop('problem', button(card(page), 'Add </span>'));
   await tap(page, '1 problem');
-  await stopAndClose(page, stop, 'problems');
+  await stop('problems', page.getByText(/is still open/));
+  await closeAnySheet(page);
   await tap(page, 'Find');
   await field(page, 'Find text').fill('menu');
   await stop('find', button(page, 'Close Find'));
@@ -52,16 +58,13 @@ const sheets: Tour = async (page, stop) => {
   await tap(page, 'Editing');
   await stopAndClose(page, stop, 'editing');
 
-  // A tablet shows these two in its sidebar, with nothing to close.
-  const close = async () =>
-    (await button(page, 'Close').count()) > 0 && tap(page, 'Close');
   await chooseFromMore(page, 'Search project');
   await page.getByLabel('Search project', {exact: true}).fill('menu');
   await stop('search', page.getByLabel(/^script.js, line/));
-  await close();
+  await closeAnySheet(page);
   await chooseFromMore(page, 'Files');
   await stop('files', button(page, 'New folder'));
-  await close();
+  await closeAnySheet(page);
 };
 
 const versions: Tour = async (page, stop) => {
