@@ -120,12 +120,13 @@ function explain(report: Report, fault: Fault): Problem {
   }
 }
 
+/** A sound part comes from a caller whose JSON.parse has already refused the whole. */
 export function inspectJson(report: Report, sound?: SoundPart) {
   const {text} = report;
   // A new, empty file is not a mistake yet.
   const isEmpty = trimBack(text, text.length) === 0;
   // An engine's JSON.parse may refuse valid text for its depth alone.
-  const fault = !isEmpty && !isJson(text) && findFault(text, sound);
+  const fault = !isEmpty && (sound || !isJson(text)) && findFault(text, sound);
   if (!fault) {
     return;
   }
