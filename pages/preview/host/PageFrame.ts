@@ -11,6 +11,7 @@ import {
 } from '../shared/messages';
 
 const SANDBOX = 'allow-scripts allow-forms allow-modals';
+const START_WAIT_MS = 2000;
 const NO_FRAMES = "frame-src 'none'";
 const PAGE_POLICY = [
   "default-src https: wss: data: blob: 'unsafe-inline' 'unsafe-eval'",
@@ -54,6 +55,7 @@ export class PageFrame {
   private readonly inner: HTMLIFrameElement;
   private readonly requests = new Requests();
   private port?: MessagePort;
+  private startTimer?: number;
   private markStarted?: () => void;
 
   constructor(parent: Element) {
@@ -71,6 +73,7 @@ export class PageFrame {
           'beforeend',
           policyTag(NO_FRAMES),
         );
+        clearTimeout(this.startTimer);
         this.port = port;
         port.onmessage = ({data}) => this.receive(data);
         this.markStarted?.();
@@ -79,7 +82,7 @@ export class PageFrame {
     this.inner = wrapper.document.createElement('iframe');
     this.inner.setAttribute('sandbox', SANDBOX);
     this.inner.srcdoc = BLANK_PAGE;
-    wrapper.document.body.append(this.inner);
+    this.insertUntilStarted(wrapper.document.body, START_WAIT_MS);
   }
 
   get window() {
@@ -107,12 +110,22 @@ export class PageFrame {
   }
 
   close() {
+    clearTimeout(this.startTimer);
     this.port?.close();
     this.port = undefined;
     this.onNews = undefined;
     this.element.remove();
     this.requests.abandon();
     this.markStarted?.();
+  }
+
+  /** Just after a hang, a new frame can be given the dying process and never start. */
+  private insertUntilStarted(body: HTMLElement, wait: number) {
+    body.append(this.inner);
+    this.startTimer = window.setTimeout(
+      () => this.insertUntilStarted(body, wait * 2),
+      wait,
+    );
   }
 
   private receive(data: unknown) {
