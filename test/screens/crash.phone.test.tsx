@@ -2,7 +2,7 @@ import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {useRoom} from '../../src/components/workspace/useRoom';
 import {createProject} from '../../src/stores/projects';
 import {repository} from '../../src/stores/repository';
-import {launchApp} from '../support/phoneApp';
+import {launchApp, press} from '../support/phoneApp';
 import {findWebView} from '../support/webView';
 
 jest.mock('../../src/components/workspace/useRoom', () => {
@@ -31,8 +31,14 @@ test('a screen that throws saves the last keys, and shows a way back', async () 
   act(() => page.say({type: 'edit', fileId, epoch, splices: [[3, 3, 's']]}));
   await userEvent.press(screen.getByLabelText('Editor view'));
 
-  expect(screen.getByText('Your work is kept. Out of room.')).toBeOnTheScreen();
-  expect(await repository().files.read(fileId)).toBe('Teas');
-  await userEvent.press(screen.getByRole('button', {name: 'Back'}));
-  expect(screen.getByRole('button', {name: 'New project'})).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Your work is kept. Out of room.'),
+  ).toBeOnTheScreen();
+  await waitFor(async () =>
+    expect(await repository().files.read(fileId)).toBe('Teas'),
+  );
+  await press('Back');
+  expect(
+    await screen.findByRole('button', {name: 'New project'}),
+  ).toBeOnTheScreen();
 });
