@@ -1,6 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {space, TOUCH_TARGET} from '../../theme';
 import {Icon, type Glyph} from './Icon';
+import {memoButton} from './memoButton';
 import {Tappable, type TappableProps} from './Tappable';
 import {Text} from './Text';
 
@@ -19,7 +20,7 @@ interface ButtonProps extends Omit<TappableProps, 'children' | 'kind'> {
   compact?: boolean;
 }
 
-export function Button({
+export const Button = memoButton(function ({
   label,
   glyph,
   variant = 'primary',
@@ -44,7 +45,7 @@ export function Button({
       </Text>
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   face: {

@@ -1,6 +1,6 @@
 import type {LucideIcon} from 'lucide-react-native';
 import {memo} from 'react';
-import {View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import type {ColorName} from '../../domain/appearance';
 import {useTheme} from '../../theme';
 
@@ -20,9 +20,10 @@ export const Icon = memo(function ({
   tone = 'inkSoft',
 }: IconProps) {
   const {colors} = useTheme();
-  return (
-    <View aria-hidden>
-      <Shape size={size} color={colors[tone]} />
-    </View>
-  );
+  return <Shape size={size} color={colors[tone]} style={styles.icon} />;
+});
+
+const styles = StyleSheet.create({
+  // As a view would be. A browser would squeeze it, and draw a finish over it.
+  icon: {position: 'relative', flexShrink: 0},
 });

@@ -1,5 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {Icon, type Glyph} from './Icon';
+import {memoButton} from './memoButton';
 import {Tappable, type TappableProps} from './Tappable';
 
 const VARIANTS = {
@@ -16,7 +17,7 @@ interface IconButtonProps extends Omit<TappableProps, 'children' | 'kind'> {
   variant?: keyof typeof VARIANTS;
 }
 
-export function IconButton({
+export const IconButton = memoButton(function ({
   label,
   glyph,
   variant = 'bordered',
@@ -35,7 +36,7 @@ export function IconButton({
       <Icon glyph={glyph} tone={tone} />
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   face: {

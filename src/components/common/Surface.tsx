@@ -1,7 +1,7 @@
 import {View, type ViewProps} from 'react-native';
 import type {ColorName, RadiusName} from '../../domain/appearance';
-import {CLEAR, useTheme} from '../../theme';
-import {SurfaceFinish} from './looks/SurfaceFinish';
+import {CLEAR, themedStyle, useTheme} from '../../theme';
+import {hasFinish, SurfaceFinish} from './looks/SurfaceFinish';
 
 const KINDS = {
   card: {fill: 'panel', border: 'line'},
@@ -24,36 +24,49 @@ export interface SurfaceProps extends ViewProps {
   pressed?: boolean;
 }
 
+const painted = themedStyle(
+  (
+    theme,
+    kind: SurfaceKind,
+    radius: RadiusName,
+    border: ColorName | undefined,
+    pressed: boolean,
+  ) => {
+    const {colors} = theme;
+    const paint: {fill?: ColorName; border?: ColorName} = KINDS[kind];
+    const fill = pressed && kind !== 'button' ? 'pressed' : paint.fill;
+    const line = border ?? (theme.look === 'doodle' ? undefined : paint.border);
+    return {
+      backgroundColor: fill ? colors[fill] : CLEAR,
+      borderColor: line ? colors[line] : CLEAR,
+      borderWidth: border || paint.border ? 1 : 0,
+      borderRadius: theme.radius[radius],
+      opacity: pressed && kind === 'button' ? 0.8 : 1,
+    };
+  },
+);
+
 /** Every panel, chip and button is one of these, so a theme restyles them here. */
 export function Surface({
   kind = 'card',
   radius = 'large',
   border,
-  pressed,
+  pressed = false,
   style,
   children,
   ...rest
 }: SurfaceProps) {
   const theme = useTheme();
-  const {colors} = theme;
-  const paint: {fill?: ColorName; border?: ColorName} = KINDS[kind];
-  const fill = pressed && kind !== 'button' ? 'pressed' : paint.fill;
-  const line = border ?? (theme.look === 'doodle' ? undefined : paint.border);
-  const painted = {
-    backgroundColor: fill ? colors[fill] : CLEAR,
-    borderColor: line ? colors[line] : CLEAR,
-    borderWidth: border || paint.border ? 1 : 0,
-    borderRadius: theme.radius[radius],
-    opacity: pressed && kind === 'button' ? 0.8 : 1,
-  };
   return (
     <View
       // Else its opacity would move its children to another native view at each press.
       collapsable={kind !== 'button'}
       {...rest}
-      style={[painted, style]}
+      style={[painted(theme, kind, radius, border, pressed), style]}
     >
-      <SurfaceFinish kind={kind} radius={painted.borderRadius} />
+      {hasFinish(theme) && (
+        <SurfaceFinish kind={kind} radius={theme.radius[radius]} />
+      )}
       {children}
     </View>
   );

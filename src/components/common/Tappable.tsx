@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 import {TOUCH_TARGET} from '../../theme';
 import {Surface, type SurfaceProps} from './Surface';
-import {useLongPress} from './useLongPress';
+import {usePress} from './usePress';
 
 export interface TappableProps
   extends
@@ -30,25 +30,23 @@ export function Tappable({
   children,
   ...rest
 }: TappableProps) {
-  const longPress = useLongPress(rest.onLongPress);
+  const {pressed, handlers} = usePress(rest);
   return (
     <Pressable
       role="button"
       {...rest}
-      {...longPress}
+      {...handlers}
       style={[styles.target, rest.disabled && styles.disabled, style]}
     >
-      {({pressed}) => (
-        <Surface
-          kind={kind}
-          radius={radius}
-          border={border}
-          pressed={pressed}
-          style={faceStyle}
-        >
-          {children}
-        </Surface>
-      )}
+      <Surface
+        kind={kind}
+        radius={radius}
+        border={border}
+        pressed={pressed}
+        style={faceStyle}
+      >
+        {children}
+      </Surface>
     </Pressable>
   );
 }

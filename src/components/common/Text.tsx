@@ -7,7 +7,7 @@ import {
 } from 'react-native';
 import {Text as PaperText} from 'react-native-paper';
 import type {ColorName, Theme} from '../../domain/appearance';
-import {useTheme} from '../../theme';
+import {themedStyle, useTheme} from '../../theme';
 
 const VARIANTS = {
   display: {size: 22, leading: 28, face: 'bold'},
@@ -28,29 +28,31 @@ export interface AppTextProps extends TextProps {
   children: ReactNode;
 }
 
-export function textStyle(
-  {fonts, colors, look}: Theme,
-  variant: TextVariant,
-  tone: ColorName,
-): TextStyle {
-  const {size, leading, face} = VARIANTS[variant];
-  const glows =
-    (look === 'neon' || look === 'terminal') &&
-    face === 'bold' &&
-    tone === 'ink';
-  return {
-    color: colors[tone],
-    fontFamily: fonts[face],
-    fontSize: face === 'code' ? size : Math.round(size * fonts.scale),
-    lineHeight: leading,
-    ...(glows && {
-      textShadowColor: `${colors.brand}99`,
-      // iOS draws no shadow without an offset.
-      textShadowOffset: {width: 0, height: 0},
-      textShadowRadius: size > 14 ? 10 : 4,
-    }),
-  };
-}
+export const textStyle = themedStyle(
+  (
+    {fonts, colors, look}: Theme,
+    variant: TextVariant,
+    tone: ColorName,
+  ): TextStyle => {
+    const {size, leading, face} = VARIANTS[variant];
+    const glows =
+      (look === 'neon' || look === 'terminal') &&
+      face === 'bold' &&
+      tone === 'ink';
+    return {
+      color: colors[tone],
+      fontFamily: fonts[face],
+      fontSize: face === 'code' ? size : Math.round(size * fonts.scale),
+      lineHeight: leading,
+      ...(glows && {
+        textShadowColor: `${colors.brand}99`,
+        // iOS draws no shadow without an offset.
+        textShadowOffset: {width: 0, height: 0},
+        textShadowRadius: size > 14 ? 10 : 4,
+      }),
+    };
+  },
+);
 
 /** Given a line height, iOS sets a one-line field's text off centre. */
 export const fieldTextStyle = (

@@ -4,7 +4,7 @@ import type {ReactNode} from 'react';
 import {Pressable, StyleSheet, View, type PressableProps} from 'react-native';
 import {CLEAR, space, useTheme} from '../../theme';
 import {Icon} from './Icon';
-import {useLongPress} from './useLongPress';
+import {usePress} from './usePress';
 
 export const TREE_ROW_HEIGHT = 40;
 const INDENT = 14;
@@ -34,15 +34,15 @@ export function TreeRow({
 }: TreeRowProps) {
   const {colors} = useTheme();
   const resting = selected ? colors.tint : CLEAR;
-  const longPress = useLongPress(rest.onLongPress);
+  const {pressed, handlers} = usePress(rest);
   return (
     <Pressable
       role="button"
       aria-expanded={expanded}
       hitSlop={2}
       {...rest}
-      {...longPress}
-      style={({pressed}) => [
+      {...handlers}
+      style={[
         styles.row,
         {
           paddingLeft: space.s + Math.min(depth, DEEPEST_INDENT) * INDENT,

@@ -1,4 +1,5 @@
 import {memo} from 'react';
+import type {Theme} from '../../../domain/appearance';
 import {useTheme} from '../../../theme';
 import type {SurfaceKind} from '../Surface';
 import {Frost, Rim} from './Frost';
@@ -14,6 +15,8 @@ const GLOWS = {
 } as const;
 
 const glows = (kind: SurfaceKind): kind is keyof typeof GLOWS => kind in GLOWS;
+
+export const hasFinish = ({look}: Theme) => look !== 'dark' && look !== 'light';
 
 interface FinishProps {
   kind: SurfaceKind;
