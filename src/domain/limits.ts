@@ -27,6 +27,6 @@ export function byteLength(text: string): number {
   return bytes;
 }
 
-/** In UTF-8. A text that is plainly too long is not counted. */
+/** In UTF-8. A text that is plainly too long or too short is not counted. */
 export const isLargerThan = (text: string, bytes: number) =>
-  text.length > bytes || byteLength(text) > bytes;
+  text.length > bytes || (text.length * 3 > bytes && byteLength(text) > bytes);

@@ -1,7 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect} from 'react';
+import {useCallback, useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {KeyRow, StatusStrip} from '../components/editor';
 import {SplitPanes} from '../components/layout';
 import {
   CodePane,
@@ -14,6 +13,7 @@ import {
   useRoom,
   WorkspaceBars,
   WorkspaceSheets,
+  WorkspaceStrips,
 } from '../components/workspace';
 import {hideKeyboard} from '../native/keyboard';
 import {saveDrafts} from '../stores/drafts';
@@ -30,7 +30,7 @@ export default function EditorScreen({
   route,
 }: StackProps<'Editor'>) {
   const {projectId} = route.params;
-  const {tablet, keyboardUp, cramped} = useRoom();
+  const {tablet, keyboardUp} = useRoom();
   const inFront = useIsFocused();
   const workspace = useWorkspace(projectId, tablet ? 'both' : 'first');
   const project = useWorkspaceState(workspace, state => state.project);
@@ -41,18 +41,17 @@ export default function EditorScreen({
   useBackToCode(workspace, preview, inFront);
   useEffect(() => navigation.addListener('blur', saveDrafts), [navigation]);
 
-  function run() {
+  const run = useCallback(() => {
     if (workspace.state.view === 'first') {
       hideKeyboard();
       workspace.setView('second');
     }
     preview.run();
-  }
-
-  function listProblems() {
-    workspace.editor.run('blur');
-    workspace.set({lowerPanel: 'problems'});
-  }
+  }, [workspace, preview]);
+  const openTag = useCallback(
+    (tag: string) => navigation.navigate('Tag', {tag}),
+    [navigation],
+  );
 
   return (
     <>
@@ -72,30 +71,20 @@ export default function EditorScreen({
             show={view}
             favour={busierPane}
             first={
-              <CodePane
-                workspace={workspace}
-                onRun={run}
-                onOpenTag={tag => navigation.navigate('Tag', {tag})}
-              />
+              <CodePane workspace={workspace} onRun={run} onOpenTag={openTag} />
             }
             second={
               <PagePane
                 workspace={workspace}
                 preview={preview}
-                inFront={inFront}
+                visible={inFront && view !== 'first'}
               />
             }
           />
           {tablet && <LowerPanel workspace={workspace} preview={preview} />}
         </View>
       </View>
-      {!cramped && view !== 'second' && (
-        <StatusStrip
-          session={workspace.editor}
-          onProblems={tablet ? listProblems : undefined}
-        />
-      )}
-      <KeyRow session={workspace.editor} />
+      <WorkspaceStrips workspace={workspace} />
       {project && (
         <WorkspaceSheets
           workspace={workspace}

@@ -12,6 +12,7 @@ import {
 import type {Project} from '../domain/project/projects';
 import {useProjects} from '../stores/projects';
 import {importProjects} from '../stores/transfer';
+import {readProjectAhead} from '../stores/workspace/readAhead';
 import type {TabProps} from './routes';
 
 export default function ProjectsScreen({navigation}: TabProps<'Projects'>) {
@@ -47,7 +48,12 @@ export default function ProjectsScreen({navigation}: TabProps<'Projects'>) {
         />
       </TopBar>
       {projects.length > 0 ? (
-        <ProjectList projects={projects} onOpen={open} onMenu={setMenuFor} />
+        <ProjectList
+          projects={projects}
+          onOpen={open}
+          onTouch={readProjectAhead}
+          onMenu={setMenuFor}
+        />
       ) : (
         <EmptyState
           glyph={FolderPlus}

@@ -78,12 +78,9 @@ export class World {
     const session = new this.app.EditorSession();
     const workspace = new this.app.Workspace(session, 'first');
     const disconnect = session.connect();
-    workspace.store.subscribe(({current, project}, before) => {
+    workspace.store.subscribe(({project}, before) => {
       if (project !== before.project) {
         project?.tree.subscribe(this.noteDeletions);
-      }
-      if (current !== before.current && project) {
-        session.show(current && {...current.file, draft: current.draft});
       }
     });
     session.store.subscribe(({starts}, before) => {

@@ -1,4 +1,4 @@
-import {useLayoutEffect, useState} from 'react';
+import {memo, useLayoutEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector, usePinchGesture} from 'react-native-gesture-handler';
 import {LIMITS} from '../../domain/limits';
@@ -20,7 +20,8 @@ import {PlainEditor} from './PlainEditor';
 
 interface CodeEditorProps extends Surroundings {
   session: EditorSession;
-  document: EditorDocument | null;
+  /** Left out by a screen that calls `session.show` itself. */
+  document?: EditorDocument | null;
 }
 
 const TOO_LARGE = `This file is larger than ${describeSize(LIMITS.editableBytes)}, so it is read-only.`;
@@ -37,9 +38,15 @@ export function CodeEditor({
   const theme = useTheme();
   const phase = useEditorState(session, state => state.phase);
   const starts = useEditorState(session, state => state.starts);
-  const shown = useEditorState(session, state => state.document);
+  const ready = phase === 'ready';
+  const empty = useEditorState(session, state => state.document === null);
+  const tooLarge = useEditorState(session, state => state.document?.tooLarge);
+  const waiting = useEditorState(session, state =>
+    ready ? null : state.document,
+  );
   const askingForLine = useEditorState(session, state => state.askingForLine);
   const {id, name, type, draft, text = ''} = document ?? {};
+  const given = document !== undefined;
 
   useLayoutEffect(() => session.connect(), [session]);
   useLayoutEffect(() => session.briefing.wear(theme), [session, theme]);
@@ -51,24 +58,25 @@ export function CodeEditor({
     const named = id !== undefined &&
       name !== undefined &&
       type && {id, name, type};
-    session.show(named ? {...named, ...(draft ? {draft} : {text})} : null);
-  }, [session, id, name, type, draft, text]);
+    if (given) {
+      session.show(named ? {...named, ...(draft ? {draft} : {text})} : null);
+    }
+  }, [session, given, id, name, type, draft, text]);
 
-  const ready = phase === 'ready';
   return (
     <View style={styles.fill}>
-      {shown?.tooLarge && <Notice tone="warn" message={TOO_LARGE} />}
-      {ready && shown && <FindBar session={session} />}
+      {tooLarge && <Notice tone="warn" message={TOO_LARGE} />}
+      {ready && !empty && <FindBar session={session} />}
       <View style={styles.fill}>
         <View collapsable={false} aria-hidden={!ready} style={styles.fill}>
           {phase !== 'failed' && <Page key={starts} session={session} />}
         </View>
-        {!ready && shown && (
+        {waiting && (
           <View style={StyleSheet.absoluteFill}>
             {phase === 'loading' ? (
               <Loading />
             ) : (
-              <PlainEditor session={session} document={shown} />
+              <PlainEditor session={session} document={waiting} />
             )}
           </View>
         )}
@@ -78,7 +86,7 @@ export function CodeEditor({
   );
 }
 
-function Page({session}: {session: EditorSession}) {
+const Page = memo(function ({session}: {session: EditorSession}) {
   const {value: html, error} = useLoaded(loadEditorPage);
   const [follow] = useState(followPinches);
   const pinch = usePinchGesture({
@@ -109,7 +117,7 @@ function Page({session}: {session: EditorSession}) {
       </View>
     </GestureDetector>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fill: {flex: 1},

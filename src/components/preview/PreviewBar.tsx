@@ -43,8 +43,9 @@ export const PreviewBar = memo(function ({session}: SessionProps) {
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.widths}
-        onLayout={({nativeEvent}) =>
-          setRoomy(nativeEvent.layout.width >= ROOM_FOR_GLYPHS)
+        // A screen that is out of sight has no width.
+        onLayout={({nativeEvent: {layout}}) =>
+          layout.width > 0 && setRoomy(layout.width >= ROOM_FOR_GLYPHS)
         }
       >
         <Choices

@@ -12,6 +12,8 @@ import {TEMPLATE_GLYPHS} from './templateGlyphs';
 interface ProjectListProps {
   projects: Project[];
   onOpen(project: Project): void;
+  /** A finger has come down on it, and may open it. */
+  onTouch?(project: Project): void;
   onMenu?(project: Project): void;
 }
 
@@ -25,6 +27,7 @@ const ProjectRow = memo(function ({
   project,
   now,
   onOpen,
+  onTouch,
   onMenu,
 }: ProjectRowProps) {
   const {name, template, imported, updatedAt} = project;
@@ -35,12 +38,13 @@ const ProjectRow = memo(function ({
       title={name}
       detail={`${origin} · ${describeAge(updatedAt, now)}`}
       onPress={() => onOpen(project)}
+      onPressIn={onTouch && (() => onTouch(project))}
       onMenu={onMenu && (() => onMenu(project))}
     />
   );
 });
 
-export function ProjectList({projects, onOpen, onMenu}: ProjectListProps) {
+export function ProjectList({projects, ...handlers}: ProjectListProps) {
   const [search, setSearch] = useState('');
   const now = useMinute();
   const wanted = nameKey(search.trim());
@@ -69,7 +73,7 @@ export function ProjectList({projects, onOpen, onMenu}: ProjectListProps) {
         </Text>
       }
       renderItem={({item}) => (
-        <ProjectRow project={item} now={now} onOpen={onOpen} onMenu={onMenu} />
+        <ProjectRow project={item} now={now} {...handlers} />
       )}
     />
   );

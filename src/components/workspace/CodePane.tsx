@@ -1,4 +1,5 @@
 import FilePlus from 'lucide-react-native/icons/file-plus';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ENTRY_PAGE} from '../../domain/project/files';
 import {isTextFile} from '../../domain/project/fileTabs';
@@ -9,8 +10,7 @@ import type {Workspace} from '../../stores/workspace/Workspace';
 import {Button, EmptyState, Failure} from '../common';
 import {CodeEditor} from '../editor';
 import {SplitPanes} from '../layout';
-import {LinkNotice} from './LinkNotice';
-import {StarterNotice} from './StarterNotice';
+import {FileNotices} from './FileNotices';
 
 interface CodePaneProps {
   workspace: Workspace;
@@ -18,9 +18,12 @@ interface CodePaneProps {
   onOpenTag(tag: string): void;
 }
 
-export function CodePane({workspace, onRun, onOpenTag}: CodePaneProps) {
+export const CodePane = memo(function ({
+  workspace,
+  onRun,
+  onOpenTag,
+}: CodePaneProps) {
   const project = useWorkspaceState(workspace, state => state.project);
-  const current = useWorkspaceState(workspace, state => state.current);
   const failure = useWorkspaceState(workspace, state => state.failure);
   const hasCode = useWorkspaceState(workspace, ({tree}) =>
     tree.files.some(isTextFile),
@@ -56,27 +59,17 @@ export function CodePane({workspace, onRun, onOpenTag}: CodePaneProps) {
         <View style={styles.fill}>
           <CodeEditor
             session={workspace.editor}
-            document={current && {...current.file, draft: current.draft}}
             site={project?.site}
             onRun={onRun}
             onFormat={workspace.format}
             onOpenTag={onOpenTag}
           />
-          {project && current?.file.type === 'html' && (
-            <StarterNotice project={project} {...current} />
-          )}
-          {project && current && (
-            <LinkNotice
-              key={current.file.id}
-              project={project}
-              file={current.file}
-            />
-          )}
+          <FileNotices workspace={workspace} />
         </View>
       }
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   fill: {flex: 1},

@@ -1,14 +1,15 @@
 import X from 'lucide-react-native/icons/x';
-import {memo, useEffect, useMemo, useRef, useState} from 'react';
+import {memo, useMemo} from 'react';
 import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {baseNameOf} from '../../domain/project/fileNames';
 import {tabsOf, type FileTab} from '../../domain/project/fileTabs';
 import {useUnsaved} from '../../stores/drafts';
 import {useWorkspaceState} from '../../stores/workspace/useWorkspace';
 import type {Workspace} from '../../stores/workspace/Workspace';
-import {FILE_HUES, space, useReducedMotion, useTheme} from '../../theme';
+import {FILE_HUES, useTheme} from '../../theme';
 import {Icon, Tappable, Text} from '../common';
 import {KEEP_FOCUS} from '../editor';
+import {TAB_SPACING, useCentredTab} from './useCentredTab';
 
 const CLOSE_WIDTH = 32;
 
@@ -16,10 +17,17 @@ interface TabProps extends FileTab {
   workspace: Workspace;
   title: string;
   selected: boolean;
-  onWidth(width: number): void;
+  onWidth(fileId: string, width: number): void;
 }
 
-function Tab({workspace, file, closable, title, selected, onWidth}: TabProps) {
+const Tab = memo(function ({
+  workspace,
+  file,
+  closable,
+  title,
+  selected,
+  onWidth,
+}: TabProps) {
   const {colors, radius} = useTheme();
   const unsaved = useUnsaved(states => states[file.id]);
   const hue = {
@@ -31,7 +39,7 @@ function Tab({workspace, file, closable, title, selected, onWidth}: TabProps) {
   };
   const showsClose = closable && selected;
   return (
-    <View onLayout={event => onWidth(event.nativeEvent.layout.width)}>
+    <View onLayout={event => onWidth(file.id, event.nativeEvent.layout.width)}>
       <Tappable
         role="tab"
         aria-label={file.name}
@@ -76,29 +84,14 @@ function Tab({workspace, file, closable, title, selected, onWidth}: TabProps) {
       )}
     </View>
   );
-}
+});
 
 export const FileTabs = memo(function ({workspace}: {workspace: Workspace}) {
   const files = useWorkspaceState(workspace, state => state.tree.files);
   const openedIds = useWorkspaceState(workspace, state => state.openedIds);
   const shownId = useWorkspaceState(workspace, state => state.current?.file.id);
   const tabs = useMemo(() => tabsOf(files, openedIds), [files, openedIds]);
-  const animated = !useReducedMotion();
-  const strip = useRef<ScrollView>(null);
-  const [stripWidth, setStripWidth] = useState(0);
-  const [widths, setWidths] = useState<Record<string, number>>({});
-
-  useEffect(() => {
-    let left: number = space.s;
-    for (const {file} of tabs) {
-      const width = widths[file.id] ?? 0;
-      if (file.id === shownId && stripWidth > 0) {
-        const x = Math.max(0, left + (width - stripWidth) / 2);
-        strip.current?.scrollTo({x, animated});
-      }
-      left += width + space.xs;
-    }
-  }, [tabs, shownId, widths, stripWidth, animated]);
+  const {strip, onStripLayout, onTabWidth} = useCentredTab(tabs, shownId);
 
   const names = tabs.map(({file}) => baseNameOf(file.name));
   const titleOf = (path: string) =>
@@ -116,7 +109,7 @@ export const FileTabs = memo(function ({workspace}: {workspace: Workspace}) {
       keyboardShouldPersistTaps="always"
       style={styles.strip}
       contentContainerStyle={styles.tabs}
-      onLayout={event => setStripWidth(event.nativeEvent.layout.width)}
+      onLayout={onStripLayout}
     >
       {tabs.map(tab => (
         <Tab
@@ -125,9 +118,7 @@ export const FileTabs = memo(function ({workspace}: {workspace: Workspace}) {
           workspace={workspace}
           title={titleOf(tab.file.name)}
           selected={tab.file.id === shownId}
-          onWidth={width =>
-            setWidths(known => ({...known, [tab.file.id]: width}))
-          }
+          onWidth={onTabWidth}
         />
       ))}
     </ScrollView>
@@ -136,7 +127,7 @@ export const FileTabs = memo(function ({workspace}: {workspace: Workspace}) {
 
 const styles = StyleSheet.create({
   strip: {flex: 1},
-  tabs: {paddingHorizontal: space.s, gap: space.xs},
+  tabs: TAB_SPACING,
   chip: {
     minHeight: 30,
     paddingLeft: 10,

@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Terminal from 'lucide-react-native/icons/terminal';
 import X from 'lucide-react-native/icons/x';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {PreviewSession} from '../../stores/preview';
 import {useWorkspaceState} from '../../stores/workspace/useWorkspace';
@@ -17,7 +18,7 @@ const PANELS = [
 ] as const;
 
 /** A tablet's problems and console, under the panes. */
-export function LowerPanel({
+export const LowerPanel = memo(function ({
   workspace,
   preview,
 }: {
@@ -55,7 +56,7 @@ export function LowerPanel({
       </View>
     )
   );
-}
+});
 
 const styles = StyleSheet.create({
   panel: {height: 200},

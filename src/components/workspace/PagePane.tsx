@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import type {PreviewSession} from '../../stores/preview';
 import {useWorkspaceState} from '../../stores/workspace/useWorkspace';
 import type {Workspace} from '../../stores/workspace/Workspace';
@@ -7,15 +8,22 @@ import {useRoom, useTypingCode} from './useRoom';
 interface PagePaneProps {
   workspace: Workspace;
   preview: PreviewSession;
-  /** False while another screen covers the Editor. */
-  inFront: boolean;
+  /** False in Editor view, and while another screen covers this one. */
+  visible: boolean;
 }
 
-export function PagePane({workspace, preview, inFront}: PagePaneProps) {
+export const PagePane = memo(function ({
+  workspace,
+  preview,
+  visible,
+}: PagePaneProps) {
   const {tablet, keyboardUp, cramped} = useRoom();
   const view = useWorkspaceState(workspace, state => state.view);
   const typing = useTypingCode(workspace.editor);
-  const file = useWorkspaceState(workspace, state => state.current?.file);
+  // A hidden pane need not follow the tabs.
+  const file = useWorkspaceState(workspace, state =>
+    state.view === 'first' ? undefined : state.current?.file,
+  );
   const type = file?.type;
   // Beside the keyboard, only a script's output is worth the page's room.
   const consoleFits = !typing || (type === 'js' && !cramped);
@@ -23,7 +31,7 @@ export function PagePane({workspace, preview, inFront}: PagePaneProps) {
     <>
       <PreviewPane
         session={preview}
-        visible={inFront && view !== 'first'}
+        visible={visible}
         alone={view === 'second'}
         bar={tablet || !keyboardUp || view === 'second'}
         editedPage={type === 'html' && !cramped ? file?.name : undefined}
@@ -35,4 +43,4 @@ export function PagePane({workspace, preview, inFront}: PagePaneProps) {
       )}
     </>
   );
-}
+});

@@ -1,6 +1,7 @@
 import FolderTree from 'lucide-react-native/icons/folder-tree';
 import PanelBottom from 'lucide-react-native/icons/panel-bottom';
 import TextSearch from 'lucide-react-native/icons/text-search';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useWorkspaceState} from '../../stores/workspace/useWorkspace';
 import type {Workspace} from '../../stores/workspace/Workspace';
@@ -17,7 +18,7 @@ const toggleProps = (on: boolean) =>
   ({...chosenProps(on), variant: on ? 'selected' : 'plain'}) as const;
 
 /** A tablet's rail, and the sidebar that it opens. */
-export function SidePanel({workspace}: {workspace: Workspace}) {
+export const SidePanel = memo(function ({workspace}: {workspace: Workspace}) {
   const project = useWorkspaceState(workspace, state => state.project);
   const shown = useWorkspaceState(workspace, state => state.sidePanel);
   const lower = useWorkspaceState(workspace, state => state.lowerPanel);
@@ -59,7 +60,7 @@ export function SidePanel({workspace}: {workspace: Workspace}) {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   column: {

@@ -1,5 +1,6 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Play from 'lucide-react-native/icons/play';
+import {memo} from 'react';
 import {baseNameOf} from '../../domain/project/fileNames';
 import {useProjects} from '../../stores/projects';
 import {useWorkspaceState} from '../../stores/workspace/useWorkspace';
@@ -18,6 +19,17 @@ function shortName(path: string) {
     : letters.join('');
 }
 
+function FileState({workspace}: {workspace: Workspace}) {
+  const path = useWorkspaceState(workspace, state => state.current?.file.name);
+  const failed = useSaveFailed();
+  return (
+    <>
+      {path !== undefined && !failed && `${shortName(path)} · `}
+      <SaveLabel />
+    </>
+  );
+}
+
 interface TitleBarProps {
   workspace: Workspace;
   projectId: string | undefined;
@@ -25,22 +37,20 @@ interface TitleBarProps {
   onRun(): void;
 }
 
-export function TitleBar({workspace, projectId, onBack, onRun}: TitleBarProps) {
+export const TitleBar = memo(function ({
+  workspace,
+  projectId,
+  onBack,
+  onRun,
+}: TitleBarProps) {
   const title = useProjects(
     ({projects}) => projects.find(({id}) => id === projectId)?.name ?? '',
   );
   const loaded = useWorkspaceState(workspace, state => state.project !== null);
-  const path = useWorkspaceState(workspace, state => state.current?.file.name);
-  const failed = useSaveFailed();
   return (
     <TopBar
       title={title}
-      detail={
-        <>
-          {path !== undefined && !failed && `${shortName(path)} · `}
-          <SaveLabel />
-        </>
-      }
+      detail={<FileState workspace={workspace} />}
       onBack={onBack}
     >
       <IconButton label="Run" glyph={Play} onPress={onRun} />
@@ -52,4 +62,4 @@ export function TitleBar({workspace, projectId, onBack, onRun}: TitleBarProps) {
       />
     </TopBar>
   );
-}
+});

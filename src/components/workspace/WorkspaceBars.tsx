@@ -1,6 +1,7 @@
 import FolderTree from 'lucide-react-native/icons/folder-tree';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {baseNameOf} from '../../domain/project/fileNames';
 import {tabsOf} from '../../domain/project/fileTabs';
@@ -9,7 +10,7 @@ import type {Workspace} from '../../stores/workspace/Workspace';
 import {space, useTheme} from '../../theme';
 import {Bar, IconButton, Text} from '../common';
 import {EditActions, KEEP_FOCUS} from '../editor';
-import {SaveLabel, ViewToggle} from '../layout';
+import {SaveLabel, useLayout, ViewToggle} from '../layout';
 import {FileTabs} from './FileTabs';
 import {useRoom} from './useRoom';
 import {useSaveFailed} from './useSaveFailed';
@@ -24,23 +25,12 @@ function Parting() {
   return <View style={[styles.parting, {backgroundColor: colors.line}]} />;
 }
 
-/**
- * File tabs and tools, in as few rows as fit. While the keyboard hides the
- * title bar, they also hold Run and "Not saved".
- */
-export function WorkspaceBars({workspace, onRun}: WorkspaceBarsProps) {
-  const {tablet, wide, keyboardUp, cramped} = useRoom();
-  const failed = useSaveFailed();
+function TabRow({workspace}: {workspace: Workspace}) {
+  const {tablet} = useLayout();
   const loaded = useWorkspaceState(workspace, state => state.project !== null);
-  const path = useWorkspaceState(workspace, state => state.current?.file.name);
-  const view = useWorkspaceState(workspace, state => state.view);
-  const hasUnlistedFiles = useWorkspaceState(
-    workspace,
-    ({tree}) => tabsOf(tree.files, []).length < tree.files.length,
-  );
-  const name = baseNameOf(path ?? '');
-
-  const tabs = (
+  const files = useWorkspaceState(workspace, state => state.tree.files);
+  const hasUnlistedFiles = tabsOf(files, []).length < files.length;
+  return (
     <>
       {hasUnlistedFiles && !tablet && (
         <IconButton
@@ -61,6 +51,24 @@ export function WorkspaceBars({workspace, onRun}: WorkspaceBarsProps) {
       />
     </>
   );
+}
+
+/**
+ * File tabs and tools, in as few rows as fit. While the keyboard hides the
+ * title bar, they also hold Run and "Not saved".
+ */
+export const WorkspaceBars = memo(function ({
+  workspace,
+  onRun,
+}: WorkspaceBarsProps) {
+  const {wide, keyboardUp, cramped} = useRoom();
+  const failed = useSaveFailed();
+  const view = useWorkspaceState(workspace, state => state.view);
+  const name = useWorkspaceState(workspace, ({current}) =>
+    current && cramped && !failed ? baseNameOf(current.file.name) : '',
+  );
+
+  const tabs = <TabRow workspace={workspace} />;
   const inReach = keyboardUp && (
     <>
       {failed && (
@@ -99,7 +107,7 @@ export function WorkspaceBars({workspace, onRun}: WorkspaceBarsProps) {
             numberOfLines={1}
             style={styles.gap}
           >
-            {cramped && !failed ? name : ''}
+            {name}
           </Text>
         )}
         {(wide || !cramped) && (
@@ -109,7 +117,7 @@ export function WorkspaceBars({workspace, onRun}: WorkspaceBarsProps) {
       </Bar>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tabs: {paddingRight: 6},

@@ -7,3 +7,4 @@ export * from './usePaneTools';
 export * from './useRoom';
 export * from './WorkspaceBars';
 export * from './WorkspaceSheets';
+export * from './WorkspaceStrips';

@@ -16,6 +16,7 @@ import type {PanesShown} from '../panes';
 import {showToast} from '../toasts';
 import type {OpenProject} from './OpenProject';
 import {holdProject} from './openProjects';
+import {readTabsAhead} from './readAhead';
 
 export interface WorkspaceState {
   project: OpenProject | null;
@@ -60,6 +61,8 @@ export class Workspace {
   readonly store;
   /** Counts requests, so that a slow read cannot replace a later choice. */
   private lastRequest = 0;
+  /** It enters the state together with its first file, so that the screen renders once. */
+  private project: OpenProject | null = null;
 
   constructor(
     readonly editor: EditorSession,
@@ -71,6 +74,12 @@ export class Workspace {
       sidePanel: 'files',
       lowerPanel: 'console',
     }));
+    // The first listener, so the page has the text before anything renders.
+    this.store.subscribe(({current}, before) => {
+      if (current !== before.current) {
+        editor.show(current && {...current.file, draft: current.draft});
+      }
+    });
     editor.store.subscribe((now, before) => {
       if (now.finds !== before.finds) {
         this.showEditor();
@@ -95,12 +104,19 @@ export class Workspace {
           return release();
         }
         const unsubscribe = project.tree.subscribe(tree => this.follow(tree));
+        const stopReading = readTabsAhead(project);
         detach = () => {
+          stopReading();
           unsubscribe();
           release();
         };
-        this.set({project, failure: null});
-        this.follow(project.tree.getState());
+        this.project = project;
+        const first = openingFile(project.tree.getState().files);
+        if (first) {
+          this.openFile(first);
+        } else {
+          this.publish({failure: null});
+        }
       } catch (error) {
         if (!left) {
           this.fail('The project could not be opened', error, load);
@@ -112,13 +128,14 @@ export class Workspace {
       left = true;
       this.lastRequest++;
       detach?.();
+      this.project = null;
       this.set(NO_PROJECT);
       this.editor.forget();
     };
   }
 
   async openFile(file: FileInfo) {
-    const {project} = this.state;
+    const {project} = this;
     if (!project || !isTextFile(file)) {
       return;
     }
@@ -127,7 +144,7 @@ export class Workspace {
       const draft = await project.draftOf(file);
       const latest = project.file(file.id);
       if (request === this.lastRequest && latest && isTextFile(latest)) {
-        this.show(latest, draft);
+        this.show(project, latest, draft);
       }
     } catch (error) {
       if (request === this.lastRequest) {
@@ -209,13 +226,18 @@ export class Workspace {
     }
   };
 
-  private show(file: TextFile, draft: Draft) {
-    const {tree, openedIds} = this.state;
-    const tabIds = tabsOf(tree.files, openedIds).map(tab => tab.file.id);
-    this.set({
+  private publish(changes: Partial<WorkspaceState>) {
+    const {project} = this;
+    const tree = project?.tree.getState() ?? NO_PROJECT.tree;
+    this.set({project, tree, ...changes});
+  }
+
+  private show(project: OpenProject, file: TextFile, draft: Draft) {
+    const tabs = tabsOf(project.tree.getState().files, this.state.openedIds);
+    this.publish({
       current: {file, draft},
       failure: null,
-      openedIds: [...new Set([...tabIds, file.id])],
+      openedIds: [...new Set([...tabs.map(tab => tab.file.id), file.id])],
     });
     this.unfoldTo(file.name);
   }
@@ -225,7 +247,7 @@ export class Workspace {
     if (this.state.current) {
       showToast(`${title}. ${message}`);
     } else {
-      this.set({failure: {title, message, onRetry}});
+      this.publish({failure: {title, message, onRetry}});
     }
   }
 
@@ -244,13 +266,13 @@ export class Workspace {
     const file = tree.files.find(({id}) => id === current?.file.id);
     if (current && file && isTextFile(file)) {
       const changed = file !== current.file;
-      this.set({tree, current: changed ? {...current, file} : current});
+      this.publish({current: changed ? {...current, file} : current});
       return;
     }
     const next =
       (current && this.neighbourOf(current.file.id, tree)) ??
       openingFile(tree.files);
-    this.set({tree, current: null});
+    this.publish({current: null});
     if (next) {
       this.openFile(next);
     }

@@ -1,7 +1,10 @@
+import {MB} from '../../../src/domain/limits';
 import {tabsOf} from '../../../src/domain/project/fileTabs';
+import {findDraft} from '../../../src/stores/drafts';
 import {EditorSession} from '../../../src/stores/editor/EditorSession';
 import {useToast} from '../../../src/stores/toasts';
 import {createFile, deleteItem, moveItem} from '../../../src/stores/workspace';
+import {readProjectAhead} from '../../../src/stores/workspace/readAhead';
 import {Workspace} from '../../../src/stores/workspace/Workspace';
 import {answering, atEnd, openProject} from './support';
 
@@ -35,6 +38,51 @@ test('a project opens on index.html and reads no other file', async () => {
     ['index.html', 'style.css', 'a.js'],
   ]);
   expect(read.mock.calls).toEqual([[site.file('index.html').id]]);
+});
+
+test('the editor has a file before the screen hears of it, or of its project', async () => {
+  const {project} = await openProject(SMALL);
+  const workspace = new Workspace(new EditorSession(), 'first');
+  const heard = new Set();
+  workspace.store.subscribe(() =>
+    heard.add(workspace.editor.store.getState().document?.name),
+  );
+  atEnd(workspace.enter(project.id));
+  await settled();
+  expect([...heard]).toEqual(['index.html']);
+});
+
+test('the other tabs are then read ahead, up to 3 MB, and a failure is kept quiet', async () => {
+  const site = await openProject({'big.js': 'x'.repeat(3 * MB), ...SMALL});
+  const held = () =>
+    site.project.tree
+      .getState()
+      .files.flatMap(({id, name}) => (findDraft(id) ? name : []));
+  jest.useFakeTimers();
+  const workspace = new Workspace(new EditorSession(), 'first');
+  atEnd(workspace.enter(site.project.id));
+  await jest.advanceTimersByTimeAsync(0);
+  jest
+    .spyOn(site.repository.files, 'read')
+    .mockRejectedValueOnce(new Error('Busy.'));
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(held()).toEqual(['index.html', 'a.js']);
+  expect(useToast.getState().toast).toBeNull();
+
+  await workspace.openFile(site.file('style.css'));
+  expect(workspace.state.current.draft.text).toBe('css');
+});
+
+test('a touched project is read ahead, and let go if it is not opened', async () => {
+  const site = await openProject(SMALL);
+  const {id} = site.file('index.html');
+  await site.close();
+  jest.useFakeTimers();
+  readProjectAhead(site.project);
+  await jest.advanceTimersByTimeAsync(100);
+  expect(findDraft(id).text).toBe('html');
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(findDraft(id)).toBeUndefined();
 });
 
 test('a slow read does not replace a later choice', async () => {
