@@ -1,9 +1,7 @@
 import {parse, type AnyNode, type Options, type Program} from 'acorn';
-import {
-  nodesInsideOut,
-  type Nested,
-} from '../../../src/domain/languages/scriptNodes';
+import {nodesInsideOut} from '../../../src/domain/languages/scriptNodes';
 import {siteUrl} from '../shared/siteAddress';
+import {LoopGuards} from './loops';
 import {
   evaluatedText,
   markLogCall,
@@ -51,15 +49,7 @@ export function parseCode(code: string): Program | undefined {
 const afterDirectives = (statements: AnyNode[]) =>
   statements.findLast(each => 'directive' in each)?.end;
 
-/** `continue name` needs the label to stay right before its loop. */
-const withLabels = ({node, outer}: Nested): AnyNode =>
-  outer?.node.type === 'LabeledStatement' ? withLabels(outer) : node;
-
-/**
- * Makes every loop and function count down to a look at the clock. A loop keeps
- * its count in a variable of its own, which the engine can hold in a register.
- * No line moves.
- */
+/** Makes every loop and function count down to a look at the clock. No line moves. */
 export function guardCode(
   code: string,
   {path, lineAt, whole}: GuardOptions,
@@ -70,6 +60,7 @@ export function guardCode(
     return {code, empty: Boolean(program), needs: []};
   }
   const wraps = new Wraps();
+  const loops = new LoopGuards(code, wraps, !whole);
   const needs = new Set<Need>();
   const site = (node: AnyNode) =>
     JSON.stringify(`${lineAt(node.start)}:${path}`);
@@ -79,6 +70,7 @@ export function guardCode(
 
   nodesInsideOut(program).forEach(nested => {
     const {node} = nested;
+    loops.notice(node);
     if (whole) {
       awaits ||= awaitsAtTop(nested);
     } else {
@@ -90,12 +82,7 @@ export function guardCode(
       case 'ForStatement':
       case 'ForInStatement':
       case 'ForOfStatement':
-        wraps.add(
-          node.body,
-          `{if(--__twLeft<0)__twLeft=__tw.loop(${site(node)})|0;`,
-          '}',
-        );
-        wraps.add(withLabels(nested), '{let __twLeft=--__twFuel|0;', '}');
+        loops.guard(node, nested, site(node));
         break;
       case 'FunctionDeclaration':
       case 'FunctionExpression':

@@ -10,12 +10,12 @@ const guard = (code, whole = true) =>
   guardCode(code, {path: 'a.js', lineAt: () => 1, whole}).code;
 
 /** Runs code with guards that trip after so many checks. */
-function run(code, checks = Infinity) {
+function run(code, checks = Infinity, stride = 0) {
   const check = () => {
     if (checks-- <= 0) {
       throw new Error('stopped');
     }
-    return 0;
+    return stride;
   };
   const __tw = {
     begin: check,
@@ -27,11 +27,20 @@ function run(code, checks = Infinity) {
     logFrom: () => [],
     location: value => value,
   };
-  return runInNewContext(code, {__tw, __twFuel: 0});
+  return runInNewContext(code, {__tw, __twFuel: stride});
 }
 
 const SHAPES = [
   body => `for (let i = 0; i < 2; i++) ${body}`,
+  body =>
+    `for (let i = 0; (out += 't'), i < 9; i++, out += 'u') {if (i === 1) continue; if (i === 3) break;${body}}`,
+  body => `{for (var n = 0; /* ; */ (n++ < 2); ) {out += n}${body}}`,
+  body =>
+    `{const kept = []; for (let i = 0; i < 3; i++) kept.push(() => i); out += kept.map(f => f());${body}}`,
+  body =>
+    `{(() => {let i = 0; a: while ((out += 't', i++ < 3)) {for (let j = 0; j < 2; j++) {if (i < 2) continue a; if (j) break a;${body}}}})()}`,
+  body =>
+    `{(() => {a: for (let i = 0; i < 2; i++) {out += i; while (true) continue a}})();${body}}`,
   body => `for (const v of [1, 2]) {${body}}`,
   body => `for (var k in {a: 1})${body}`,
   body => `do ${body} while (false)\n`,
@@ -56,10 +65,11 @@ test('guarded code gives the same result, on the same lines', () => {
     fc.property(
       programs('out += "x" // note\n'),
       fc.boolean(),
-      (code, whole) => {
+      fc.constantFrom(0, 1, 2, 100),
+      (code, whole, stride) => {
         const guarded = guard(code, whole);
         expect(guarded).not.toBe(code);
-        expect(run(guarded)).toBe(run(code));
+        expect(run(guarded, Infinity, stride)).toBe(run(code));
         expect(guarded.split('\n')).toHaveLength(code.split('\n').length);
       },
     ),
@@ -69,6 +79,9 @@ test('guarded code gives the same result, on the same lines', () => {
 
 test.each([
   'while (true);',
+  'for (let i = 0; i < 1; ) continue',
+  'a: while (1) for (var i = 0; i < 9; i++) continue a',
+  'while (1) try { while (1); } catch {}',
   'for (;;) try { for (;;) {} } catch {}',
   'a: do continue a; while (1)',
   'const list = [1]; for (const item of list) list.push(item)',
@@ -91,6 +104,7 @@ test('a large real script stays valid, and reads as before with the guards out',
 
 test.each([
   ['{a: 1, b: 2}.b', 2],
+  ['for (var i = 0; i < 3; i++) i * 2', 4],
   ['await Promise.resolve(3)', 3],
   ['const n = 4; globalThis.n', 4],
 ])('the console reads %s as a browser’s does', async (typed, result) => {
