@@ -16,6 +16,8 @@ function obey(command: AppCommand): unknown {
       return site.close();
     case 'files':
       return site.files.change(command);
+    case 'prepare':
+      return replyTo(command, () => site.prepare(command.path)).then(app.send);
     case 'render':
       return site.render(command);
     case 'view':

@@ -31,6 +31,8 @@ export type ToPreview =
   /** Forgets the last site, and its page. */
   | {type: 'site'; storage?: PageStorage; dialogKey: string}
   | ({type: 'files'} & FileChanges)
+  /** A `render` of this page is about to come. Nothing shows yet. */
+  | {type: 'prepare'; id: number; path: string}
   | ({type: 'render'} & RenderRequest)
   | {type: 'view'; width: number; inspecting: boolean}
   | {type: 'evaluate'; code: string}

@@ -6,7 +6,7 @@ import {siteUrl} from '../shared/siteAddress';
 import type {Memo} from './Memo';
 
 const READS_STYLES =
-  /getComputedStyle|computedStyleMap|ClientRect|getBBox|styleSheets|cssRules|checkVisibility|elementFromPoint|\.(?:offset|client)(?:Width|Height|Top|Left)|\.scroll(?:Width|Height)|\.innerText(?!\s*=[^=])/;
+  /getComputedStyle|computedStyleMap|ClientRect|getBBox|styleSheets|\.sheet\b|cssRules|checkVisibility|elementFromPoint|\.(?:offset|client)(?:Width|Height|Top|Left)|\.scroll(?:Width|Height)|\.innerText(?!\s*=[^=])/;
 
 /** These take a file's address as they are made, and cannot wait for the file. */
 const CONSTRUCTOR_NEEDS = [

@@ -18,7 +18,8 @@ import {
   scriptKindOf,
   type Tag,
 } from '../../../src/domain/references/tags';
-import {LINE_ATTRIBUTE} from '../shared/injected';
+import type {Place} from '../../../src/protocol/previewReports';
+import {lineMark} from '../shared/injected';
 import {INLINE_SCRIPT, widenSelectors} from '../shared/labels';
 import {describeBlocked, FRAME_BLOCKED} from '../shared/leftOut';
 import type {PageParts} from './PageParts';
@@ -60,47 +61,51 @@ function whyDropped(tag: Tag): string | undefined {
 /** Works out how each tag of one page must change to run in the preview. */
 export class TagChanges {
   readonly handledEvents = new Set<string>();
+  private readonly placeOf: (offset: number) => Place;
 
   constructor(
     private readonly page: Source,
     private readonly parts: PageParts,
-  ) {}
+  ) {
+    this.placeOf = parts.placesIn(page);
+  }
 
   /** Most tags refer to no file, and are spared a promise. */
-  of(tag: Tag): PageChange[] | Promise<PageChange[]> {
-    const reason = whyDropped(tag);
-    if (reason !== undefined) {
-      if (reason) {
-        this.parts.note('warn', reason, this.placeOf(tag.from));
+  async ofAll(tags: Tag[]): Promise<PageChange[]> {
+    const changes: PageChange[] = [];
+    const coming: Promise<PageChange[]>[] = [];
+    for (const tag of tags) {
+      const reason = whyDropped(tag);
+      if (reason !== undefined) {
+        changes.push(this.drop(tag, reason));
+        continue;
       }
-      return [{from: tag.from, to: tag.to, insert: ''}];
+      // A custom element's own code would run before the mark is taken off.
+      if (!tag.dormant && !tag.name.includes('-')) {
+        const insert = lineMark(this.placeOf(tag.from).line);
+        changes.push({from: tag.nameEnd, to: tag.nameEnd, insert});
+      }
+      if (tag.attributes.size > 0) {
+        changes.push(...this.guardHandlers(tag));
+        const references = referencesInAttributes(this.page.text, tag);
+        if (references.some(({kind}) => kind !== 'link')) {
+          coming.push(this.embedAttributes(tag, references));
+        }
+      }
+      if (tag.body) {
+        coming.push(
+          tag.name === 'style' ? this.embedStyle(tag) : this.embedScript(tag),
+        );
+      }
     }
-    const changes = [...this.markLine(tag), ...this.guardHandlers(tag)];
-    const references = referencesInAttributes(this.page.text, tag);
-    if (references.length === 0 && !tag.body) {
-      return changes;
-    }
-    return Promise.all([
-      changes,
-      this.embedAttributes(tag, references),
-      tag.name === 'style' ? this.embedStyle(tag) : this.embedScript(tag),
-    ]).then(lists => lists.flat());
+    return changes.concat((await Promise.all(coming)).flat());
   }
 
-  private placeOf(offset: number) {
-    return this.parts.placeOf(this.page, offset);
-  }
-
-  /** A custom element's own code would run before the mark is taken off. */
-  private markLine(tag: Tag): Splice[] {
-    return tag.dormant || tag.name.includes('-')
-      ? []
-      : [
-          addAttribute(
-            tag,
-            `${LINE_ATTRIBUTE}="${this.placeOf(tag.from).line}"`,
-          ),
-        ];
+  private drop({from, to}: Tag, reason: string): Splice {
+    if (reason) {
+      this.parts.note('warn', reason, this.placeOf(from));
+    }
+    return {from, to, insert: ''};
   }
 
   private guardHandlers(tag: Tag): Splice[] {

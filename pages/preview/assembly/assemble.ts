@@ -12,6 +12,8 @@ import {TagChanges} from './TagChanges';
 export interface Assembly {
   path: string;
   content: Omit<PageLoad, keyof PageStart>;
+  /** By the names that stand for them in the markup. */
+  pictures: Map<string, Blob>;
   /** Each style sheet's URL or text. */
   sheets: string[];
   /** The markup without those. */
@@ -53,9 +55,7 @@ export async function assemble(
   const tags = memo.remember('tags', text, () => scanTags(text));
   const parts = new PageParts(path, files, memo);
   const tagChanges = new TagChanges({path, text}, parts);
-  const changes = (
-    await Promise.all(tags.map(tag => tagChanges.of(tag)))
-  ).flat();
+  const changes = await tagChanges.ofAll(tags);
 
   // Imported modules have needs of their own.
   await parts.embedder.imports();
@@ -72,10 +72,12 @@ export async function assemble(
     path,
     content: {
       html: splice(text, changes),
+      scripted: fingerprint !== '',
       importMap,
       handledEvents: [...tagChanges.handledEvents],
       preloaded,
     },
+    pictures: parts.pictures,
     sheets: changes.filter(({sheet}) => sheet).map(({insert}) => insert),
     skeleton: splice(
       text,

@@ -2,6 +2,7 @@ import {describeError} from '../../../src/domain/text/wording';
 import type {FileRequest} from '../shared/messages';
 import {requests, tellHost} from './host';
 import {log} from './log';
+import {withPictures} from './pictures';
 import {callerPlace} from './places';
 
 type Kind = FileRequest['kind'];
@@ -28,7 +29,7 @@ async function askHost(path: string, kind: Kind): Promise<FileUrl> {
     .catch(error =>
       log({level: 'error', text: describeError(error)}, findPlace),
     );
-  const found = typeof url === 'string' ? url : null;
+  const found = typeof url === 'string' ? withPictures(url) : null;
   urls.set(`${kind} ${path}`, found);
   return found;
 }

@@ -1,7 +1,7 @@
 import type {Box, Inspected} from '../../../src/protocol/previewReports';
 import {tellHost} from './host';
 import {listenFirst} from './natives';
-import {placeOfElement, sourceLines} from './sourceLines';
+import {lineOf, placeOfElement} from './sourceLines';
 
 const MAIN_STYLES = [
   'display',
@@ -67,7 +67,7 @@ function describe(element: Element): Inspected {
     box: boxOf(element),
     styles: names.map(name => [name, style.getPropertyValue(name)]),
     place: placeOfElement(element),
-    written: Boolean(sourceLines.get(element)),
+    written: Boolean(lineOf(element)),
   };
 }
 

@@ -33,11 +33,19 @@ import {
   stopTimer,
 } from './natives';
 import {blockNavigation} from './navigation';
+import {withPictures} from './pictures';
 import {logFrom, watchHandlers} from './places';
 import {moduleSpecifier, serveRequests} from './requests';
+import {watchLinks} from './restyle';
 import {keepScroll, restoreScroll} from './scroll';
 import {watchSound} from './sound';
-import {collectLines, collectLinesWhileParsing} from './sourceLines';
+import {
+  collectLines,
+  collectLinesLater,
+  collectLinesWhileParsing,
+  needsLiveParser,
+  withoutLines,
+} from './sourceLines';
 import {flushStorage, standInForStorage} from './storage';
 
 declare const __tw: GuardHooks;
@@ -149,7 +157,7 @@ export function loadPage(load: PageLoad) {
   guardFocus();
   blockNavigation();
   keepScroll(load.scroll);
-  collectLinesWhileParsing();
+  watchLinks();
   announceWhenLoaded(load);
   listenFirst('pagehide', ({isTrusted}) => isTrusted && stopPage('left'));
   // No policy covers these, and they could send packets to any address.
@@ -157,6 +165,13 @@ export function loadPage(load: PageLoad) {
   Reflect.deleteProperty(window, 'webkitRTCPeerConnection');
   load.helpers?.forEach(helper => evaluateGlobally(helper));
 
-  document.write(withParserBreak(load.html));
+  const html = withPictures(load.html);
+  if (load.scripted || needsLiveParser(html)) {
+    collectLinesWhileParsing();
+    document.write(withParserBreak(html));
+  } else {
+    collectLinesLater(html);
+    document.write(withoutLines(html));
+  }
   document.close();
 }

@@ -10,13 +10,18 @@ export const now = performance.now.bind(performance);
 // eslint-disable-next-line no-eval
 export const evaluateGlobally: (code: string) => unknown = window.eval;
 
-const {getAttribute, setAttribute} = Element.prototype;
+export const {insertRule} = CSSStyleSheet.prototype;
+
+const {getAttribute, setAttribute, removeAttribute} = Element.prototype;
 
 export const readAttribute = (element: Element, name: string) =>
   getAttribute.call(element, name);
 
 export const writeAttribute = (element: Element, name: string, value: string) =>
   setAttribute.call(element, name, value);
+
+export const eraseAttribute = (element: Element, name: string) =>
+  removeAttribute.call(element, name);
 
 /** Added before any of the page's listeners, so it hears the event first. */
 export function listenFirst<Type extends keyof WindowEventMap>(

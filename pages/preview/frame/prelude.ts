@@ -3,26 +3,14 @@ import type {FrameQuestion, ToFrame} from '../shared/messages';
 import {countElements} from './clock';
 import {evaluate} from './console';
 import {connectToHost, page, requests, tellHost} from './host';
-import {reportInspected, setInspecting} from './inspect';
+import {setInspecting} from './inspect';
 import {loadPage} from './load';
 import {flushLog} from './log';
-import {restoreScroll} from './scroll';
+import {keepPictures} from './pictures';
 import {silence} from './sound';
+import {readLines} from './sourceLines';
 import {flushStorage} from './storage';
-import {morphPage, restylePage, skipTransitions} from './update';
-
-function update(change: () => boolean): boolean {
-  try {
-    const done = change();
-    skipTransitions();
-    restoreScroll();
-    reportInspected();
-    return done;
-  } catch {
-    // A field named "attributes", say, hides its form's own. A reload copes.
-    return false;
-  }
-}
+import {applyUpdate, planUpdate} from './update';
 
 function answer(question: FrameQuestion): boolean {
   switch (question.type) {
@@ -33,10 +21,10 @@ function answer(question: FrameQuestion): boolean {
       flushLog();
       flushStorage();
       return true;
-    case 'morph':
-      return update(() => morphPage(question.html));
-    case 'restyle':
-      return update(() => restylePage(question.swaps));
+    case 'hasSize':
+      return innerWidth === question.width && innerHeight === question.height;
+    case 'apply':
+      return applyUpdate();
   }
 }
 
@@ -44,6 +32,10 @@ function obey(message: ToFrame): unknown {
   switch (message.type) {
     case 'load':
       return loadPage(message);
+    case 'pictures':
+      return keepPictures(message.pictures);
+    case 'plan':
+      return planUpdate(message.update);
     case 'mode':
       return (page.mode = message.mode);
     case 'silence':
@@ -52,6 +44,7 @@ function obey(message: ToFrame): unknown {
       return setInspecting(message.on);
     case 'evaluate':
       page.mode = 'attended';
+      readLines();
       return evaluate(message.code);
     case 'reply':
       return requests.settle(message);

@@ -12,6 +12,7 @@ import {
 
 const SANDBOX = 'allow-scripts allow-forms allow-modals';
 const START_WAIT_MS = 2000;
+const REMOVAL_WAIT_MS = 100;
 const NO_FRAMES = "frame-src 'none'";
 const PAGE_POLICY = [
   "default-src https: wss: data: blob: 'unsafe-inline' 'unsafe-eval'",
@@ -39,6 +40,9 @@ const KEPT_NAMES =
 const PRELUDE = `${GUARD_DECLARATIONS}{const{${KEPT_NAMES}}=window;${prelude}}\n//# sourceURL=tagwren`;
 const BLANK_PAGE = `<!doctype html>${policyTag(PAGE_POLICY)}<script src="data:text/javascript;charset=utf-8,${percentEncode(PRELUDE)}"></script>`;
 
+/** Taking a frame down is slow, so what the user waits for can be painted first. */
+export type Removal = 'now' | 'soon';
+
 export type FrameNews = Exclude<FromFrame, Reply>;
 
 /**
@@ -60,8 +64,7 @@ export class PageFrame {
 
   constructor(parent: Element) {
     this.started = new Promise(resolve => (this.markStarted = resolve));
-    this.element.setAttribute('aria-hidden', 'true');
-    this.element.tabIndex = -1;
+    this.keepBehind();
     parent.append(this.element);
 
     const wrapper = this.element.contentWindow!;
@@ -109,14 +112,28 @@ export class PageFrame {
     );
   }
 
-  close() {
+  close(when: Removal = 'now') {
     clearTimeout(this.startTimer);
+    if (when === 'now') {
+      this.element.remove();
+    } else {
+      this.send({type: 'mode', mode: 'quiet'});
+      this.send({type: 'silence'});
+      this.keepBehind();
+      window.setTimeout(() => this.element.remove(), REMOVAL_WAIT_MS);
+    }
     this.port?.close();
     this.port = undefined;
     this.onNews = undefined;
-    this.element.remove();
     this.requests.abandon();
     this.markStarted?.();
+  }
+
+  private keepBehind() {
+    this.element.classList.remove('front');
+    this.element.removeAttribute('title');
+    this.element.setAttribute('aria-hidden', 'true');
+    this.element.tabIndex = -1;
   }
 
   /** Just after a hang, a new frame can be given the dying process and never start. */

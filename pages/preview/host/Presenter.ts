@@ -10,7 +10,12 @@ import {Memo} from '../assembly/Memo';
 import {prepareConsoleInput} from '../guards/consoleInput';
 import type {PageMode} from '../shared/messages';
 import type {AppLink} from './app';
-import {keepFrameReady, dropReadyFrame, takeFrame} from './readyFrame';
+import {
+  keepFrameReady,
+  dropReadyFrame,
+  startFrame,
+  takeFrame,
+} from './readyFrame';
 import {pingPages, RunningPage, type PageNews} from './RunningPage';
 import {SiteFiles} from './SiteFiles';
 import {outline} from './stage';
@@ -30,6 +35,7 @@ export class Presenter {
   private shown?: RunningPage;
   private loading?: RunningPage;
   private next?: RenderRequest;
+  private prepared?: {key: string; assembly: Promise<Assembly>};
   private busy = false;
   private inspecting = false;
   private storageIsNew = false;
@@ -41,6 +47,19 @@ export class Presenter {
     private storage?: PageStorage,
   ) {
     this.files = new SiteFiles(app.read);
+  }
+
+  /** Does the unseen work of the next refresh. True if that will run scripts. */
+  async prepare(path: string): Promise<boolean> {
+    const assembly = !this.busy && (await this.assemble(path));
+    if (!assembly || this.busy) {
+      return false;
+    }
+    if (!this.shown?.plan(assembly)) {
+      return assembly.content.scripted;
+    }
+    await this.shown.frame.ask({type: 'ping'});
+    return false;
   }
 
   /** Requests that come during a refresh become one more refresh. */
@@ -110,10 +129,23 @@ export class Presenter {
     this.clear();
   }
 
+  private assemble(path: string) {
+    const key = `${this.files.version} ${path}`;
+    if (this.prepared?.key !== key) {
+      this.memo.startRefresh();
+      this.prepared = {key, assembly: assemble(path, this.files, this.memo)};
+    }
+    return this.prepared.assembly;
+  }
+
   private async refresh(request: RenderRequest) {
     const {address, cause} = request;
-    this.memo.startRefresh();
-    const assembly = await assemble(address.path, this.files, this.memo);
+    const assembling = this.assemble(address.path);
+    this.prepared = undefined;
+    if (!this.shown) {
+      startFrame();
+    }
+    const assembly = await assembling;
     if ((await this.updateInPlace(assembly, cause)) || this.closed) {
       return;
     }
@@ -177,7 +209,7 @@ export class Presenter {
       dialogKey: this.dialogKey,
     });
     reveal();
-    if (this.shown?.assembly.fingerprint) {
+    if (this.shown) {
       keepFrameReady();
     }
   }
@@ -192,7 +224,7 @@ export class Presenter {
   }
 
   private replaceShown(page?: RunningPage) {
-    this.shown?.close();
+    this.shown?.close(page ? 'soon' : 'now');
     this.shown = page;
     page?.frame.bringToFront();
     outline();

@@ -6,12 +6,12 @@ import guardsInFrame from '../guards/inFrame?source';
 import {describeMissing} from '../shared/leftOut';
 import type {
   FileRequest,
-  FrameQuestion,
   PageStart,
+  PageUpdate,
   ScrollPositions,
   SheetSwap,
 } from '../shared/messages';
-import type {FrameNews, PageFrame} from './PageFrame';
+import type {FrameNews, PageFrame, Removal} from './PageFrame';
 import type {SiteFiles} from './SiteFiles';
 
 export type PageNews =
@@ -26,10 +26,7 @@ export const pingPages = () =>
   Promise.all([...running].map(page => page.frame.ask({type: 'ping'})));
 
 /** Undefined if nothing short of a reload would give the same as a fresh load. */
-function planUpdate(
-  before: Assembly,
-  after: Assembly,
-): FrameQuestion | undefined {
+function planUpdate(before: Assembly, after: Assembly): PageUpdate | undefined {
   const {html, importMap, preloaded} = after.content;
   if (
     before.path !== after.path ||
@@ -46,11 +43,11 @@ function planUpdate(
       .filter(([old, fresh]) => old !== fresh);
     return swaps.length > 0 && after.scriptsReadStyles
       ? undefined
-      : {type: 'restyle', swaps};
+      : {kind: 'restyle', swaps};
   }
   return before.fingerprint || after.fingerprint
     ? undefined
-    : {type: 'morph', html};
+    : {kind: 'morph', html};
 }
 
 /** One load of a page: starts it, hands it files, and updates it in place. */
@@ -64,6 +61,9 @@ export class RunningPage {
 
   /** The stamps of the files that its scripts asked for. */
   private readonly fetched = new Map<string, string | undefined>();
+  private readonly sentPictures = new Set<string>();
+  /** What the frame is ready to turn into. */
+  private planned?: {assembly: Assembly; kind?: PageUpdate['kind']};
   private markLoaded?: () => void;
 
   constructor(
@@ -82,6 +82,7 @@ export class RunningPage {
     const {content, needsParser} = this.assembly;
     this.scroll = new Map(start.scroll);
     await this.frame.started;
+    this.sendPictures(this.assembly.pictures);
     this.frame.send({
       type: 'load',
       ...start,
@@ -91,31 +92,51 @@ export class RunningPage {
     await loaded;
   }
 
-  /** False if the page has to be loaded again instead. */
-  async update(assembly: Assembly): Promise<boolean> {
-    const plan = planUpdate(this.assembly, assembly);
+  /** Readies an update without showing it. False if only a load would do. */
+  plan(assembly: Assembly): boolean {
+    if (this.planned?.assembly !== assembly) {
+      const update = planUpdate(this.assembly, assembly);
+      this.planned = {assembly, kind: update?.kind};
+      if (update) {
+        this.sendPictures(assembly.pictures);
+        this.frame.send({type: 'plan', update});
+      }
+    }
+    const {kind} = this.planned;
     const outdated = [...this.fetched].some(
       ([path, stamp]) => this.files.stampOf(path) !== stamp,
     );
-    if (
-      !plan ||
-      outdated ||
-      this.halted ||
-      (this.tampered && plan.type === 'morph')
-    ) {
-      return false;
-    }
-    const updated = await this.frame.ask(plan);
+    return (
+      kind !== undefined &&
+      !outdated &&
+      !this.halted &&
+      !(this.tampered && kind === 'morph')
+    );
+  }
+
+  /** False if the page has to be loaded again instead. */
+  async update(assembly: Assembly): Promise<boolean> {
+    const possible = this.plan(assembly);
+    this.planned = undefined;
+    const updated = possible && (await this.frame.ask({type: 'apply'}));
     if (updated) {
       this.assembly = assembly;
     }
     return updated;
   }
 
-  close() {
+  close(when?: Removal) {
     running.delete(this);
-    this.frame.close();
+    this.frame.close(when);
     this.markLoaded?.();
+  }
+
+  private sendPictures(all: Map<string, Blob>) {
+    const unsent = [...all].filter(([name]) => !this.sentPictures.has(name));
+    if (unsent.length > 0) {
+      unsent.forEach(([name]) => this.sentPictures.add(name));
+      this.frame.send({type: 'pictures', pictures: new Map(unsent)});
+    }
   }
 
   private receive(news: FrameNews) {
@@ -148,8 +169,10 @@ export class RunningPage {
   private async embed({path, kind}: FileRequest): Promise<string | null> {
     this.fetched.set(path, this.files.stampOf(path));
     if (this.files.has(path)) {
-      const {embedder} = new PageParts(this.assembly.path, this.files);
-      return embedder.fileUrl(path, kind, '');
+      const parts = new PageParts(this.assembly.path, this.files);
+      const url = await parts.embedder.fileUrl(path, kind, '');
+      this.sendPictures(parts.pictures);
+      return url;
     }
     const missing = describeMissing(path);
     if (this.assembly.notes.some(({text}) => text === missing)) {

@@ -5,6 +5,7 @@ import {describeStop} from '../../../src/protocol/previewStops';
 import {assemble} from '../assembly/assemble';
 import type {Memo} from '../assembly/Memo';
 import {PageFrame} from './PageFrame';
+import {keepFrameReady, takeReadyFrame} from './readyFrame';
 import {RunningPage} from './RunningPage';
 import type {SiteFiles} from './SiteFiles';
 
@@ -32,15 +33,34 @@ export type OpenHiddenPage = (
   options: HiddenPageOptions,
 ) => Promise<HiddenPage>;
 
+const HEIGHT = 640;
+
+function hide(frame: PageFrame, width: number) {
+  frame.element.className = 'unseen';
+  frame.element.style.cssText = `width:${width}px;height:${HEIGHT}px`;
+  return frame;
+}
+
+/** A ready frame in another process learns of a new size too late, and is no use. */
+async function takeHiddenFrame(width: number) {
+  const ready = takeReadyFrame();
+  if (ready) {
+    await hide(ready, width).started;
+    if (await ready.ask({type: 'hasSize', width, height: HEIGHT})) {
+      return ready;
+    }
+    ready.close();
+  }
+  return hide(new PageFrame(document.body), width);
+}
+
 /** Loads the site unseen, with its own storage and console. */
 export async function openHiddenPage(
   {files, memo}: {files: SiteFiles; memo: Memo},
   {width, script, storage, rewrite}: HiddenPageOptions,
 ): Promise<HiddenPage> {
   const assembly = await assemble(ENTRY_PAGE, files, memo, rewrite);
-  const frame = new PageFrame(document.body);
-  frame.element.className = 'unseen';
-  frame.element.style.width = `${width}px`;
+  const frame = await takeHiddenFrame(width);
 
   let logs: string[] = [];
   let failure: ReturnType<HiddenPage['failure']> = null;
@@ -77,6 +97,9 @@ export async function openHiddenPage(
     logs: () => logs,
     failure: () => failure,
     storage: () => storage,
-    close: () => page.close(),
+    close() {
+      page.close('soon');
+      keepFrameReady();
+    },
   };
 }

@@ -8,20 +8,22 @@ const PAUSE_MS = 120;
 let ready: PageFrame | undefined;
 let timer: number | undefined;
 
-export function keepFrameReady() {
-  window.clearTimeout(timer);
-  timer = window.setTimeout(() => (ready ??= new PageFrame(stage)), PAUSE_MS);
+export function startFrame() {
+  ready ??= new PageFrame(stage);
 }
 
-export function takeFrame(): PageFrame {
-  const frame = ready ?? new PageFrame(stage);
+export function keepFrameReady() {
+  window.clearTimeout(timer);
+  timer = window.setTimeout(startFrame, PAUSE_MS);
+}
+
+export function takeReadyFrame(): PageFrame | undefined {
+  const frame = ready;
   window.clearTimeout(timer);
   ready = undefined;
   return frame;
 }
 
-export function dropReadyFrame() {
-  window.clearTimeout(timer);
-  ready?.close();
-  ready = undefined;
-}
+export const takeFrame = () => takeReadyFrame() ?? new PageFrame(stage);
+
+export const dropReadyFrame = () => takeReadyFrame()?.close();

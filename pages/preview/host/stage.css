@@ -38,7 +38,6 @@ iframe.front {
 /* With `display: none` a page has no layout to check. */
 iframe.unseen {
   position: fixed;
-  height: 640px;
   visibility: hidden;
 }
 

@@ -1,6 +1,11 @@
 /** Holds an element's line from the parser until just before a script runs. */
 export const LINE_ATTRIBUTE = 'data-tagwren-line';
 
+/** A form feed is a space that nobody types, so these can be taken out again. */
+export const lineMark = (line: number) => `\f${LINE_ATTRIBUTE}="${line}"`;
+
+export const LINE_MARKS = new RegExp(`\f${LINE_ATTRIBUTE}="\\d+"`, 'g');
+
 /** Marks where the parser takes a break: just before the page's first script. */
 export const PARSER_BREAK = '<!--tagwren-break-->';
 

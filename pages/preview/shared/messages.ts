@@ -30,6 +30,7 @@ export interface PageStart {
 
 export interface PageLoad extends PageStart {
   html: string;
+  scripted: boolean;
   importMap: string;
   /** The events that have handlers written as attributes. */
   handledEvents: string[];
@@ -40,15 +41,22 @@ export interface PageLoad extends PageStart {
 /** A link's `href` or a style element's text, before and after. */
 export type SheetSwap = [before: string, after: string];
 
+export type PageUpdate =
+  {kind: 'morph'; html: string} | {kind: 'restyle'; swaps: SheetSwap[]};
+
+/** `apply` shows the update that was last planned. */
 export type FrameQuestion =
   | {type: 'ping'}
   | {type: 'flush'}
-  | {type: 'morph'; html: string}
-  | {type: 'restyle'; swaps: SheetSwap[]};
+  | {type: 'apply'}
+  | {type: 'hasSize'; width: number; height: number};
 
 export type ToFrame =
   | ({type: 'load'} & PageLoad)
   | (FrameQuestion & {id: number})
+  /** By the names that stand for them in markup. */
+  | {type: 'pictures'; pictures: Map<string, Blob>}
+  | {type: 'plan'; update: PageUpdate}
   | {type: 'mode'; mode: PageMode}
   | {type: 'silence'}
   | {type: 'inspect'; on: boolean}

@@ -30,6 +30,8 @@ export interface EmbedHooks {
   prepare?(source: Source): string;
   /** A media type parameter by which a `data:` URL recalls what it stands for. */
   label?(address: string): string;
+  /** May give a URL that stands for an asset without holding it. */
+  assetUrl?(source: Source, address: string): string | undefined;
   /** Hears of what cannot be embedded, and may give an address to put there. */
   onLeftOut?(
     target: Target,
@@ -90,7 +92,11 @@ export class Embedder {
       return this.moduleUrl(path, address);
     }
     if (kind === 'asset') {
-      return this.dataUrl(path, await this.files.read(path), address);
+      const text = await this.files.read(path);
+      return (
+        this.hooks.assetUrl?.({path, text}, address) ??
+        this.dataUrl(path, text, address)
+      );
     }
     const text = importers.includes(path)
       ? ''

@@ -44,7 +44,10 @@ export class PreviewSession {
   private retried = false;
   private lostAt = -Infinity;
   private unsubscribe?: () => void;
-  private readonly typing = new TypingTimer(cause => this.refresh(cause));
+  private readonly typing = new TypingTimer({
+    prepare: () => this.prepare(),
+    refresh: cause => this.refresh(cause),
+  });
 
   setSite(site: Site | null) {
     this.unsubscribe?.();
@@ -154,6 +157,14 @@ export class PreviewSession {
     this.refresher.startOver();
     this.link.send({type: 'site', storage: this.open?.storage, dialogKey});
     this.setView({});
+  }
+
+  private async prepare() {
+    const site =
+      this.presence !== 'hidden' && this.link.ready && this.open?.site;
+    if (site && (await this.refresher.prepare(site))) {
+      await saveBeforeScripts();
+    }
   }
 
   private refresh(cause: RefreshCause) {

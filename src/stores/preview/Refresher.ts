@@ -49,6 +49,13 @@ export class Refresher {
     await this.enqueue(() => this.sendFiles(site, feed));
   }
 
+  /** Has the web view do ahead what the next refresh will need. True if that will run scripts. */
+  async prepare(site: Site) {
+    await this.bringUpToDate(site);
+    const {path} = this.store.getState().address;
+    return Boolean(await this.link.ask(id => ({type: 'prepare', id, path})));
+  }
+
   private listPages(site: Site) {
     const pages = pathsOf(site).filter(path => fileTypeOf(path) === 'html');
     if (pages.join('\n') !== this.store.getState().pages?.join('\n')) {
@@ -68,7 +75,9 @@ export class Refresher {
     if (cause === 'run') {
       await flushEditors();
     }
-    this.store.setState({outdated: false});
+    if (this.store.getState().outdated) {
+      this.store.setState({outdated: false});
+    }
     await this.sendFiles(site, feed);
     if (feed === this.feed) {
       const {address, pages} = this.store.getState();
@@ -81,8 +90,10 @@ export class Refresher {
   }
 
   private async sendFiles(site: Site, feed: SiteFeed) {
+    feed.expect(this.store.getState().address.path);
     const changes = await feed.changes(site);
-    if (feed === this.feed) {
+    const count = changes.changed.length + changes.removed.length;
+    if (count > 0 && feed === this.feed) {
       this.link.send({type: 'files', ...changes});
     }
   }

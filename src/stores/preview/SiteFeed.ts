@@ -1,13 +1,19 @@
-import type {Site} from '../../domain/site';
+import type {Site, SiteFile} from '../../domain/site';
 import type {FileChanges} from '../../protocol/preview';
 
 /** Knows what one preview page has been told of a site, so nothing goes twice. */
 export class SiteFeed {
+  private listing?: SiteFile[];
   private stamps = new Map<string, string>();
   private readonly asked = new Set<string>();
 
-  read(site: Site, path: string): Promise<string> {
+  /** For a file that the page is sure to ask for. */
+  expect(path: string) {
     this.asked.add(path);
+  }
+
+  read(site: Site, path: string): Promise<string> {
+    this.expect(path);
     return site.read(path);
   }
 
@@ -15,6 +21,9 @@ export class SiteFeed {
   async changes(site: Site): Promise<FileChanges> {
     const before = this.stamps;
     const files = site.files();
+    if (files === this.listing) {
+      return {changed: [], removed: []};
+    }
     const stamps = new Map(files.map(({path, stamp}) => [path, stamp]));
     const changed = await Promise.all(
       files
@@ -25,6 +34,7 @@ export class SiteFeed {
             : file,
         ),
     );
+    this.listing = files;
     this.stamps = stamps;
     return {
       changed,

@@ -123,17 +123,34 @@ test('refreshes 300 ms after typing stops, and sends only what changed', async (
   await say({type: 'read', id: 1, path: 'index.html'});
   await say({type: 'read', id: 2, path: 'me.png'});
   view().received.length = 0;
-  for (const text of ['a', 'ab']) {
+  for (const [text, pause] of [
+    ['a', 149],
+    ['ab', 299],
+    ['abc', 299],
+  ]) {
     files['index.html'] = text;
     onChange('typing');
-    await pass(299);
+    await pass(pause);
   }
   expect(sent('render')).toEqual([]);
   await pass(1);
   expect(sent('render')).toMatchObject([{cause: 'typing'}]);
-  expect(sent('files')[0].changed).toEqual([
-    {path: 'index.html', stamp: 'ab', content: 'ab'},
+  expect(sent('files').map(({changed}) => changed)).toEqual([
+    [{path: 'index.html', stamp: 'ab', content: 'ab'}],
+    [{path: 'index.html', stamp: 'abc', content: 'abc'}],
   ]);
+});
+
+test('a refresh is prepared only as far ahead as the last one needed', async () => {
+  onChange('typing');
+  await pass(170);
+  await say({type: 'reply', id: sent('prepare')[0].id, value: false});
+  await pass(130);
+  onChange('typing');
+  await pass(249);
+  expect(sent('prepare')).toHaveLength(1);
+  await pass(1);
+  expect(sent('prepare')).toHaveLength(2);
 });
 
 test('a page that overran gets its full time once typing has paused', async () => {

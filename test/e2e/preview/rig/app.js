@@ -42,8 +42,7 @@ const consoleLines = () =>
       Array(count).fill(`${level} ${place?.path}:${place?.line} ${text}`),
     );
 
-/** Gives the message that ended the refresh. */
-function edit(changed, cause = 'change', path = 'index.html') {
+function sendFiles(changed) {
   messages = [];
   Object.assign(files, changed);
   const stamped = Object.keys(changed).map(name => ({
@@ -51,6 +50,17 @@ function edit(changed, cause = 'change', path = 'index.html') {
     stamp: `${++stamp}`,
   }));
   send({type: 'files', changed: stamped, removed: []});
+}
+
+function prepare(changed) {
+  sendFiles(changed);
+  send({type: 'prepare', id: 1, path: 'index.html'});
+  return next('reply');
+}
+
+/** Gives the message that ended the refresh. */
+function edit(changed, cause = 'change', path = 'index.html') {
+  sendFiles(changed);
   send({type: 'render', address: {path, query: '', hash: ''}, cause});
   return next('shown', 'overran', 'failed');
 }
@@ -76,10 +86,17 @@ function servePlainly() {
 
 window.rig = {
   show,
+  prepare,
   edit,
   next,
   consoleLines,
   servePlainly,
+  inspect() {
+    messages = [];
+    send({type: 'view', width: 375, inspecting: true});
+    send({type: 'ping'});
+    return next('beat');
+  },
   filesRead: () =>
     messages.flatMap(({type, path}) => (type === 'read' ? path : [])),
 
