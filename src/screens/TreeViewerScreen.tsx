@@ -15,12 +15,13 @@ import {
   shareTree,
   showTree,
   useTreeView,
+  wholeTree,
 } from '../stores/tree';
 import {useTheme} from '../theme';
 import type {StackProps} from './routes';
 
 function TreeTopBar({onBack}: {onBack(): void}) {
-  const tree = useTreeView(state => state.outline?.tree);
+  const tree = useTreeView(wholeTree);
   const detail = tree
     ? `${TYPE_TITLES[tree.format]} · ${countOf(tree.root.end - tree.root.id, 'node')}`
     : 'HTML or JSON';

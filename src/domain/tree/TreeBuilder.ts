@@ -2,6 +2,8 @@ import {LIMITS} from '../limits';
 import {countOf} from '../text/wording';
 import type {NodeKind, TreeNode} from './nodes';
 
+const UNKNOWN_END = 2 ** 29;
+
 export class TooDeep extends Error {
   constructor(readonly offset: number) {
     super(
@@ -15,6 +17,7 @@ export class TreeBuilder {
   readonly nodes: TreeNode[] = [];
   /** The node that is taking children. */
   current: TreeNode | undefined;
+  private readonly above: (TreeNode | undefined)[] = [];
   private depth = 0;
 
   add(kind: NodeKind, name: TreeNode['name'], value: string): TreeNode {
@@ -41,14 +44,16 @@ export class TreeBuilder {
     if (kind !== 'document' && ++this.depth > LIMITS.treeDepth) {
       throw new TooDeep(offset);
     }
+    this.above.push(this.current);
     this.current = this.add(kind, name, '');
+    this.current.end = UNKNOWN_END;
     return this.current;
   }
 
   close() {
     if (this.current) {
       this.current.end = this.nodes.length;
-      this.current = this.current.parent;
+      this.current = this.above.pop();
       this.depth--;
     }
   }

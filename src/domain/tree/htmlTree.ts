@@ -1,10 +1,10 @@
 import {Parser} from 'htmlparser2';
 import {wordsOf} from '../languages/htmlElements';
 import {inPieces, type Slices} from '../slices';
-import type {Tree} from './nodes';
+import type {Tree, TreeNode} from './nodes';
 import {TreeBuilder} from './TreeBuilder';
+import {endsStart, PIECE_LENGTH, type OnStart} from './treeStart';
 
-const PIECE_LENGTH = 4096;
 const VISIBLE = /[^ \t\n\f]/;
 const PREFORMATTED = new Set(['pre', 'textarea']);
 const INLINE = new Set(
@@ -15,7 +15,11 @@ const INLINE = new Set(
 );
 
 /** Shows HTML as it is written: no html, head or body is made up. */
-export async function htmlTree(source: string, slices: Slices): Promise<Tree> {
+export async function htmlTree(
+  source: string,
+  slices: Slices,
+  onStart?: OnStart,
+): Promise<Tree> {
   const builder = new TreeBuilder();
   const document = builder.open('document', '#document', 0);
   let text = '';
@@ -81,15 +85,24 @@ export async function htmlTree(source: string, slices: Slices): Promise<Tree> {
     // The tree keeps the source, so strings may as well point into it.
     {detachStrings: false},
   );
-  await inPieces(source.length, PIECE_LENGTH, slices, (start, end) =>
-    parser.write(source.slice(start, end)),
-  );
+
+  function treeOf(nodes: TreeNode[], partial: boolean): Tree {
+    const first = nodes[1];
+    const root = (document.childCount === 1 && first) || document;
+    if (first) {
+      first.parent = first === root ? undefined : document;
+    }
+    return {format: 'html', source, nodes, root, partial};
+  }
+
+  await inPieces(source.length, PIECE_LENGTH, slices, (start, end) => {
+    parser.write(source.slice(start, end));
+    return (
+      endsStart(source, end) && onStart?.(treeOf([...builder.nodes], true))
+    );
+  });
   parser.end();
   endText();
   builder.close();
-
-  const {nodes} = builder;
-  const root = (document.childCount === 1 && nodes[1]) || document;
-  root.parent = undefined;
-  return {format: 'html', source, nodes, root};
+  return treeOf(builder.nodes, false);
 }

@@ -13,9 +13,6 @@ export async function findJsonProblem(
   slices: Slices,
   pieceLength = 16_384,
 ): Promise<Problem | undefined> {
-  if (isJson(text)) {
-    return undefined;
-  }
   const open: number[] = [];
   let sound = NOTHING_SOUND;
   let refused = false;

@@ -1,7 +1,6 @@
 import {createScanner} from 'jsonc-parser/lib/esm/main.js';
 import {inPieces, type Slices} from '../slices';
-
-const PIECE_LENGTH = 4096;
+import {PIECE_LENGTH} from './treeStart';
 
 /** `value` is a string's decoded text, or a number or keyword as written. */
 type TakeToken = (from: number, to: number, value: string) => void;
@@ -15,7 +14,12 @@ export function isJsonBehindComment(text: string): boolean {
 }
 
 /** jsonc-parser's own tree builder recurses and cannot pause; its scanner suits slices. */
-export function eachJsonToken(text: string, slices: Slices, take: TakeToken) {
+export function eachJsonToken(
+  text: string,
+  slices: Slices,
+  take: TakeToken,
+  afterPiece?: (end: number) => unknown,
+) {
   const scanner = createScanner(text, true);
   scanner.scan();
   return inPieces(text.length, PIECE_LENGTH, slices, (_, end) => {
@@ -26,5 +30,6 @@ export function eachJsonToken(text: string, slices: Slices, take: TakeToken) {
         scanner.getTokenValue(),
       );
     }
+    return afterPiece?.(end);
   });
 }

@@ -1,12 +1,14 @@
 import type {Slices} from '../slices';
 import {eachJsonToken} from './jsonTokens';
-import type {Tree} from './nodes';
+import type {Tree, TreeNode} from './nodes';
 import {TreeBuilder} from './TreeBuilder';
+import {endsStart, type OnStart} from './treeStart';
 
 /** Means something only for valid JSON, which is the caller's to judge. */
 export async function jsonTree(
   source: string,
   slices: Slices,
+  onStart?: OnStart,
 ): Promise<Tree | undefined> {
   const builder = new TreeBuilder();
   let key: string | undefined;
@@ -17,7 +19,7 @@ export async function jsonTree(
     return name;
   }
 
-  await eachJsonToken(source, slices, (from, _to, value) => {
+  function take(from: number, _to: number, value: string) {
     switch (source[from]) {
       case ',':
       case ':':
@@ -43,8 +45,14 @@ export async function jsonTree(
       default:
         return builder.add('number', takeName(), value);
     }
-  });
+  }
 
-  const {nodes} = builder;
-  return nodes[0] && {format: 'json', source, nodes, root: nodes[0]};
+  const treeOf = (nodes: TreeNode[], partial: boolean): Tree | undefined =>
+    nodes[0] && {format: 'json', source, nodes, root: nodes[0], partial};
+
+  await eachJsonToken(source, slices, take, end => {
+    const start = endsStart(source, end) && treeOf([...builder.nodes], true);
+    return start && onStart?.(start);
+  });
+  return treeOf(builder.nodes, false);
 }

@@ -15,7 +15,7 @@ export type NodeKind =
 export interface TreeNode {
   /** Its index in the tree's `nodes`. */
   id: number;
-  /** The id just after its last descendant. */
+  /** The id just after its last descendant. Beyond all ids until it has been read to its end. */
   end: number;
   parent: TreeNode | undefined;
   childCount: number;
@@ -33,7 +33,12 @@ export interface Tree {
   source: string;
   nodes: TreeNode[];
   root: TreeNode;
+  /** Only the start of the source. It shares its nodes with the whole tree that follows. */
+  partial: boolean;
 }
+
+export const isUnfinished = ({nodes, partial}: Tree, {end}: TreeNode) =>
+  partial && end > nodes.length;
 
 export function childrenOf({nodes}: Tree, parent: TreeNode): TreeNode[] {
   const children = [];

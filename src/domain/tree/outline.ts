@@ -28,12 +28,22 @@ export function firstOutline(tree: Tree): Outline {
   let level = [tree.root];
   let rows = 1 + tree.root.childCount;
   expanded[tree.root.id] = 1;
-  while (level.length > 0 && rows <= ROWS_AT_FIRST) {
+  while (!tree.partial && level.length > 0 && rows <= ROWS_AT_FIRST) {
     level.forEach(node => (expanded[node.id] = 1));
     level = level.flatMap(node => childrenOf(tree, node));
     rows = level.reduce((sum, node) => sum + node.childCount, rows);
   }
   return outlineOf(tree, expanded);
+}
+
+/** The whole tree, unfolded as its start was. */
+export function withRest({tree: start, expanded}: Outline, tree: Tree) {
+  const longer = new Uint8Array(tree.nodes.length);
+  longer.set(expanded);
+  if (tree.root !== start.root) {
+    longer[tree.root.id] = 1;
+  }
+  return outlineOf(tree, longer);
 }
 
 export const withAll = ({tree}: Outline, expand: boolean) =>

@@ -1,4 +1,5 @@
 import {checkTagsInSteps} from '../checks/html/tags';
+import {isJson} from '../checks/jsonFault';
 import type {Slices} from '../slices';
 import {htmlTree} from './htmlTree';
 import {formatOf, type TreeMode} from './input';
@@ -8,16 +9,21 @@ import {jsonTree} from './jsonTree';
 import type {Tree} from './nodes';
 import {TooDeep} from './TreeBuilder';
 import {treeError, type TreeError} from './treeError';
+import type {OnStart} from './treeStart';
 
 /** A tree, or the reason why text that is not blank has none. */
 export async function readTree(
   text: string,
   mode: TreeMode,
   slices: Slices,
+  onStart?: OnStart,
 ): Promise<{tree?: Tree; error?: TreeError}> {
   try {
     if (formatOf(text, mode) === 'html') {
-      return {tree: await htmlTree(text, slices)};
+      return {tree: await htmlTree(text, slices, onStart)};
+    }
+    if (isJson(text)) {
+      return {tree: await jsonTree(text, slices, onStart)};
     }
     // Built first, since that refuses nesting too deep for the check to follow.
     const tree = await jsonTree(text, slices.part(0, 9, 10));

@@ -2,7 +2,7 @@ import {findNodes, searchPattern} from '../../domain/tree/findNodes';
 import type {TreeNode} from '../../domain/tree/nodes';
 import {withAll, withRevealed, withToggled} from '../../domain/tree/outline';
 import {latestJob} from './latestJob';
-import {useTreeInput, useTreeView} from './state';
+import {useTreeInput, useTreeView, wholeTree} from './state';
 
 const searching = latestJob();
 
@@ -47,7 +47,7 @@ export function stepMatch(step: number) {
 export function searchTree(query: string) {
   useTreeInput.setState({query});
   return searching.run(async (slices, publish) => {
-    const tree = useTreeView.getState().outline?.tree;
+    const tree = wholeTree(useTreeView.getState());
     const pattern = searchPattern(query);
     publish({
       found: tree &&

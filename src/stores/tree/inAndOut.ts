@@ -8,7 +8,7 @@ import {attempt, showToast} from '../toasts';
 import {exportText, pickText} from '../transfer';
 import {attemptJob, withProgress} from '../transfer/jobs';
 import {setTreeText, showTree} from './reading';
-import {useTreeInput, useTreeView} from './state';
+import {useTreeInput, useTreeView, wholeTree} from './state';
 
 export async function pasteTreeText() {
   const text = await attempt(
@@ -35,7 +35,7 @@ export async function openTreeFile() {
 
 /** The tree on screen lags behind typing; an export must not. */
 async function currentTree() {
-  const shown = () => useTreeView.getState().outline?.tree;
+  const shown = () => wholeTree(useTreeView.getState());
   const {text, mode} = useTreeInput.getState();
   if (shown()?.source !== text || shown()?.format !== formatOf(text, mode)) {
     await showTree();

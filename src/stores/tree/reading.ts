@@ -6,7 +6,8 @@ import {
   tidyInput,
   type TreeMode,
 } from '../../domain/tree/input';
-import {firstOutline} from '../../domain/tree/outline';
+import type {Tree} from '../../domain/tree/nodes';
+import {firstOutline, withRest} from '../../domain/tree/outline';
 import {findHtmlError, readTree} from '../../domain/tree/readTree';
 import {cancelSearch, searchTree} from './browsing';
 import {latestJob} from './latestJob';
@@ -14,8 +15,7 @@ import {useTreeInput, useTreeView} from './state';
 
 // Half-typed text is always broken; an error after every key would be noise.
 const TYPING_PAUSE_MS = 300;
-// The check's slices would crowd out those in which React draws the rows.
-const ROWS_FIRST_MS = 300;
+const LONGEST_DRAWING_MS = 300;
 const NO_TREE = {
   percent: undefined,
   outline: undefined,
@@ -27,6 +27,28 @@ const NO_TREE = {
 };
 
 let typingTimer: ReturnType<typeof setTimeout> | undefined;
+let onDrawn: (() => void) | undefined;
+
+/** For the list to call when it has drawn a new tree. */
+export const noteRowsDrawn = () => onDrawn?.();
+
+/** A parser's slices would crowd out those in which React draws the rows. */
+const rowsDrawn = () =>
+  new Promise<void>(resolve => {
+    const timer = setTimeout(resolve, LONGEST_DRAWING_MS);
+    onDrawn = () => {
+      clearTimeout(timer);
+      resolve();
+    };
+  });
+
+/** What was pressed among the first rows stays as it is. */
+function outlineFor(tree: Tree) {
+  const {outline, selected} = useTreeView.getState();
+  return outline && selected && tree.nodes[selected.id] === selected
+    ? {outline: withRest(outline, tree), selected}
+    : {outline: firstOutline(tree)};
+}
 
 const reading = latestJob(done => {
   if (useTreeView.getState().percent !== undefined) {
@@ -58,13 +80,16 @@ export async function showTree() {
       // Taking the text in has already used up this slice.
       await nextTask();
     }
-    const {tree, error} = await readTree(text, mode, slices);
-    publish({...NO_TREE, error, outline: tree && firstOutline(tree)});
+    const {tree, error} = await readTree(text, mode, slices, start => {
+      publish({outline: firstOutline(start)});
+      return rowsDrawn();
+    });
+    publish({...NO_TREE, error, ...(tree && outlineFor(tree))});
     await searchTree(useTreeInput.getState().query);
     // Broken HTML has a tree all the same, so the rows need not wait for this.
     if (tree?.format === 'html') {
       if (isLong) {
-        await new Promise<void>(resolve => setTimeout(resolve, ROWS_FIRST_MS));
+        await rowsDrawn();
       }
       publish({error: await findHtmlError(text, slices)});
     }

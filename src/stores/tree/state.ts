@@ -44,3 +44,7 @@ export const useTreeInput = create<TreeInput>(() => ({
 
 /** What is made from the input, and let go when the screen closes. */
 export const useTreeView = create<TreeView>(() => ({}));
+
+/** Not the start of one, which is only for looking at. */
+export const wholeTree = ({outline}: TreeView) =>
+  outline?.tree.partial ? undefined : outline?.tree;

@@ -1,10 +1,12 @@
 import {MB} from '../../../src/domain/limits';
+import {isUnfinished} from '../../../src/domain/tree/nodes';
 import {readClipboard} from '../../../src/native/clipboard';
 import {useToast} from '../../../src/stores/toasts';
 import {exportText} from '../../../src/stores/transfer';
 import {
   clearTreeText,
   dropTree,
+  noteRowsDrawn,
   pasteTreeText,
   pressNode,
   searchTree,
@@ -16,8 +18,9 @@ import {
   typeTreeText,
   useTreeInput,
   useTreeView,
+  wholeTree,
 } from '../../../src/stores/tree';
-import {label, rowLabels} from '../../support/tree';
+import {label, rowLabels, treeOf} from '../../support/tree';
 
 jest.mock('../../../src/native/clipboard', () => ({readClipboard: jest.fn()}));
 jest.mock('../../../src/stores/transfer', () => ({exportText: jest.fn()}));
@@ -87,6 +90,55 @@ test('long text shows progress, and never lands on top of newer text', async () 
   await Promise.all([slow, setTreeText('["new"]')]);
   expect(rows()).toEqual(['root', '0: "new"']);
   expect(view()).toMatchObject({percent: undefined, error: undefined});
+});
+
+/** Calls `act` when the first rows of a long text show, and lets the reading go on. */
+async function readLong(text, act) {
+  const reading = setTreeText(text);
+  await new Promise<void>(resolve => {
+    const stop = useTreeView.subscribe(({outline}) => {
+      if (outline) {
+        stop();
+        resolve();
+      }
+    });
+  });
+  await act();
+  noteRowsDrawn();
+  await reading;
+}
+
+test('the first rows of long text show early, and what is pressed there stays open', async () => {
+  const item = `{"a":"${'x'.repeat(5000)}"}`;
+  await readLong(`[${Array(50).fill(item)}]`, async () => {
+    const {tree} = view().outline;
+    expect(rows().slice(0, 3)).toEqual(['root', '0', '1']);
+    expect(
+      tree.nodes.slice(0, 2).map(node => isUnfinished(tree, node)),
+    ).toEqual([true, false]);
+    pressNode(tree.nodes[1]);
+    await searchTree('nowhere');
+    expect([view().found, wholeTree(view())]).toEqual([undefined, undefined]);
+  });
+  expect(rows()).toHaveLength(52);
+  expect(view().selected.name).toBe(0);
+  expect(view().found.nodes).toEqual([]);
+});
+
+test('showing the first rows changes nothing in the whole tree', async () => {
+  const text = `<main>${`<p>${'so '.repeat(2000)}</p>`.repeat(40)}</main><hr>`;
+  await readLong(text, () => expect(rows()[0]).toBe('<main>'));
+  expect(rows().slice(0, 2)).toEqual(['#document', '<main>']);
+  expect(view().outline.tree).toEqual(await treeOf(text));
+});
+
+test('long JSON that is broken shows no rows at any time', async () => {
+  const outlines = new Set();
+  const stop = useTreeView.subscribe(({outline}) => outlines.add(outline));
+  await setTreeText(`[${`"${'x'.repeat(5000)}",`.repeat(50)}]`);
+  stop();
+  expect([...outlines]).toEqual([undefined]);
+  expect(view().error).toBeDefined();
 });
 
 test('a stray key does not replace text that is too long to edit', async () => {

@@ -5,7 +5,7 @@ import {describeChildren, wholeLetters} from '../../../domain/tree/labels';
 import {attributesOf, type TreeNode} from '../../../domain/tree/nodes';
 import {pathOf} from '../../../domain/tree/paths';
 import {copyText} from '../../../stores/clipboard';
-import {useTreeView} from '../../../stores/tree';
+import {useTreeView, wholeTree} from '../../../stores/tree';
 import {space} from '../../../theme';
 import {
   Bar,
@@ -54,7 +54,7 @@ function titleOf(node: TreeNode): string {
 
 /** The selected node's path, and a sheet with all that its row had no room for. */
 export function NodeDetails() {
-  const tree = useTreeView(state => state.outline?.tree);
+  const tree = useTreeView(wholeTree);
   const node = useTreeView(state => state.selected);
   const path = useMemo(() => tree && node && pathOf(tree, node), [tree, node]);
   const [open, setOpen] = useState(false);

@@ -1,8 +1,9 @@
 import {useEffect, useMemo, useRef, useState} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 import {groupDigits} from '../../../domain/text/wording';
+import {ancestorsOf, isUnfinished} from '../../../domain/tree/nodes';
 import type {Outline} from '../../../domain/tree/outline';
-import {useTreeView} from '../../../stores/tree';
+import {noteRowsDrawn, useTreeView} from '../../../stores/tree';
 import {treeRowLayout} from '../../common';
 import {NodeRow} from './NodeRow';
 import {Stepper} from './Stepper';
@@ -28,6 +29,11 @@ export function NodeList({outline}: {outline: Outline}) {
     () => rows.subarray(first, first + PAGE_ROWS),
     [rows, first],
   );
+
+  useEffect(() => {
+    const frame = requestAnimationFrame(noteRowsDrawn);
+    return () => cancelAnimationFrame(frame);
+  }, [tree]);
 
   useEffect(() => {
     const wanted = scrollTo !== scrolledTo.current && scrollTo?.node;
@@ -71,6 +77,8 @@ export function NodeList({outline}: {outline: Outline}) {
           return node ? (
             <NodeRow
               node={node}
+              depth={ancestorsOf(node).length}
+              unfinished={isUnfinished(tree, node)}
               expanded={expanded[id] === 1}
               selected={node === selected}
               pattern={pattern}

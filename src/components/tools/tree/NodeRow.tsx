@@ -1,16 +1,24 @@
 import {memo} from 'react';
 import {StyleSheet, Text as Span} from 'react-native';
+import type {ColorName} from '../../../domain/appearance';
 import {describeChildren, labelOf} from '../../../domain/tree/labels';
-import {ancestorsOf, type TreeNode} from '../../../domain/tree/nodes';
+import type {TreeNode} from '../../../domain/tree/nodes';
 import {pressNode} from '../../../stores/tree';
-import {useTheme} from '../../../theme';
+import {themedStyle, useTheme} from '../../../theme';
 import {Text, TreeRow} from '../../common';
 
 // Further in, the label needs the room more than the count needs its noun.
 const DEEPEST_WORDED_COUNT = 4;
 
+const toned = themedStyle(({colors}, tone: ColorName) => ({
+  color: colors[tone],
+}));
+
 interface NodeRowProps {
   node: TreeNode;
+  depth: number;
+  /** Its children are still being counted. */
+  unfinished: boolean;
   expanded: boolean;
   selected: boolean;
   pattern?: RegExp;
@@ -33,12 +41,18 @@ function Marked({text, pattern}: {text: string; pattern: RegExp}) {
   );
 }
 
-function Row({node, expanded, selected, pattern}: NodeRowProps) {
-  const {colors} = useTheme();
-  const depth = ancestorsOf(node).length;
+function Row({
+  node,
+  depth,
+  unfinished,
+  expanded,
+  selected,
+  pattern,
+}: NodeRowProps) {
+  const theme = useTheme();
   const parts = labelOf(node, pattern).filter(([text]) => text !== '');
   const label = parts.map(([text]) => text).join('');
-  const count = describeChildren(node);
+  const count = unfinished ? '' : describeChildren(node);
   return (
     <TreeRow
       aria-label={count ? `${label}, ${count}` : label}
@@ -50,7 +64,7 @@ function Row({node, expanded, selected, pattern}: NodeRowProps) {
     >
       <Text variant="code" numberOfLines={1} style={styles.label}>
         {parts.map(([text, tone], index) => (
-          <Span key={index} style={{color: colors[tone]}}>
+          <Span key={index} style={toned(theme, tone)}>
             {pattern ? <Marked text={text} pattern={pattern} /> : text}
           </Span>
         ))}

@@ -1,6 +1,6 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import ListTree from 'lucide-react-native/icons/list-tree';
-import {useDeferredValue} from 'react';
+import {memo, useDeferredValue} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {isBlank, LONGEST_EDITABLE_INPUT} from '../../../domain/tree/input';
 import {
@@ -10,22 +10,35 @@ import {
   useTreeView,
 } from '../../../stores/tree';
 import {space} from '../../../theme';
-import {Button, EmptyState, Failure, ProgressBar, Text} from '../../common';
+import {
+  Bar,
+  Button,
+  EmptyState,
+  Failure,
+  ProgressBar,
+  Text,
+} from '../../common';
 import {NodeDetails} from './NodeDetails';
 import {NodeList} from './NodeList';
 import {TreeToolbar} from './TreeToolbar';
 
-function Reading() {
+function Progress() {
   const percent = useTreeView(state => state.percent ?? 100);
+  return <ProgressBar label="Reading the text" percent={percent} />;
+}
+
+const Reading = memo(function () {
   return (
-    <View style={styles.centre}>
-      <Text tone="inkSoft" style={styles.note}>
+    <Bar style={styles.reading}>
+      <Text variant="small" tone="inkSoft">
         Reading the text…
       </Text>
-      <ProgressBar label="Reading the text" percent={percent} />
-    </View>
+      <View style={styles.progress}>
+        <Progress />
+      </View>
+    </Bar>
   );
-}
+});
 
 function NoTree() {
   return (
@@ -66,16 +79,7 @@ export function TreeResult({typingIn, onSearch}: TreeResultProps) {
       />
     );
   }
-  if (outline) {
-    return (
-      <>
-        {typingIn !== 'input' && <TreeToolbar onSearch={onSearch} />}
-        <NodeList outline={outline} />
-        {!typingIn && <NodeDetails />}
-      </>
-    );
-  }
-  if (broken) {
+  if (broken && !outline) {
     return (
       <View style={styles.centre}>
         <Text tone="inkFaint" style={styles.note}>
@@ -84,10 +88,23 @@ export function TreeResult({typingIn, onSearch}: TreeResultProps) {
       </View>
     );
   }
-  return long && <Reading />;
+  const reading = outline ? outline.tree.partial : long;
+  return (
+    <>
+      {reading && <Reading />}
+      {outline && !reading && typingIn !== 'input' && (
+        <TreeToolbar onSearch={onSearch} />
+      )}
+      {outline && <NodeList outline={outline} />}
+      {outline && !typingIn && <NodeDetails />}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({
+  // As tall as the toolbar that takes its place.
+  reading: {minHeight: 55, paddingHorizontal: space.m, gap: space.m},
+  progress: {flex: 1},
   note: {textAlign: 'center'},
   centre: {
     flex: 1,
