@@ -1,16 +1,8 @@
-import {AppRegistry} from 'react-native';
-import App from '../App';
-import {name} from '../app.json';
-import {useStartup} from '../src/stores/startup';
+import {start} from '../src/start';
 import {install} from './install';
 
+// The screens are a chunk of their own, so SQLite's worker starts before they run.
 // Installing fetches the whole app, so it waits for the first screen.
-const stopWaiting = useStartup.subscribe(({phase}) => {
-  if (phase !== 'opening') {
-    stopWaiting();
-    install();
-  }
-});
-
-AppRegistry.registerComponent(name, () => App);
-AppRegistry.runApplication(name, {rootTag: document.getElementById('root')});
+Promise.all([start(), import('./render').then(({render}) => render())]).then(
+  install,
+);

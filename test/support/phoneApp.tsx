@@ -5,14 +5,14 @@ import {
   userEvent,
 } from '@testing-library/react-native';
 import App from '../../App';
-import {useStartup} from '../../src/stores/startup';
+import {start} from '../../src/start';
 
 // A screen's first use compiles its modules.
 configure({asyncUtilTimeout: 60_000});
 
 /** Starts the whole app. Unmount it and call again for a restart. */
 export function launchApp() {
-  useStartup.setState(useStartup.getInitialState(), true);
+  start();
   return render(<App />);
 }
 

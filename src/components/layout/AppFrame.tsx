@@ -1,12 +1,12 @@
 import {useEffect, useMemo, useState, type PropsWithChildren} from 'react';
 import {AccessibilityInfo, StatusBar, useColorScheme} from 'react-native';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {PaperProvider} from 'react-native-paper';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import {chooseLook} from '../../domain/appearance';
+import {GestureRoot} from '../../native/GestureRoot';
 import {AboveKeyboard} from '../../native/keyboard';
 import {useSettings} from '../../stores/settings';
 import {useStartup} from '../../stores/startup';
@@ -49,7 +49,7 @@ export function AppFrame({children}: PropsWithChildren) {
   );
 
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider initialMetrics={initialWindowMetrics} style={ground}>
         <ThemeContext value={theme}>
           <ReducedMotionContext value={reducedMotion}>
@@ -66,6 +66,6 @@ export function AppFrame({children}: PropsWithChildren) {
           </ReducedMotionContext>
         </ThemeContext>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
