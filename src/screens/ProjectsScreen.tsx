@@ -10,13 +10,13 @@ import {
   ProjectMenu,
 } from '../components/projects';
 import type {Project} from '../domain/project/projects';
-import {useProjects} from '../stores/projects';
+import {useListedProjects} from '../stores/projects';
 import {importProjects} from '../stores/transfer';
 import {readProjectAhead} from '../stores/workspace/readAhead';
 import type {TabProps} from './routes';
 
 export default function ProjectsScreen({navigation}: TabProps<'Projects'>) {
-  const projects = useProjects(state => state.projects);
+  const projects = useListedProjects();
   const [creating, setCreating] = useState(false);
   const [menuFor, setMenuFor] = useState<Project | null>(null);
   const create = () => setCreating(true);

@@ -116,7 +116,7 @@ export const filesIn = (db: Database): Repository['files'] => ({
 
   read: id => readText(db, 'file', id),
 
-  save: save => db.write(saveFile(save)),
+  save: (...saves) => db.write(saves.flatMap(saveFile)),
 
   saveCursor: (id, cursorLine) =>
     db.write([

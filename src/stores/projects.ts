@@ -1,3 +1,4 @@
+import {useRef} from 'react';
 import {create} from 'zustand';
 import {loadTemplate} from '../content/templates';
 import {timestamp} from '../domain/ids';
@@ -14,6 +15,25 @@ import {repository} from './repository';
 export const useProjects = create<{projects: Project[]}>(() => ({
   projects: [],
 }));
+
+const minuteOf = ({updatedAt}: Project) => updatedAt.slice(0, 16);
+
+const looksSame = (one: Project, other?: Project) =>
+  one === other ||
+  (one.id === other?.id &&
+    one.name === other.name &&
+    minuteOf(one) === minuteOf(other));
+
+/** For the list, which stays mounted under the Editor and need not follow every save. */
+export function useListedProjects() {
+  const listed = useRef<Project[]>([]);
+  return useProjects(({projects}) => {
+    const same =
+      projects.length === listed.current.length &&
+      projects.every((project, at) => looksSame(project, listed.current[at]));
+    return same ? listed.current : (listed.current = projects);
+  });
+}
 
 export const projectNames = (exceptId?: string) =>
   useProjects

@@ -147,15 +147,17 @@ export function mapRepository(): Repository {
       list: async id => filesOf(id).map(listed),
       listFolders: async id => foldersOf(id),
       read: async id => found(data.files, id).content,
-      save: atomic(
-        ({id, content, size, cursorLine, updatedAt, snapshot: version}) => {
-          const stored = data.files.get(id);
-          if (version) {
-            snapshot({...version, content: stored?.content});
-          }
-          update(data.files, id, {content, size, cursorLine, updatedAt});
-          update(data.projects, stored?.projectId, {updatedAt});
-        },
+      save: atomic((...saves) =>
+        saves.forEach(
+          ({id, content, size, cursorLine, updatedAt, snapshot: version}) => {
+            const stored = data.files.get(id);
+            if (version) {
+              snapshot({...version, content: stored?.content});
+            }
+            update(data.files, id, {content, size, cursorLine, updatedAt});
+            update(data.projects, stored?.projectId, {updatedAt});
+          },
+        ),
       ),
       saveCursor: atomic((id, cursorLine) =>
         update(data.files, id, {cursorLine}),

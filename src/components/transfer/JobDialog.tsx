@@ -1,20 +1,29 @@
 import {useJob} from '../../stores/transfer/jobs';
 import {Button, Dialog, ProgressBar, Text} from '../common';
 
-export function JobDialog() {
-  const job = useJob(state => state.job);
+/** On its own, since drawing the whole dialog would slow the job. */
+function Progress({title}: {title: string}) {
+  const percent = useJob(({job}) => job?.percent ?? 100);
   return (
-    job && (
+    <>
+      <ProgressBar label={title} percent={percent} />
+      <Text variant="small" tone="inkSoft">
+        {percent}% done
+      </Text>
+    </>
+  );
+}
+
+export function JobDialog() {
+  const title = useJob(({job}) => job?.title);
+  const cancel = useJob(({job}) => job?.cancel);
+  return (
+    title !== undefined && (
       <Dialog
-        title={job.title}
-        buttons={
-          <Button label="Cancel" variant="secondary" onPress={job.cancel} />
-        }
+        title={title}
+        buttons={<Button label="Cancel" variant="secondary" onPress={cancel} />}
       >
-        <ProgressBar label={job.title} percent={job.percent} />
-        <Text variant="small" tone="inkSoft">
-          {job.percent}% done
-        </Text>
+        <Progress title={title} />
       </Dialog>
     )
   );

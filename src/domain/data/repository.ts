@@ -63,8 +63,8 @@ export interface Repository {
     listFolders(projectId: string): Promise<string[]>;
     /** Rejects if there is no such file. */
     read(id: string): Promise<string>;
-    /** Also moves the project's `updatedAt`. */
-    save(save: FileSave): Promise<void>;
+    /** Also moves the project's `updatedAt`. Stores all of them or none. */
+    save(...saves: FileSave[]): Promise<void>;
     saveCursor(id: string, cursorLine: number): Promise<void>;
     change(projectId: string, changes: TreeChanges, at: string): Promise<void>;
   };

@@ -29,7 +29,8 @@ function mentionsIn({type}: Source, text: string): Mention[] {
   }
   const isMarkup = type === 'html' || type === 'php' || type === 'svg';
   const references = findReferences(isMarkup ? 'html' : type, text);
-  const inlineStrings = (isMarkup ? scanTags(text) : [])
+  const hasScripts = isMarkup && /<script/i.test(text);
+  const inlineStrings = (hasScripts ? scanTags(text) : [])
     .filter(tag => tag.name === 'script')
     .flatMap(tag => matchesOf(PATH_STRING, tag.body?.text ?? '', tag.to));
   const strings =

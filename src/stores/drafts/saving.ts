@@ -46,22 +46,32 @@ export async function requireSaved() {
 }
 
 /**
- * Edits a draft from outside its editor, as one undo step there. `rewrite` may
- * store a snapshot first; it runs again if keys arrived while it did.
+ * Edits drafts from outside their editor, each as one undo step there. `rewrite`
+ * may store a snapshot first; it runs again if keys arrived while it did.
  */
-export async function rewriteDraft(
-  draft: Draft,
-  rewrite: (text: string) => string | Promise<string>,
+export async function rewriteDrafts(
+  drafts: Draft[],
+  rewrite: (text: string, index: number) => string | Promise<string>,
 ): Promise<boolean> {
   await flushEditors();
-  const {revision} = draft;
-  const text = await rewrite(draft.text);
+  const edits = [];
+  for (const [index, draft] of drafts.entries()) {
+    const {revision} = draft;
+    edits.push({draft, revision, text: await rewrite(draft.text, index)});
+  }
   await flushEditors();
-  if (draft.revision !== revision) {
-    return rewriteDraft(draft, rewrite);
+  if (edits.some(({draft, revision}) => draft.revision !== revision)) {
+    return rewriteDrafts(drafts, rewrite);
   }
-  if (text !== draft.text) {
-    draft.replace(text);
+  for (const {draft, text} of edits) {
+    if (text !== draft.text) {
+      draft.replace(text);
+    }
   }
-  return draft.save();
+  return (await Promise.all(drafts.map(draft => draft.save()))).every(Boolean);
 }
+
+export const rewriteDraft = (
+  draft: Draft,
+  rewrite: (text: string) => string | Promise<string>,
+) => rewriteDrafts([draft], rewrite);

@@ -13,6 +13,7 @@ import {outgoingName} from '../../domain/transfer/outgoingName';
 import {ZipWriter} from '../../domain/transfer/zip/write';
 import {saveDrafts} from '../drafts';
 import {repository} from '../repository';
+import {readerOf} from '../workspace/batches';
 import {readLatest} from '../workspace/projectSite';
 import {shareContent, writeAndShare} from './sharing';
 
@@ -44,11 +45,12 @@ async function writeZip(project: Project, sink: ByteSink, slices: Slices) {
   };
 
   const used = new Set<string>();
+  const read = readerOf(files);
   await inTurn(
     files,
     slices.part(0, 19, 20),
-    async (stored, part) => {
-      const file = {name: stored.name, content: await readLatest(stored)};
+    async (stored, part, index) => {
+      const file = {name: stored.name, content: await read(index)};
       bootstrapUsedBy(file).forEach(path => used.add(path));
       await put(file, stored.updatedAt, part);
     },

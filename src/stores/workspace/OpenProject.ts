@@ -10,14 +10,19 @@ import {
   flushEditors,
   holdDraft,
   onDraftText,
-  rewriteDraft,
+  rewriteDrafts,
   type Draft,
   type DraftHold,
 } from '../drafts';
 import {noteProjectChanged} from '../projects';
 import {repository} from '../repository';
-import {fileHome} from './fileHome';
+import {fileHome, storingTogether} from './fileHome';
 import {ProjectSite} from './projectSite';
+
+type Edit = (text: string, file: FileInfo) => string | Promise<string>;
+
+const releaseAll = (holds: Iterable<Promise<DraftHold>>) =>
+  Promise.allSettled(Array.from(holds, async hold => (await hold).release()));
 
 /** A project in use: its tree, its drafts and its site, kept in step with storage. */
 export class OpenProject {
@@ -75,13 +80,23 @@ export class OpenProject {
   }
 
   /** Edits a file from outside the editor, as one undo step there. */
-  async rewrite(
-    file: FileInfo,
-    edit: (text: string) => string | Promise<string>,
-  ) {
-    // With a hold of its own, since the project may close before this is done.
-    const {draft, release} = await holdDraft(file.id, fileHome(file));
-    await rewriteDraft(draft, edit).finally(release);
+  rewrite(file: FileInfo, edit: Edit) {
+    return this.rewriteAll([file], edit);
+  }
+
+  /** The files change together, so the editor and the screen hear of them once. */
+  async rewriteAll(files: FileInfo[], edit: Edit) {
+    const store = storingTogether();
+    // With holds of their own, since the project may close before this is done.
+    const holds = files.map(file => holdDraft(file.id, fileHome(file, store)));
+    try {
+      const drafts = (await Promise.all(holds)).map(({draft}) => draft);
+      await rewriteDrafts(drafts, (text, index) =>
+        edit(text, files[index] as FileInfo),
+      );
+    } finally {
+      await releaseAll(holds);
+    }
   }
 
   /** Keeps the present text as a version first, and changes nothing if it cannot. */
@@ -95,8 +110,6 @@ export class OpenProject {
   async close() {
     this.stopListening();
     await flushEditors();
-    await Promise.allSettled(
-      Array.from(this.holds.values(), async hold => (await hold).release()),
-    );
+    await releaseAll(this.holds.values());
   }
 }

@@ -1,3 +1,4 @@
+import type {FileSave} from '../../domain/data/repository';
 import {timestamp} from '../../domain/ids';
 import {byteLength} from '../../domain/limits';
 import type {FileInfo, VersionInfo} from '../../domain/project/files';
@@ -6,8 +7,29 @@ import type {DraftHome} from '../drafts';
 import {noteProjectChanged} from '../projects';
 import {repository} from '../repository';
 
+type Store = (save: FileSave) => Promise<void>;
+
+const storeAlone: Store = save => repository().files.save(save);
+
+/** Saves that start at one moment share a transaction, and so one wait for the disk. */
+export function storingTogether(): Store {
+  const gathered: FileSave[] = [];
+  let stored: Promise<void>;
+  return save => {
+    if (gathered.push(save) === 1) {
+      stored = Promise.resolve().then(() =>
+        repository().files.save(...gathered.splice(0)),
+      );
+    }
+    return stored;
+  };
+}
+
 /** Saves a project file's draft, with an autosave snapshot when one is due. */
-export function fileHome({id, projectId, cursorLine}: FileInfo): DraftHome {
+export function fileHome(
+  {id, projectId, cursorLine}: FileInfo,
+  store = storeAlone,
+): DraftHome {
   let versions: VersionInfo[] = [];
   return {
     // A save is then one write, which can be sent as the app closes.
@@ -25,7 +47,7 @@ export function fileHome({id, projectId, cursorLine}: FileInfo): DraftHome {
         ? newSnapshot(id, 'autosave')
         : undefined;
       const updatedAt = timestamp();
-      await repository().files.save({
+      await store({
         id,
         content: draft.text,
         size: byteLength(draft.text),

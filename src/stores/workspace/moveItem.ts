@@ -13,9 +13,9 @@ import {refuseFor} from '../../domain/transfer/refusals';
 import {flushEditors} from '../drafts';
 import {confirmAction} from '../questions';
 import {attemptJob, withProgress} from '../transfer/jobs';
+import {batchesOf, readerOf} from './batches';
 import {canRefer} from './linking';
 import type {OpenProject} from './OpenProject';
-import {readerOf} from './readAhead';
 
 const MOST_NAMED = 3;
 
@@ -90,8 +90,11 @@ async function updateReferences(project: OpenProject, {to, pathsAfter}: Move) {
     }));
   if (confirmed) {
     await withProgress('Updating links', slices =>
-      inTurn(broken, slices, file =>
-        project.rewrite(file, text => mended(file, text)),
+      inTurn(batchesOf(broken), slices, (batch, part) =>
+        project.rewriteAll(batch, async (text, file) => {
+          await part.breathe();
+          return mended(file, text);
+        }),
       ),
     );
   }

@@ -1,12 +1,9 @@
 import {LIMITS, MB} from '../../domain/limits';
-import type {FileInfo} from '../../domain/project/files';
 import {openingFile, tabsOf} from '../../domain/project/fileTabs';
 import type {Project} from '../../domain/project/projects';
 import type {OpenProject} from './OpenProject';
 import {withProject} from './openProjects';
-import {readLatest} from './projectSite';
 
-const BATCH_FILES = 16;
 const LONGEST_PRESS_MS = 1000;
 // Lets the first file appear before any other is read.
 const TABS_AFTER_MS = 400;
@@ -42,20 +39,5 @@ export function readTabsAhead(project: OpenProject): () => void {
   return () => {
     stopped = true;
     clearTimeout(timer);
-  };
-}
-
-/** For going through files in order. Asking for several at once saves a wait for each. */
-export function readerOf(files: FileInfo[]) {
-  let start = 0;
-  let texts: string[] = [];
-  return async (index: number): Promise<string> => {
-    if (texts[index - start] === undefined) {
-      start = index;
-      texts = await Promise.all(
-        files.slice(index, index + BATCH_FILES).map(readLatest),
-      );
-    }
-    return texts[index - start] ?? '';
   };
 }

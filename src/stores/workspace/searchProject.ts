@@ -3,7 +3,7 @@ import {isTextFile} from '../../domain/project/fileTabs';
 import type {Slices} from '../../domain/slices';
 import {findMatches, type TextMatch} from '../../domain/text/search';
 import {flushEditors} from '../drafts';
-import {readerOf} from './readAhead';
+import {readerOf} from './batches';
 
 const MOST_MATCHES = 500;
 

@@ -24,6 +24,16 @@ export function files(open) {
     ]);
   });
 
+  test('several files can be saved at once', async () => {
+    const repository = await open();
+    const {project, file} = await addSite(repository);
+    const other = aFile(project, 'a.js');
+    await repository.files.change(project.id, {add: [other]}, at(1));
+    await repository.files.save(aSave(file, 'one', 2), aSave(other, 'two', 2));
+    expect(await repository.files.read(file.id)).toBe('one');
+    expect(await repository.files.read(other.id)).toBe('two');
+  });
+
   test('a cursor save changes nothing else', async () => {
     const repository = await open();
     const {project, file} = await addSite(repository);

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {nameKey} from '../../../src/domain/names';
 import {allFolders} from '../../../src/domain/project/projectTree';
 import {startSlices} from '../../../src/domain/slices';
+import {hasUnsaved, saveDrafts} from '../../../src/stores/drafts';
 import {
   createFile,
   createFolder,
@@ -38,6 +39,39 @@ test('a move offers to mend what refers to the file, and what it refers to', asy
     'css/my site.css': 'a {background: url(../img/me.png)} /* unsaved */',
     'img/me.png': 'AAAA',
   });
+});
+
+test('many files are mended in a few writes, and those of a failed one are kept', async () => {
+  const sheets = picture =>
+    Object.fromEntries(
+      Array.from({length: 40}, (_, at) => [
+        `${at}.css`,
+        `#a${at} {background: url(${picture})}`,
+      ]),
+    );
+  const {project, repository, item, stored, history} = await openProject({
+    ...sheets('a.png'),
+    'a.png': 'AAAA',
+  });
+  const save = jest
+    .spyOn(repository.files, 'save')
+    .mockRejectedValue(new Error('Full.'));
+  answering('Update', 'Update');
+  const rename = async (from, to) =>
+    offerReferenceUpdate(project, await moveItem(project, item(from), to));
+  await rename('a.png', 'b.png');
+  expect(hasUnsaved()).toBe(true);
+  save.mockRestore();
+  await saveDrafts();
+  expect(await stored()).toEqual({...sheets('b.png'), 'b.png': 'AAAA'});
+  expect(await history('39.css')).toEqual([
+    `autosave: ${sheets('a.png')['39.css']}`,
+  ]);
+
+  const writes = jest.spyOn(repository.files, 'save');
+  await rename('b.png', 'c.png');
+  expect(await stored()).toEqual({...sheets('c.png'), 'c.png': 'AAAA'});
+  expect(writes).toHaveBeenCalledTimes(2);
 });
 
 test('the offer can be declined, and is not made when nothing broke', async () => {

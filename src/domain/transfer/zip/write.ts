@@ -4,6 +4,8 @@ import {inPieces, type Slices} from '../../slices';
 import {joinBytes, PIECE_BYTES, type ByteSink} from '../bytes';
 
 const DEFLATE_PIECE_BYTES = 32 * 1024;
+// A hash table of 64 KB, as zlib's. Left to itself, fflate makes one of 2 MB for each file.
+const MEMORY_LEVEL = 3;
 
 // Marked as made on Unix, since some tools take any DOS name for a code page.
 const UNIX = 3;
@@ -32,7 +34,8 @@ export class ZipWriter {
 
   async addFile(path: string, bytes: Uint8Array, time: string, slices: Slices) {
     // Pictures, fonts and media are compressed already.
-    const entry = new ZipDeflate(path, {level: isBinaryFile(path) ? 0 : 3});
+    const level = isBinaryFile(path) ? 0 : 3;
+    const entry = new ZipDeflate(path, {level, mem: MEMORY_LEVEL});
     this.begin(entry, FILE_ATTRIBUTES, time);
     await inPieces(bytes.length, DEFLATE_PIECE_BYTES, slices, (start, end) => {
       entry.push(bytes.subarray(start, end));
