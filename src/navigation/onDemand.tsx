@@ -1,4 +1,4 @@
-import type {ComponentType} from 'react';
+import {useState, type ComponentType} from 'react';
 import {Failure, Loading, useLoaded} from '../components/common';
 
 /**
@@ -13,7 +13,7 @@ export function onDemand<Props extends object>(
     Imported = (await importScreen()).default;
   };
 
-  return function OnDemand(props: Props) {
+  function FirstOpening(props: Props) {
     const {error, retry} = useLoaded(load);
     if (Imported) {
       return <Imported {...props} />;
@@ -27,5 +27,11 @@ export function onDemand<Props extends object>(
         onRetry={retry}
       />
     );
+  }
+
+  return function OnDemand(props: Props) {
+    // Chosen once, so that an open screen keeps its state.
+    const [Shown] = useState(() => Imported ?? FirstOpening);
+    return <Shown {...props} />;
   };
 }

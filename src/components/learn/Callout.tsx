@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {ColorName} from '../../domain/appearance';
 import {space} from '../../theme';
@@ -11,7 +12,7 @@ interface CalloutProps {
 }
 
 /** A task, hint or tip, set apart from the text around it. */
-export function Callout({glyph, tone, text}: CalloutProps) {
+export const Callout = memo(function ({glyph, tone, text}: CalloutProps) {
   return (
     <Surface kind="control" radius="medium" style={styles.callout}>
       <View style={styles.icon}>
@@ -20,7 +21,7 @@ export function Callout({glyph, tone, text}: CalloutProps) {
       <Prose text={text} tone="ink" />
     </Surface>
   );
-}
+});
 
 const styles = StyleSheet.create({
   callout: {

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {ColorName} from '../../domain/appearance';
 import {proseSpans} from '../../domain/learning/prose';
@@ -15,7 +16,7 @@ interface ProseProps {
 }
 
 /** The course's text: paragraphs with `code` and **bold** in them. */
-export function Prose({text, tone = 'inkSoft'}: ProseProps) {
+export const Prose = memo(function ({text, tone = 'inkSoft'}: ProseProps) {
   const {colors, fonts} = useTheme();
   // A face with one weight shows bold as a highlighter pen would.
   const marker = fonts.bold === fonts.regular && {backgroundColor: colors.tint};
@@ -40,7 +41,7 @@ export function Prose({text, tone = 'inkSoft'}: ProseProps) {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   paragraphs: {flexShrink: 1, gap: space.s},
