@@ -29,7 +29,7 @@ test('a screen that throws saves the last keys, and shows a way back', async () 
     throw new Error('Out of room.');
   });
   act(() => page.say({type: 'edit', fileId, epoch, splices: [[3, 3, 's']]}));
-  await userEvent.press(screen.getByLabelText('Editor view'));
+  await userEvent.press(screen.getByLabelText('Split view'));
 
   expect(
     await screen.findByText('Your work is kept. Out of room.'),
