@@ -2,7 +2,8 @@ import type {Theme} from '../../src/domain/appearance';
 import type {PageRequest} from '../../src/protocol/markdown';
 import {contentPolicy} from './policy';
 import {PROSE_STYLE} from './proseStyle';
-import {renderMarkdown} from './render';
+import {MarkdownRenderer} from './render';
+import {inertCopyOf} from './showBlocks';
 
 const PAGE_STYLE = `
 :root { --font-code: ui-monospace, Menlo, Consolas, monospace; }
@@ -23,7 +24,7 @@ function themeRule({colors, radius, dark}: Theme): string {
 
 /** The document as a complete page that needs no other file. */
 export function exportPage({title, text, themes}: PageRequest): string {
-  const content = renderMarkdown(text);
+  const content = inertCopyOf(new MarkdownRenderer().render(text));
   // Elements of the content's own inert document load nothing.
   const markup = (tag: string, child: Node | string) => {
     const element = content.ownerDocument.createElement(tag);

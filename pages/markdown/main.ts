@@ -7,8 +7,13 @@ import {holdLinks} from './links';
 import {contentPolicy} from './policy';
 import './preview.css';
 import {PROSE_STYLE} from './proseStyle';
-import {renderMarkdown} from './render';
+import {MarkdownRenderer} from './render';
 import {blockView} from './showBlocks';
+
+/** About what fills a screen. */
+const FIRST_CHARACTERS = 2000;
+const MORE_CHARACTERS = 30_000;
+const PAINT_WAIT_MS = 20;
 
 document.head.prepend(
   Object.assign(document.createElement('meta'), {
@@ -17,7 +22,8 @@ document.head.prepend(
   }),
   Object.assign(document.createElement('style'), {textContent: PROSE_STYLE}),
 );
-const show = blockView(
+const renderer = new MarkdownRenderer();
+const showBlocks = blockView(
   document.body.appendChild(document.createElement('main')),
 );
 
@@ -27,12 +33,25 @@ const explain = (error: unknown) =>
     ? 'Its quotes or lists are nested too deeply.'
     : describeError(error);
 
-const send = connectToApp<ToMarkdown, FromMarkdown>(message => {
+let opened = false;
+
+/** A document opens from its top, and the rest follows without a long freeze. */
+async function show(text: string) {
+  let enough = opened ? Infinity : FIRST_CHARACTERS;
+  opened = true;
+  for (; enough < text.length; enough += MORE_CHARACTERS) {
+    showBlocks(renderer.render(text, enough));
+    await new Promise(resolve => setTimeout(resolve, PAINT_WAIT_MS));
+  }
+  showBlocks(renderer.render(text));
+}
+
+const send = connectToApp<ToMarkdown, FromMarkdown>(async message => {
   try {
     if (message.type === 'theme') {
       applyTheme(message.theme);
     } else if (message.type === 'show') {
-      show(renderMarkdown(message.text));
+      await show(message.text);
       send({type: 'shown'});
     } else {
       send({type: 'exported', id: message.id, html: exportPage(message)});

@@ -19,27 +19,35 @@ function replaceUnloadable(content: DocumentFragment) {
   }
 }
 
+/** Nothing in it loads. */
+export function inertCopyOf(nodes: Node[]): DocumentFragment {
+  const {content} = document.createElement('template');
+  nodes.forEach(node => content.append(node.cloneNode(true)));
+  return content;
+}
+
 /**
  * Swaps only the blocks that an edit changed. The rest keep their layout,
  * loaded pictures and open details, and so the scroll position holds.
  */
 export function blockView(container: HTMLElement) {
   let before: Node[] = [];
+  let shown: ChildNode[] = [];
 
-  return (content: DocumentFragment) => {
-    replaceUnloadable(content);
-    const after = [...content.childNodes];
-    const {head, tail} = sharedEnds<Node>(before, after, (one, other) =>
-      one.isEqualNode(other),
+  return (after: Node[]) => {
+    const {head, tail} = sharedEnds(
+      before,
+      after,
+      (one, other) => one === other || one.isEqualNode(other),
     );
+    const added = inertCopyOf(after.slice(head, after.length - tail));
+    replaceUnloadable(added);
 
-    const shown = [...container.childNodes];
-    const added = document.createDocumentFragment();
-    for (const node of after.slice(head, after.length - tail)) {
-      added.append(document.importNode(node, true));
-    }
-    container.insertBefore(added, shown[shown.length - tail] ?? null);
-    shown.slice(head, shown.length - tail).forEach(node => node.remove());
+    const end = shown.length - tail;
+    const [gone, below] = [shown.slice(head, end), shown.slice(end)];
+    shown = shown.slice(0, head).concat([...added.childNodes], below);
+    container.insertBefore(added, below[0] ?? null);
+    gone.forEach(node => node.remove());
     before = after;
   };
 }

@@ -1,6 +1,6 @@
 import {Buffer} from 'node:buffer';
 import {assemble} from '../../pages/preview/assembly/assemble';
-import {Memo} from '../../pages/preview/assembly/Memo';
+import {Memo} from '../../src/domain/preview/Memo';
 import {checkText} from '../../src/domain/checks';
 import {withLinkTo} from '../../src/domain/languages/pageTags';
 import {findStyleNames} from '../../src/domain/languages/styleNames';

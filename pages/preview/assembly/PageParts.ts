@@ -1,3 +1,4 @@
+import {Memo} from '../../../src/domain/preview/Memo';
 import {fileTypeOf} from '../../../src/domain/project/fileTypes';
 import {
   Embedder,
@@ -13,7 +14,6 @@ import {
   widenSelectors,
 } from '../shared/labels';
 import {describeLeftOut} from '../shared/leftOut';
-import {Memo} from './Memo';
 import {PageScripts} from './PageScripts';
 
 export interface Picture {

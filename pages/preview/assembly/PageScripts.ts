@@ -1,9 +1,10 @@
+import type {Memo} from '../../../src/domain/preview/Memo';
+import {hash} from '../../../src/domain/preview/hash';
 import type {Source} from '../../../src/domain/references/Embedder';
 import {positionFinder} from '../../../src/domain/text/positions';
 import type {Place} from '../../../src/protocol/previewReports';
 import {guardCode, type Need} from '../guards/guardCode';
 import {siteUrl} from '../shared/siteAddress';
-import type {Memo} from './Memo';
 
 const READS_STYLES =
   /getComputedStyle|computedStyleMap|ClientRect|getBBox|styleSheets|\.sheet\b|cssRules|checkVisibility|elementFromPoint|\.(?:offset|client)(?:Width|Height|Top|Left)|\.scroll(?:Width|Height)|\.innerText(?!\s*=[^=])/;
@@ -16,16 +17,6 @@ const CONSTRUCTOR_NEEDS = [
 
 const constructorNeeds = (text: string) =>
   CONSTRUCTOR_NEEDS.flatMap(([call, need]) => (call.test(text) ? need : []));
-
-const HASH_MODULUS = 2 ** 43 - 57;
-
-function hash(text: string): number {
-  let value = 1;
-  for (let at = 0; at < text.length; at++) {
-    value = (value * 521 + text.charCodeAt(at)) % HASH_MODULUS;
-  }
-  return value;
-}
 
 /** Guards the scripts of one page, and sums up what they are. */
 export class PageScripts {

@@ -1,3 +1,4 @@
+import type {Memo} from '../../../src/domain/preview/Memo';
 import {fileTypeOf, isTextType} from '../../../src/domain/project/fileTypes';
 import {buildImportMap} from '../../../src/domain/references/importMap';
 import {splice} from '../../../src/domain/references/splice';
@@ -5,7 +6,6 @@ import {scanTags} from '../../../src/domain/references/tags';
 import type {ConsoleEntry} from '../../../src/protocol/previewReports';
 import {PARSER_BREAK} from '../shared/injected';
 import type {PageLoad, PageStart} from '../shared/messages';
-import type {Memo} from './Memo';
 import {PageParts, type PageFiles} from './PageParts';
 import {TagChanges} from './TagChanges';
 

@@ -1,3 +1,4 @@
+import {Memo} from '../../../src/domain/preview/Memo';
 import {
   strongerCause,
   type RefreshCause,
@@ -6,7 +7,6 @@ import {describeError} from '../../../src/domain/text/wording';
 import type {RenderRequest} from '../../../src/protocol/preview';
 import type {PageStorage} from '../../../src/protocol/previewReports';
 import {assemble, type Assembly} from '../assembly/assemble';
-import {Memo} from '../assembly/Memo';
 import {prepareConsoleInput} from '../guards/consoleInput';
 import type {PageMode} from '../shared/messages';
 import type {AppLink} from './app';

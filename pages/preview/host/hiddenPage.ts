@@ -1,9 +1,9 @@
+import type {Memo} from '../../../src/domain/preview/Memo';
 import {LIMITS} from '../../../src/domain/limits';
 import {ENTRY_PAGE} from '../../../src/domain/project/files';
 import type {PageStorage} from '../../../src/protocol/previewReports';
 import {describeStop} from '../../../src/protocol/previewStops';
 import {assemble} from '../assembly/assemble';
-import type {Memo} from '../assembly/Memo';
 import {PageFrame} from './PageFrame';
 import {keepFrameReady, takeReadyFrame} from './readyFrame';
 import {RunningPage} from './RunningPage';

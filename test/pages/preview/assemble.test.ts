@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {assemble} from '../../../pages/preview/assembly/assemble';
-import {Memo} from '../../../pages/preview/assembly/Memo';
+import {Memo} from '../../../src/domain/preview/Memo';
 import {findReferences, resolveAddress} from '../../../src/domain/references';
 import {propertyRuns} from '../../support/property';
 
