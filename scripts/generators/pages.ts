@@ -18,17 +18,24 @@ const sourceImports: Plugin = {
   },
 };
 
+// esbuild's own wrapper is an arrow function, which V8 parses twice.
+const WRAPPED: BuildOptions = {
+  format: 'esm',
+  banner: {js: '(function(){"use strict";'},
+  footer: {js: '})();'},
+};
+
 export async function bundle(entry: string, options?: BuildOptions) {
   const {outputFiles} = await build({
     entryPoints: [entry],
     outdir: 'out',
     bundle: true,
     minify: true,
-    format: 'iife',
     target: ['chrome100', 'safari16.4'],
     legalComments: 'none',
     loader: {'.woff2': 'dataurl'},
     plugins: [sourceImports],
+    ...(!options?.format && WRAPPED),
     ...options,
     write: false,
   });
