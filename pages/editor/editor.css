@@ -15,12 +15,18 @@ body {
   touch-action: pan-x pan-y;
   font-family: var(--font-code);
   line-height: var(--line-height);
+  text-rendering: optimizeSpeed;
   scrollbar-width: thin;
   scrollbar-color: var(--edge) transparent;
 }
 .cm-editor .cm-content {
   padding: 8px 0 48px;
   caret-color: var(--brand);
+}
+/* It grows to fit. With no width, every layout would also measure the lines unwrapped. */
+.cm-content.cm-lineWrapping {
+  width: 0;
+  min-width: 0;
 }
 /* With the gutter, this leaves a 390-wide phone 40 columns at the usual size. */
 .cm-editor .cm-line {
