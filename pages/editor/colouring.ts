@@ -1,93 +1,70 @@
 import {syntaxTree} from '@codemirror/language';
-import {Prec, RangeSetBuilder} from '@codemirror/state';
+import {Annotation, Prec} from '@codemirror/state';
 import {
   Decoration,
   ViewPlugin,
   type EditorView,
   type ViewUpdate,
 } from '@codemirror/view';
-import {highlightTree, tagHighlighter, tags} from '@lezer/highlight';
-import {treeAround} from './nearbyTree';
+import {sight, sightMoved, spansInSight} from './sight';
+import {tokensAfterEdit, tokensIn} from './tokens';
 
-const highlighter = tagHighlighter([
-  {
-    tag: [
-      tags.keyword,
-      tags.tagName,
-      tags.bool,
-      tags.documentMeta,
-      tags.processingInstruction,
-    ],
-    class: 'tok-keyword',
-  },
-  {
-    tag: [
-      tags.string,
-      tags.regexp,
-      tags.url,
-      tags.atom,
-      tags.color,
-      tags.monospace,
-    ],
-    class: 'tok-string',
-  },
-  {tag: [tags.propertyName, tags.link], class: 'tok-attribute'},
-  {
-    tag: [tags.number, tags.unit, tags.character, tags.escape],
-    class: 'tok-number',
-  },
-  {
-    tag: [
-      tags.function(tags.variableName),
-      tags.function(tags.propertyName),
-      tags.className,
-      tags.typeName,
-      tags.labelName,
-    ],
-    class: 'tok-callable',
-  },
-  {tag: [tags.comment, tags.contentSeparator], class: 'tok-comment'},
-  {tag: tags.heading, class: 'tok-keyword tok-strong'},
-  {tag: tags.strong, class: 'tok-strong'},
-  {tag: tags.emphasis, class: 'tok-emphasis'},
-  {tag: tags.strikethrough, class: 'tok-struck'},
-  // A closing tag in the wrong place is still a tag; the checks explain it.
-  {tag: tags.invalid, class: 'tok-keyword'},
-]);
+const PAUSE_MS = 500;
 
-const marks: Record<string, Decoration> = {};
+const paused = Annotation.define<true>();
 
-function colourRowsInView({state, visibleRanges}: EditorView) {
-  const tokens = new RangeSetBuilder<Decoration>();
-  for (const {from, to} of visibleRanges) {
-    const {tree, offset} = treeAround(state, from, to);
-    const add = (start: number, end: number, classes: string) =>
-      tokens.add(
-        start + offset,
-        end + offset,
-        (marks[classes] ??= Decoration.mark({class: classes})),
-      );
-    highlightTree(tree, highlighter, add, from - offset, to - offset);
+const needsAllAgain = (update: ViewUpdate) =>
+  sightMoved(update) ||
+  update.transactions.some(each => each.annotation(paused)) ||
+  (!update.docChanged &&
+    syntaxTree(update.state) !== syntaxTree(update.startState));
+
+class Colouring {
+  tokens = Decoration.none;
+  private timer?: ReturnType<typeof setTimeout>;
+
+  constructor(private readonly view: EditorView) {
+    this.colourAll();
   }
-  return tokens.finish();
+
+  update(update: ViewUpdate) {
+    if (needsAllAgain(update)) {
+      this.colourAll();
+    } else if (update.docChanged) {
+      this.colourEdit(update);
+    }
+  }
+
+  destroy() {
+    clearTimeout(this.timer);
+  }
+
+  private colourAll() {
+    const {view} = this;
+    clearTimeout(this.timer);
+    this.tokens = Decoration.set(tokensIn(view.state, spansInSight(view)));
+  }
+
+  private colourEdit(edit: ViewUpdate) {
+    const {view} = this;
+    const tokens = tokensAfterEdit(this.tokens, edit, spansInSight(view));
+    if (!tokens) {
+      this.colourAll();
+      return;
+    }
+    this.tokens = tokens;
+    // An edit can also change one thing far off, such as the name in a long call.
+    clearTimeout(this.timer);
+    this.timer = setTimeout(
+      () => view.dispatch({annotations: paused.of(true)}),
+      PAUSE_MS,
+    );
+  }
 }
 
 /** Like CodeMirror's own highlighter, except that it never waits for the parser. */
 export const colouring = () =>
-  Prec.high(
-    ViewPlugin.define(
-      view => ({
-        tokens: colourRowsInView(view),
-        update({state, startState, docChanged, viewportChanged}: ViewUpdate) {
-          if (
-            docChanged ||
-            viewportChanged ||
-            syntaxTree(state) !== syntaxTree(startState)
-          ) {
-            this.tokens = colourRowsInView(view);
-          }
-        },
-      }),
-      {decorations: plugin => plugin.tokens},
-    ),
-  );
+  Prec.high([
+    sight,
+    ViewPlugin.fromClass(Colouring, {decorations: ({tokens}) => tokens}),
+  ]);

@@ -4,6 +4,7 @@ import {EditorState} from '@codemirror/state';
 import {EditorView, type ViewUpdate} from '@codemirror/view';
 import type {Theme} from '../../src/domain/appearance';
 import {DEFAULT_SETTINGS} from '../../src/domain/settings';
+import {nextTask} from '../../src/domain/slices';
 import type {
   EditorPart,
   FindQuery,
@@ -20,7 +21,7 @@ import {COMMANDS, indent, insert, reveal} from './commands';
 import {keepCursorInSight} from './cursor';
 import {finding, markMatches, selectNearestMatch, textToFind} from './find';
 import {folding, numberedLines} from './gutters';
-import {addLanguage, missingPart} from './languages';
+import {loadLanguage} from './languages';
 import {OpenFiles} from './openFiles';
 import {watchPinches} from './pinch';
 import {preferred, type Preferences} from './preferences';
@@ -127,7 +128,7 @@ function report({state, changes, docChanged}: ViewUpdate) {
   const summary = JSON.stringify(status);
   if (summary !== lastStatus) {
     lastStatus = summary;
-    send({type: 'status', fileId: file.fileId, status});
+    send({type: 'status', fileId: file.fileId, status, typing: docChanged});
   }
 }
 
@@ -155,10 +156,22 @@ async function switchFile(change: () => void) {
     return;
   }
   markMatches(view, query);
-  const part = missingPart(files.shown.fileType);
-  if (part) {
-    addLanguage(part, await loadPart(part));
-    files.refresh();
+  await loadLanguage(files.shown.fileType, loadAfterPaint);
+  files.refresh();
+}
+
+/** Starting a parser is slow, so the plain text shows first. */
+async function loadAfterPaint(name: EditorPart) {
+  const painted = new Promise(requestAnimationFrame).then(nextTask);
+  const [source] = await Promise.all([loadPart(name), painted]);
+  return source;
+}
+
+async function warmUp() {
+  if (!files.shown) {
+    await loadLanguage('html', loadPart);
+    await nextTask();
+    files.warmUp();
   }
 }
 
@@ -225,4 +238,4 @@ watchFocus(view, focused => send({type: 'focus', focused}));
 view.contentDOM.addEventListener('blur', () => reports.flush());
 document.fonts.addEventListener('loadingdone', () => view.requestMeasure());
 send({type: 'ready'});
-setTimeout(() => files.warmUp(), IDLE_MS);
+setTimeout(warmUp, IDLE_MS);

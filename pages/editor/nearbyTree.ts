@@ -1,11 +1,17 @@
-import {cssLanguage} from '@codemirror/lang-css';
-import {javascriptLanguage} from '@codemirror/lang-javascript';
-import {language, syntaxTree, type Language} from '@codemirror/language';
+import {
+  ensureSyntaxTree,
+  language,
+  syntaxTree,
+  type Language,
+} from '@codemirror/language';
 import type {EditorState, Text} from '@codemirror/state';
 import type {Tree} from '@lezer/common';
+import {webLanguages} from './languages';
 
 // Enough for the parser to recover from starting in the middle of something.
 const RUN_UP = 600;
+// Up to this far, going on with the full parse is no dearer than starting afresh.
+const SHORT_WAY = 3000;
 const RAW_TAGS = /<\/?(script|style)\b/gi;
 
 /** A tree whose positions count from `offset` in the document. */
@@ -47,9 +53,9 @@ function languageFrom(state: EditorState, position: number) {
   }
   const lastTag = lastRawTagIn(state.doc.slice(0, position)).toLowerCase();
   if (lastTag === '<script') {
-    return javascriptLanguage;
+    return webLanguages().js;
   }
-  return lastTag === '<style' ? cssLanguage : own;
+  return lastTag === '<style' ? webLanguages().css : own;
 }
 
 interface Stretch extends PlacedTree {
@@ -74,6 +80,10 @@ export function treeAround(
   const tree = syntaxTree(state);
   if (tree.length >= to) {
     return {tree, offset: 0};
+  }
+  const longer = to - tree.length <= SHORT_WAY && ensureSyntaxTree(state, to);
+  if (longer) {
+    return {tree: longer, offset: 0};
   }
   const own = state.facet(language);
   const known = stretches.get(state.doc);

@@ -8,12 +8,17 @@ let underWay: ScrollEffect | undefined;
 
 /**
  * Far from the rows in view, CodeMirror only estimates the heights of wrapped
- * lines, and a long scroll can land wide. A second go, from nearby, is exact.
+ * lines, and a long scroll draws the wrong rows first or lands wide. Measuring
+ * the cursor's line gives it a landmark, and a second go, from nearby, is exact.
  */
 export function scrollExactly(view: EditorView, effects: ScrollEffect) {
+  const {doc, selection} = view.state;
+  const {head} = selection.main;
+  if (head < view.viewport.from || head > view.viewport.to) {
+    view.coordsAtPos(head);
+  }
   view.dispatch({effects});
   underWay = effects;
-  const {doc, selection} = view.state;
   requestAnimationFrame(() => {
     if (underWay === effects) {
       underWay = undefined;

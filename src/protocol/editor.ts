@@ -4,8 +4,11 @@ import type {Settings} from '../domain/settings';
 import type {AssistPart, FromAssist, ListedProblem, ToAssist} from './assist';
 import type {Reply} from './requests';
 
+/** `web` holds HTML, CSS, JavaScript and JSON. */
+export type LanguagePart = 'web' | 'php' | 'md';
+
 /** A script that the page leaves out until it needs it. */
-export type EditorPart = 'php' | 'md' | AssistPart;
+export type EditorPart = LanguagePart | AssistPart;
 
 /** Both count from 1. */
 export interface Position {
@@ -131,7 +134,7 @@ export type TextMessage = {fileId: string; epoch: number} & (
 export type FromEditor =
   | {type: 'ready'}
   | TextMessage
-  | {type: 'status'; fileId: string; status: EditorStatus}
+  | {type: 'status'; fileId: string; status: EditorStatus; typing: boolean}
   | {type: 'lintResult'; fileId: string; problems: ListedProblem[]}
   | {type: 'focus'; focused: boolean}
   | {type: 'pinch'; scale: number; first: boolean}

@@ -1,4 +1,9 @@
 import {EditorState} from '@codemirror/state';
+import {loadLanguage} from '../../pages/editor/languages';
+import {readBuilt} from './built';
+
+export const loadBuiltLanguage = type =>
+  loadLanguage(type, async part => readBuilt(`pages/editor-${part}`));
 
 /** A view with no DOM. In `marked`, one ‸ is the cursor and two are a selection. */
 export function editorWith(marked, extensions = []) {

@@ -9,6 +9,7 @@ import {
 } from '@codemirror/view';
 import type {SyntaxNode, SyntaxNodeRef} from '@lezer/common';
 import {treeAround} from '../nearbyTree';
+import {sightMoved, spansInSight} from '../sight';
 import {pickerValue, rewriteColour} from './colours';
 import {element} from './dom';
 import './swatches.css';
@@ -67,9 +68,10 @@ class Swatch extends WidgetType {
   }
 }
 
-function findSwatches({state, visibleRanges}: EditorView) {
+function findSwatches(view: EditorView) {
+  const {state} = view;
   const found: Range<Decoration>[] = [];
-  for (const range of visibleRanges) {
+  for (const range of spansInSight(view)) {
     const {tree, offset} = treeAround(state, range.from, range.to);
     const enter = ({name, from, to, node}: SyntaxNodeRef) => {
       if (name === 'Attribute') {
@@ -108,17 +110,12 @@ export const swatches = ViewPlugin.fromClass(
       this.redrawSoon();
     }
 
-    update({
-      docChanged,
-      viewportChanged,
-      changes,
-      state,
-      startState,
-    }: ViewUpdate) {
+    update(update: ViewUpdate) {
+      const {docChanged, changes, state, startState} = update;
       this.decorations = this.decorations.map(changes);
       const parsedMore = syntaxTree(state) !== syntaxTree(startState);
       // Only typing puts it off: a key press should cost nothing here.
-      if (docChanged || (!this.timer && (viewportChanged || parsedMore))) {
+      if (docChanged || (!this.timer && (sightMoved(update) || parsedMore))) {
         this.redrawSoon();
       }
     }

@@ -1,34 +1,39 @@
-import {css, cssLanguage} from '@codemirror/lang-css';
-import {html, htmlLanguage} from '@codemirror/lang-html';
-import {javascript, javascriptLanguage} from '@codemirror/lang-javascript';
-import {json} from '@codemirror/lang-json';
 import {syntaxTree} from '@codemirror/language';
 import type {EditorState, Extension} from '@codemirror/state';
 import type {TextType} from '../../../src/domain/project/fileTypes';
-import {LANGUAGE_PARTS} from './partList';
-import {runPart} from './runPart';
+import type {LanguagePart} from '../../../src/protocol/editor';
+import {FURTHER_LANGUAGES} from './partList';
+import {packages, runPart, type Languages} from './runPart';
 
 const PLAIN: Extension = [];
-const markup = html({autoCloseTags: false, selfClosingTags: true});
 
-const loaded = new Map<TextType, Extension>([
-  ['html', markup],
-  ['svg', markup],
-  ['css', css()],
-  ['js', javascript()],
-  ['json', json()],
-]);
+const loaded: Languages = {};
+const partsRun = new Set<LanguagePart>();
 
-/** Plain text until the language's part has been loaded. */
-export const languageOf = (type: TextType) => loaded.get(type) ?? PLAIN;
+/** Plain text until the language has been loaded. */
+export const languageOf = (type: TextType) => loaded[type] ?? PLAIN;
 
-export const missingPart = (type: TextType) =>
-  LANGUAGE_PARTS.find(part => part === type && !loaded.has(type));
+/** HTML and the two that it can hold. */
+export const webLanguages = () => ({
+  html: packages['@codemirror/lang-html']?.htmlLanguage,
+  css: packages['@codemirror/lang-css']?.cssLanguage,
+  js: packages['@codemirror/lang-javascript']?.javascriptLanguage,
+});
 
-export function addLanguage(type: TextType, source: string) {
-  if (missingPart(type)) {
-    loaded.set(type, runPart(source));
-  }
+export async function loadLanguage(
+  type: TextType,
+  sourceOf: (part: LanguagePart) => Promise<string>,
+) {
+  const missing = (
+    ['web', ...FURTHER_LANGUAGES.filter(part => part === type)] as const
+  ).filter(part => !partsRun.has(part));
+  const sources = await Promise.all(missing.map(sourceOf));
+  missing.forEach((part, index) => {
+    if (!partsRun.has(part)) {
+      Object.assign(loaded, runPart(sources[index]!));
+      partsRun.add(part);
+    }
+  });
 }
 
 const EMBEDDED_TYPES = {style: 'css', script: 'js'} as const;
@@ -39,10 +44,11 @@ export function languageAtCursor(state: EditorState, type: TextType): TextType {
     return type;
   }
   const {head} = state.selection.main;
-  if (cssLanguage.isActiveAt(state, head)) {
+  const {html, css, js} = webLanguages();
+  if (css?.isActiveAt(state, head)) {
     return 'css';
   }
-  if (javascriptLanguage.isActiveAt(state, head)) {
+  if (js?.isActiveAt(state, head)) {
     return 'js';
   }
   // Straight after <style> or <script> there is no inner tree to ask.
@@ -55,5 +61,5 @@ export function languageAtCursor(state: EditorState, type: TextType): TextType {
   if (tag === 'style' || tag === 'script') {
     return EMBEDDED_TYPES[tag];
   }
-  return htmlLanguage.isActiveAt(state, head) ? 'html' : type;
+  return html?.isActiveAt(state, head) ? 'html' : type;
 }

@@ -14,7 +14,7 @@ const FENCED = new Map([
   ['json', javascriptLanguage],
 ]);
 
-export default [
+const md = [
   Prec.high(keymap.of([{key: 'Enter', run: leaveList}])),
   markdown({
     base: markdownLanguage,
@@ -22,3 +22,5 @@ export default [
     htmlTagLanguage: html({matchClosingTags: false, autoCloseTags: false}),
   }),
 ];
+
+export const languages = {md};

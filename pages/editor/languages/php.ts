@@ -3,4 +3,6 @@ import {php} from '@codemirror/lang-php';
 
 const template = html({matchClosingTags: false, autoCloseTags: false});
 
-export default [php({baseLanguage: template.language}), template.support];
+export const languages = {
+  php: [php({baseLanguage: template.language}), template.support],
+};

@@ -1,37 +1,34 @@
 import * as autocomplete from '@codemirror/autocomplete';
-import * as css from '@codemirror/lang-css';
-import * as html from '@codemirror/lang-html';
-import * as javascript from '@codemirror/lang-javascript';
 import * as language from '@codemirror/language';
 import * as state from '@codemirror/state';
 import * as view from '@codemirror/view';
 import * as common from '@lezer/common';
 import * as highlight from '@lezer/highlight';
-import * as lr from '@lezer/lr';
-import type {SHARED_PACKAGES} from './partList';
+import type {TextType} from '../../../src/domain/project/fileTypes';
+import type {PAGE_PACKAGES} from './partList';
+import type {packages as webPackages} from './web';
 
-type SharedPackage = (typeof SHARED_PACKAGES)[number];
+export type Languages = Partial<Record<TextType, state.Extension>>;
 
-const PACKAGES: Record<SharedPackage, unknown> = {
+/** The page's own, and those of the parts that have run. */
+export const packages: Record<(typeof PAGE_PACKAGES)[number], unknown> &
+  Partial<typeof webPackages> = {
   '@codemirror/autocomplete': autocomplete,
-  '@codemirror/lang-css': css,
-  '@codemirror/lang-html': html,
-  '@codemirror/lang-javascript': javascript,
   '@codemirror/language': language,
   '@codemirror/state': state,
   '@codemirror/view': view,
   '@lezer/common': common,
   '@lezer/highlight': highlight,
-  '@lezer/lr': lr,
 };
 
-/** Evaluates a language's CommonJS bundle, and gives its default export. */
-export function runPart(source: string): state.Extension {
-  const part = {exports: {default: []}};
+/** Evaluates a part's CommonJS bundle. */
+export function runPart(source: string): Languages {
+  const part = {exports: {languages: {}, packages: {}}};
   // eslint-disable-next-line no-new-func -- the source is the app's own bundle
   new Function('module', 'require', source)(
     part,
-    (name: SharedPackage) => PACKAGES[name],
+    (name: keyof typeof packages) => packages[name],
   );
-  return part.exports.default;
+  Object.assign(packages, part.exports.packages);
+  return part.exports.languages;
 }

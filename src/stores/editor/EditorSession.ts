@@ -174,7 +174,10 @@ export class EditorSession {
         return texts.receive(message);
       case 'status':
         texts.moveCursor(message.fileId, message.status.cursor);
-        return this.setIfShown(message.fileId, message.status);
+        return this.setIfShown(message.fileId, {
+          ...message.status,
+          typing: message.typing,
+        });
       case 'lintResult':
         return this.setIfShown(message.fileId, {problems: message.problems});
       case 'focus':

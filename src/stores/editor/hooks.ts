@@ -12,36 +12,30 @@ export const useEditorState = <Value>(
   select: (state: EditorSessionState) => Value,
 ) => useStore(session.store, select);
 
-const COLUMN_EVERY_MS = 400;
+const TYPING_PAUSE_MS = 400;
 
 /**
- * The cursor, for showing. In a quick run of keys the column catches up only
- * now and then, since drawing it is a quarter of the work of a key.
+ * The cursor, for showing. During typing the column waits for a pause, since
+ * drawing it would be a quarter of the work of a key.
  */
 export function useShownCursor({store}: EditorSession) {
   const [shown, setShown] = useState(store.getState().cursor);
 
   useLayoutEffect(() => {
-    let shownAt = -Infinity;
     let timer: ReturnType<typeof setTimeout> | undefined;
-    function show() {
-      clearTimeout(timer);
-      timer = undefined;
-      shownAt = Date.now();
-      setShown(store.getState().cursor);
-    }
-    const unsubscribe = store.subscribe(({cursor}, before) => {
-      const wait = COLUMN_EVERY_MS - Math.abs(Date.now() - shownAt);
+    const show = () => setShown(store.getState().cursor);
+    const unsubscribe = store.subscribe(({cursor, typing}, before) => {
       if (shallow(cursor, before.cursor)) {
         return;
       }
-      if (wait > 0 && cursor.line === before.cursor.line) {
-        timer ??= setTimeout(show, wait);
+      clearTimeout(timer);
+      if (typing && cursor.line === before.cursor.line) {
+        timer = setTimeout(show, TYPING_PAUSE_MS);
       } else {
         show();
       }
     });
-    setShown(store.getState().cursor);
+    show();
     return () => {
       unsubscribe();
       clearTimeout(timer);

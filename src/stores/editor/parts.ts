@@ -6,6 +6,7 @@ import {showToast} from '../toasts';
 type Source = () => Promise<{default: string}>;
 
 const PARTS: Record<EditorPart, Source> = {
+  web: () => import('../../assets/generated/pages/editor-web'),
   php: () => import('../../assets/generated/pages/editor-php'),
   md: () => import('../../assets/generated/pages/editor-md'),
   ...ASSIST_PARTS,

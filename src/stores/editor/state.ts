@@ -22,6 +22,8 @@ export interface EditorSessionState extends EditorStatus {
   document: ShownDocument | null;
   readOnly: boolean;
   focused: boolean;
+  /** An edit is what last moved the cursor. */
+  typing: boolean;
   formatting: boolean;
   problems: ListedProblem[];
   /** Null while Find is closed. */
@@ -39,6 +41,7 @@ export const createEditorStore = () =>
     document: null,
     readOnly: true,
     focused: false,
+    typing: false,
     formatting: false,
     cursor: {line: 1, column: 1},
     language: 'text',

@@ -39,7 +39,7 @@ test('typing is saved, is never sent back, and renders only the status strip', a
   expect(screen.getByText('Ln 1, Col 5')).toBeOnTheScreen();
 });
 
-test('a quick run of keys renders the first column and the last, and a new line at once', async () => {
+test('a typed column shows at a pause, and a move or a new line at once', async () => {
   const file = await openFile('<p>', 1);
   const {renders} = await readyEditor(file);
   await say(status(file, 1, 2));
@@ -48,12 +48,12 @@ test('a quick run of keys renders the first column and the last, and a new line 
 
   for (const column of [3, 4, 5]) {
     await wait(100);
-    await say(status(file, 1, column));
+    await say({...status(file, 1, column), typing: true});
   }
   expect(renders).toEqual([]);
-  await wait(100);
+  await wait(400);
   expect(screen.getByText('Ln 1, Col 5')).toBeOnTheScreen();
-  await say(status(file, 2, 1));
+  await say({...status(file, 2, 1), typing: true});
   expect(screen.getByText('Ln 2, Col 1')).toBeOnTheScreen();
 });
 

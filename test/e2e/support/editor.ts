@@ -1,4 +1,5 @@
 import {expect} from '@playwright/test';
+import {fileTypeOf} from '../../../src/domain/project/fileTypes';
 import {dialog, field, tap} from './app';
 
 /** Screens further back in the stack keep their editors, hidden. */
@@ -19,6 +20,16 @@ export const expectCode = (page, text) =>
 /** Leaves the cursor where it is. */
 export async function focusCode(page) {
   await expect(code(page)).toBeVisible();
+  // A page that has just started shows the text a moment before it knows the language.
+  await expect
+    .poll(async () => {
+      const [name, language] = await code(page).evaluate(content => [
+        content.ariaLabel,
+        content.dataset.language,
+      ]);
+      return language !== undefined || fileTypeOf(name) === 'text';
+    })
+    .toBe(true);
   await code(page).evaluate(content => content.cmTile.root.view.focus());
 }
 

@@ -4,8 +4,10 @@ import fc from 'fast-check';
 import {autoClosing} from '../../../pages/editor/autoClosing';
 import {languageOf} from '../../../pages/editor/languages';
 import {typeText} from '../../../pages/editor/typing';
-import {editorWith} from '../../support/editorState';
+import {editorWith, loadBuiltLanguage} from '../../support/editorState';
 import {propertyRuns} from '../../support/property';
+
+beforeAll(() => loadBuiltLanguage('html'));
 
 function type(before, keys, fileType = 'html') {
   const view = editorWith(before, [

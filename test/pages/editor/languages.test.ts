@@ -1,14 +1,9 @@
 import {ensureSyntaxTree, syntaxTree} from '@codemirror/language';
-import {
-  addLanguage,
-  languageAtCursor,
-  languageOf,
-} from '../../../pages/editor/languages';
+import {languageAtCursor, languageOf} from '../../../pages/editor/languages';
 import {treeAround} from '../../../pages/editor/nearbyTree';
-import php from '../../../src/assets/generated/pages/editor-php';
-import {editorWith} from '../../support/editorState';
+import {editorWith, loadBuiltLanguage} from '../../support/editorState';
 
-addLanguage('php', php);
+beforeAll(() => loadBuiltLanguage('php'));
 
 test.each([
   ['html', '<p>‸</p>', 'html'],

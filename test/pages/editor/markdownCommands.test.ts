@@ -1,5 +1,5 @@
 import {leaveList} from '../../../pages/editor/languages/leaveList';
-import markdown from '../../../pages/editor/languages/md';
+import {languages} from '../../../pages/editor/languages/md';
 import {MARKDOWN_COMMANDS} from '../../../pages/editor/markdownCommands';
 import {editorWith} from '../../support/editorState';
 
@@ -31,7 +31,7 @@ test.each([
   ['- Tea\n  - ‸', null],
   ['```\n- ‸\n```', null],
 ])('Enter in %j ends the list as %j', (before, after) => {
-  const view = editorWith(before, markdown);
+  const view = editorWith(before, languages.md);
   expect(leaveList(view)).toBe(after !== null);
   expect(view.marked()).toBe(after ?? before);
 });

@@ -1,6 +1,6 @@
 import {expect} from '@playwright/test';
 import {readdirSync} from 'node:fs';
-import {Key} from 'selenium-webdriver';
+import {By, Key, until} from 'selenium-webdriver';
 import {fromRoot} from '../../../scripts/output';
 import {fileTypeOf} from '../../../src/domain/project/fileTypes';
 import {readBuilt} from '../../support/built';
@@ -22,8 +22,8 @@ export const test = base.extend({
     const app = await openAsOnPhone({driver, server}, 'editor');
     await provide({
       ...app,
-      open: (name, text = '') =>
-        app.send(
+      async open(name, text = '') {
+        await app.send(
           {
             type: 'setContent',
             fileId: name,
@@ -35,7 +35,12 @@ export const test = base.extend({
             cursor: {line: 1, column: 1},
           },
           {type: 'command', command: 'focus'},
-        ),
+        );
+        await driver.wait(
+          until.elementLocated(By.css('[data-language]')),
+          20_000,
+        );
+      },
       run: command => app.send({type: 'command', command}),
       type: keys =>
         driver.actions().sendKeys(keys.replaceAll('\n', Key.RETURN)).perform(),

@@ -1,6 +1,10 @@
 import {isolateHistory} from '@codemirror/commands';
+import type {ChangeSet} from '@codemirror/state';
 import type {EditorView} from '@codemirror/view';
 import {TYPE_TITLES} from '../../../../src/domain/project/fileTypes';
+import {nextTask} from '../../../../src/domain/slices';
+import {treeAround} from '../../nearbyTree';
+import {screenfulAtCursor} from '../../sight';
 import {assistedFile, type Services} from '../services';
 import {isFormatType, type FormatType} from './formatters';
 import type {FormatOutcome} from './formatText';
@@ -38,6 +42,29 @@ async function formatted(
       });
 }
 
+/** Parses the new text, and draws it, in a task each. False if a key came between. */
+async function apply(view: EditorView, changes: ChangeSet, anchor: number) {
+  const {state, viewport} = view;
+  const {head} = state.selection.main;
+  const spec = {
+    changes,
+    selection: {anchor},
+    scrollIntoView: head >= viewport.from && head <= viewport.to,
+    annotations: isolateHistory.of('full'),
+    userEvent: 'format',
+  };
+  const edit = state.update(spec);
+  const {from, to} = screenfulAtCursor(edit.state);
+  await nextTask();
+  treeAround(edit.state, from, to);
+  await nextTask();
+  const fits = view.state.doc === state.doc;
+  if (fits) {
+    view.dispatch(view.state === state ? edit : view.state.update(spec));
+  }
+  return fits;
+}
+
 /** Formats as one undo step. Gives what the writer should be told, if anything. */
 export async function formatDocument(
   services: Services,
@@ -70,16 +97,7 @@ export async function formatDocument(
       }
       const changes = state.changes(outcome.edit);
       await beforeApply(text);
-      if (isCurrent()) {
-        const {head} = state.selection.main;
-        const {from, to} = view.viewport;
-        view.dispatch({
-          changes,
-          selection: {anchor: outcome.cursor},
-          scrollIntoView: head >= from && head <= to,
-          annotations: isolateHistory.of('full'),
-          userEvent: 'format',
-        });
+      if (isCurrent() && (await apply(view, changes, outcome.cursor))) {
         return null;
       }
     }
