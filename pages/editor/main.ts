@@ -1,5 +1,5 @@
 import {history} from '@codemirror/commands';
-import {bracketMatching, indentOnInput} from '@codemirror/language';
+import {bracketMatching} from '@codemirror/language';
 import {EditorState} from '@codemirror/state';
 import {EditorView, type ViewUpdate} from '@codemirror/view';
 import type {Theme} from '../../src/domain/appearance';
@@ -21,6 +21,7 @@ import {COMMANDS, indent, insert, reveal} from './commands';
 import {keepCursorInSight} from './cursor';
 import {finding, markMatches, selectNearestMatch, textToFind} from './find';
 import {folding, numberedLines} from './gutters';
+import {indenting} from './indenting';
 import {loadLanguage} from './languages';
 import {OpenFiles} from './openFiles';
 import {watchPinches} from './pinch';
@@ -89,7 +90,7 @@ const editing = [
   folding(),
   colouring(),
   history({minDepth: Infinity}),
-  indentOnInput(),
+  indenting(),
   bracketMatching(),
   literalTyping(),
   finding(matches => send({type: 'matches', matches})),

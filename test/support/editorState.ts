@@ -1,4 +1,4 @@
-import {EditorState} from '@codemirror/state';
+import {EditorState, Transaction} from '@codemirror/state';
 import {loadLanguage} from '../../pages/editor/languages';
 import {readBuilt} from './built';
 
@@ -15,8 +15,10 @@ export function editorWith(marked, extensions = []) {
       selection: {anchor, head},
       extensions,
     }),
-    dispatch(transaction) {
-      view.state = transaction.state;
+    dispatch(given) {
+      view.state = (
+        given instanceof Transaction ? given : view.state.update(given)
+      ).state;
     },
     marked() {
       const {from, to, empty} = view.state.selection.main;
