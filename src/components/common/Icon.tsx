@@ -20,7 +20,9 @@ export const Icon = memo(function ({
   tone = 'inkSoft',
 }: IconProps) {
   const {colors} = useTheme();
-  return <Shape size={size} color={colors[tone]} style={styles.icon} />;
+  return (
+    <Shape aria-hidden size={size} color={colors[tone]} style={styles.icon} />
+  );
 });
 
 const styles = StyleSheet.create({
