@@ -1,3 +1,6 @@
-const {getDefaultConfig} = require('@react-native/metro-config');
+const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Or Metro would mix in files that it compiled under other Babel settings.
+  cacheVersion: JSON.stringify(require('./babel.config')),
+});

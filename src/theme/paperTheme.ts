@@ -1,25 +1,21 @@
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  type MD3Theme,
-} from 'react-native-paper';
+import {configureFonts, DefaultTheme, type MD3Theme} from 'react-native-paper';
 import type {Theme} from '../domain/appearance';
 
 export function paperTheme(
   {dark, colors, fonts, radius}: Theme,
   reducedMotion: boolean,
 ): MD3Theme {
-  const base = dark ? MD3DarkTheme : MD3LightTheme;
+  // Importing MD3DarkTheme would bring the whole of Paper into the phone bundles.
   return {
-    ...base,
+    ...DefaultTheme,
+    dark,
     roundness: radius.medium,
     animation: {scale: reducedMotion ? 0 : 1},
     fonts: configureFonts({
       config: {fontFamily: fonts.regular, fontWeight: '400', letterSpacing: 0},
     }),
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: colors.brand,
       onPrimary: colors.onButton,
       background: colors.page,
