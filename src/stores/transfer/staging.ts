@@ -3,15 +3,22 @@ import {MB} from '../../domain/limits';
 
 const BATCH = {characters: MB, rows: 200};
 
-/** Gathers rows, so that a write is neither one small row nor a whole project. */
+/**
+ * Gathers rows, so that a write is neither one small row nor a whole project.
+ * The next rows are gathered while one write runs, so only `flush` proves them stored.
+ */
 export function inBatches<Row extends {content: string}>(
   write: (rows: Row[]) => Promise<void>,
 ) {
   let rows: Row[] = [];
   let characters = 0;
-  async function flush() {
+  let writing = Promise.resolve();
+  async function send() {
+    await writing;
     if (rows.length > 0) {
-      await write(rows);
+      writing = write(rows);
+      // The next call reports a failure, unless the work has been given up by then.
+      writing.catch(() => {});
     }
     rows = [];
     characters = 0;
@@ -20,8 +27,12 @@ export function inBatches<Row extends {content: string}>(
     rows.push(row);
     characters += row.content.length;
     if (characters >= BATCH.characters || rows.length >= BATCH.rows) {
-      await flush();
+      await send();
     }
+  }
+  async function flush() {
+    await send();
+    await writing;
   }
   return {add, flush};
 }

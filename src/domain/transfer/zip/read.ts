@@ -24,8 +24,6 @@ const DEFLATED = 8;
 
 /** Deflate packs at most about 1,000 to 1, which bounds what a false size can cost. */
 const PACKED_PIECE_BYTES = 8 * 1024;
-/** A picture lies in long plain blocks, which fflate copies again with each piece. */
-const PLAIN_PIECE_BYTES = 32 * 1024;
 
 /** Why the entry cannot be unpacked, or null. */
 export function entryProblem({encrypted, method}: ZipEntry): string | null {
@@ -55,9 +53,7 @@ async function readEntry(source: ByteSource, entry: ZipEntry, slices: Slices) {
 
   await inPieces(
     entry.packedSize,
-    entry.packedSize > 0.9 * entry.size
-      ? PLAIN_PIECE_BYTES
-      : PACKED_PIECE_BYTES,
+    PACKED_PIECE_BYTES,
     slices,
     async (start, end) => {
       const packed = await source.read(dataStart + start, dataStart + end);
