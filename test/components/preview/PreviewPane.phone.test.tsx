@@ -153,6 +153,17 @@ test('a refresh is prepared only as far ahead as the last one needed', async () 
   expect(sent('prepare')).toHaveLength(2);
 });
 
+test('between a slow typist’s keys, nothing is sent after the first', async () => {
+  view().received.length = 0;
+  for (const [key, gap] of [240, 200, 250, 230, 260].entries()) {
+    files['index.html'] = `${key}`;
+    onChange('typing');
+    await pass(gap);
+  }
+  expect(sent('files')).toHaveLength(1);
+  expect(sent('prepare')).toHaveLength(1);
+});
+
 test('a page that overran gets its full time once typing has paused', async () => {
   onChange('typing');
   await pass(600);
