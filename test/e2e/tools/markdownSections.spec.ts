@@ -36,6 +36,7 @@ test('read in sections, and after other texts, a document is the same as read wh
   page,
 }) => {
   const {script} = await bundle('pages/markdown/render.ts', {
+    format: 'iife',
     globalName: 'markdown',
   });
   await page.addScriptTag({content: script});
