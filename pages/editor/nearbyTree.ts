@@ -81,7 +81,9 @@ export function treeAround(
   if (tree.length >= to) {
     return {tree, offset: 0};
   }
-  const longer = to - tree.length <= SHORT_WAY && ensureSyntaxTree(state, to);
+  // What follows counts too: a tag may have its closing one already.
+  const end = Math.min(state.doc.length, to + RUN_UP);
+  const longer = to - tree.length <= SHORT_WAY && ensureSyntaxTree(state, end);
   if (longer) {
     return {tree: longer, offset: 0};
   }
@@ -92,7 +94,7 @@ export function treeAround(
   }
   const offset = startBefore(state, Math.max(0, from - RUN_UP));
   const parser = languageFrom(state, offset)?.parser;
-  const parsed = parser?.parse(state.sliceDoc(offset, to + RUN_UP));
+  const parsed = parser?.parse(state.sliceDoc(offset, end));
   if (!parsed) {
     return {tree, offset: 0};
   }

@@ -108,6 +108,12 @@ test('a tag closes far beyond where the parser has reached', () => {
   );
 });
 
+test('a tag just beyond where the parser has reached is not closed twice', () => {
+  const rows = '<p>Tea</p>\n'.repeat(400);
+  const view = type(`${rows}<h2‸Hot <b>tea</b></h2>`, '>');
+  expect(view.marked().slice(rows.length)).toBe('<h2>‸Hot <b>tea</b></h2>');
+});
+
 const {markup} = fc.letrec(tie => ({
   markup: fc
     .array(
