@@ -134,7 +134,7 @@ function announceWhenLoaded({address, scroll, mode}: PageLoad) {
 export function loadPage(load: PageLoad) {
   Object.assign(page, {path: load.address.path, mode: load.mode});
   if (load.importMap) {
-    registerImportMap(load.importMap);
+    registerImportMap(withPictures(load.importMap));
   }
   // This removes every listener, so they are all added after it.
   document.open();

@@ -18,6 +18,14 @@ function projectPath(url: string): string | undefined {
   return target.kind === 'file' ? target.path : undefined;
 }
 
+/** A large picture's `blob:` URL refuses every method but GET. */
+async function fetchFile(load: typeof fetch, url: string, asked?: RequestInit) {
+  const response = await load(url, {...asked, method: 'GET', body: null});
+  return /^head$/i.test(asked?.method ?? '')
+    ? new Response(null, response)
+    : response;
+}
+
 function serveFetch() {
   patchConstructor('Request', (create, [input, ...rest]) =>
     create(typeof input === 'string' ? absolute(input) : input, ...rest),
@@ -33,7 +41,7 @@ function serveFetch() {
       const file = await fileUrl(path, 'asset');
       throwIfHalted();
       const response = file
-        ? await load(file, options)
+        ? await fetchFile(load as typeof fetch, file, options as RequestInit)
         : new Response(NOT_FOUND.statusText, NOT_FOUND);
       return Object.defineProperty(response, 'url', {value: url});
     };

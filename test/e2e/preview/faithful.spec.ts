@@ -2,6 +2,7 @@ import {expect} from '@playwright/test';
 import {previewPage} from '../support/preview';
 import {testPrograms} from './comparisons';
 import {testMistakes} from './mistakes';
+import {LEMON} from './programs/support';
 import {test} from './rig';
 
 testPrograms(test);
@@ -42,6 +43,21 @@ test('values are logged readably, whatever names the page takes for itself', asy
       'log index.html:4 Node {next: Node {next: Node {…}}} [Map(1) {"a" => 1n}, Set(1) {"b"}, -0, ƒ ()] <p id="a">Hi</p>',
       'log index.html:5 Ada is 36 %s',
     ]);
+});
+
+// Not among the programs, since WebKit cannot import a sheet.
+test('a sheet that a module imports shows its large picture', async ({
+  rig,
+  page,
+}) => {
+  await rig.show({
+    'index.html': '<b></b><script type="module" src="app.js"></script>',
+    'app.js': `import sheet from './a.css' with {type: 'css'};
+      document.adoptedStyleSheets = [sheet]`,
+    'a.css': 'b{display:inline-block} b::before{content:url(lemon.png)}',
+    'lemon.png': LEMON,
+  });
+  await expect(previewPage(page).locator('b')).toBeVisible();
 });
 
 testMistakes(test);

@@ -40,6 +40,14 @@ export const LOOKS = {
         'b{display:inline-block} b::before{content:url(../img/lemon.png)}',
     },
   ),
+  'asking whether a picture exists': scripted(
+    '',
+    `play = async () => {
+      const response = await fetch('img/lemon.png', {method: 'HEAD'});
+      console.log(response.ok, (await response.blob()).size);
+    }`,
+    pictures,
+  ),
   'selectors on addresses': scripted(
     '<style>img[src$=".png"]{border:3px solid}</style><img src="img/lemon.png">',
     `console.log(!!$('img[src="img/lemon.png"]'), !!$('[src^=img]'), !!$('[src="lemon.png"]'))`,
