@@ -11,6 +11,7 @@ import {
   scrollExactly,
   type ScrollEffect,
 } from './scrolling';
+import {typeText} from './typing';
 
 interface OpenFile extends ShownFile {
   epoch: number;
@@ -101,6 +102,9 @@ export class OpenFiles {
         epoch: 0,
         cursor: {line: 1, column: 1},
       });
+      // With no file shown, the app hears nothing of these keys.
+      this.putAway();
+      typeText(this.view, '<b>(');
       this.show(null);
       this.forgetOthers();
     }
