@@ -25,6 +25,13 @@ const WRAPPED: BuildOptions = {
   footer: {js: '})();'},
 };
 
+/** esbuild leaves patterns unescaped, and one wide character doubles a string's memory. */
+const inAscii = (script: string) =>
+  script.replace(
+    /[\x80-\uffff]/g,
+    wide => `\\u${wide.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+
 export async function bundle(entry: string, options?: BuildOptions) {
   const {outputFiles} = await build({
     entryPoints: [entry],
@@ -41,7 +48,7 @@ export async function bundle(entry: string, options?: BuildOptions) {
   });
   const output = (ending: string) =>
     outputFiles.find(file => file.path.endsWith(ending))?.text ?? '';
-  return {script: output('.js'), style: output('.css')};
+  return {script: inAscii(output('.js')), style: output('.css')};
 }
 
 async function buildPage(page: string) {
