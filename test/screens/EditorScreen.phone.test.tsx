@@ -41,7 +41,9 @@ async function openProject() {
       page.say({type: 'status', fileId, status, typing: true});
     });
   }
-  return {type, stored: () => repository().files.read(fileId)};
+  const edit = splices =>
+    act(() => page.say({type: 'edit', fileId, epoch, splices}));
+  return {type, edit, stored: () => repository().files.read(fileId)};
 }
 
 test('typing renders nothing, and the cursor position catches up at a pause', async () => {
@@ -56,6 +58,33 @@ test('typing renders nothing, and the cursor position catches up at a pause', as
   await screen.findByText('Saved');
   expect(await stored()).toBe('abcd');
   expect(useWorkspaceState).not.toHaveBeenCalled();
+});
+
+test("a large file's preview refreshes 300 ms after the last key, and once", async () => {
+  const {edit} = await openProject();
+  await userEvent.press(screen.getByRole('button', {name: 'Split view'}));
+  await waitFor(() => expect(findWebView('preview')).toBeDefined());
+  const preview = findWebView('preview');
+  await act(async () => preview.say({type: 'ready'}));
+  const sent = kind => preview.received.filter(({type}) => type === kind);
+  await waitFor(() => expect(sent('render')).toHaveLength(1));
+  const pass = time => act(() => jest.advanceTimersByTimeAsync(time));
+
+  jest.useFakeTimers();
+  try {
+    edit([[0, 0, 'Te']]);
+    await pass(200);
+    edit([[2, 2, 'a']]);
+    await pass(299);
+    expect(sent('render')).toHaveLength(1);
+    await pass(1);
+    expect(sent('render')).toHaveLength(2);
+    expect(sent('files').at(-1).changed[0].content).toMatch(/^Tea<!doctype/i);
+    await pass(600);
+    expect(sent('render')).toHaveLength(2);
+  } finally {
+    jest.useRealTimers();
+  }
 });
 
 test('"Not saved" stays in sight with the keyboard up, until a save works', async () => {

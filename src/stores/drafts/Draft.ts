@@ -18,8 +18,12 @@ export interface DraftHome {
 
 export type SaveState = 'saved' | 'waiting' | 'failed';
 
+/** `caughtUp` brings the text of keys that `onKey` has already told of. */
+export type TextCause = 'typed' | 'caughtUp' | 'replaced';
+
 export interface DraftEvents {
-  onText(cause: 'typed' | 'replaced'): void;
+  onText(cause: TextCause): void;
+  onKey(): void;
   onSaveState(error?: unknown): void;
 }
 
@@ -64,7 +68,7 @@ export class Draft {
       if (!expected) {
         this.saveSoon();
       }
-      this.setText(text, 'typed');
+      this.setText(text, expected ? 'caughtUp' : 'typed');
     }
   }
 
@@ -73,6 +77,7 @@ export class Draft {
     if (epoch === this.epoch) {
       this.collectKeys = collect;
       this.saveSoon();
+      this.events.onKey();
     }
   }
 
@@ -107,7 +112,7 @@ export class Draft {
     this.clearTimers();
   }
 
-  private setText(text: string, cause: 'typed' | 'replaced') {
+  private setText(text: string, cause: TextCause) {
     this.text = text;
     this.revision = ++lastRevision;
     this.events.onText(cause);

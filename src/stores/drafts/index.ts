@@ -1,4 +1,4 @@
-export type {Draft, DraftHome} from './Draft';
+export type {Draft, DraftHome, TextCause} from './Draft';
 export * from './openDrafts';
 export * from './saving';
 export * from './useDraft';

@@ -1,7 +1,7 @@
 import {create} from 'zustand';
 import {describeError} from '../../domain/text/wording';
 import {showToast} from '../toasts';
-import {Draft, type DraftHome, type SaveState} from './Draft';
+import {Draft, type DraftHome, type SaveState, type TextCause} from './Draft';
 
 interface Entry {
   holders: number;
@@ -15,10 +15,11 @@ export interface DraftHold {
   release(): Promise<void>;
 }
 
-type TextListener = (id: string, cause: 'typed' | 'replaced') => void;
+type TextListener = (id: string, cause: TextCause) => void;
 
 const entries = new Map<string, Entry>();
 const textListeners = new Set<TextListener>();
+const keyListeners = new Set<(id: string) => void>();
 
 /** Holds only the drafts that are not saved. Typing changes it once, not per key. */
 export const useUnsaved = create<Record<string, SaveState>>(() => ({}));
@@ -41,6 +42,15 @@ export function onDraftText(listener: TextListener): () => void {
   textListeners.add(listener);
   return () => textListeners.delete(listener);
 }
+
+/** Hears each key in a large file, whose text comes later. */
+export function onDraftKey(listener: (id: string) => void): () => void {
+  keyListeners.add(listener);
+  return () => keyListeners.delete(listener);
+}
+
+export const catchUpDrafts = () =>
+  allDrafts().forEach(draft => draft.catchUp());
 
 function publishSaveState(id: string, state: SaveState) {
   const unsaved = {...useUnsaved.getState(), [id]: state};
@@ -67,6 +77,7 @@ function forgetIfUnused(id: string) {
 async function loadDraft(id: string, home: DraftHome): Promise<Draft> {
   const draft: Draft = new Draft(await home.load(), home, {
     onText: cause => textListeners.forEach(listener => listener(id, cause)),
+    onKey: () => keyListeners.forEach(listener => listener(id)),
     onSaveState(error) {
       publishSaveState(id, draft.saveState);
       if (draft.saveState === 'failed') {

@@ -1,5 +1,5 @@
 import type {Draft} from './Draft';
-import {allDrafts} from './openDrafts';
+import {allDrafts, catchUpDrafts} from './openDrafts';
 
 const FLUSH_WAIT_MS = 1000;
 
@@ -26,7 +26,7 @@ export async function flushEditors() {
     lastKeys().then(resolve);
   });
   clearTimeout(timer);
-  allDrafts().forEach(draft => draft.catchUp());
+  catchUpDrafts();
 }
 
 const saveEach = () => Promise.all(allDrafts().map(draft => draft.save()));

@@ -62,7 +62,7 @@ export function usePractice(exercise: Exercise) {
       return onDraftText((_, cause) =>
         site.setCode(
           standIn ?? draft.text,
-          cause === 'typed' ? 'typing' : 'other',
+          cause === 'replaced' ? 'other' : 'typing',
         ),
       );
     }

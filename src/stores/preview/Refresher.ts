@@ -6,7 +6,7 @@ import {fileTypeOf} from '../../domain/project/fileTypes';
 import {createQueue} from '../../domain/queue';
 import type {Site} from '../../domain/site';
 import {describeError} from '../../domain/text/wording';
-import {flushEditors} from '../drafts';
+import {catchUpDrafts, flushEditors} from '../drafts';
 import {SiteFeed} from './SiteFeed';
 import {NEW_SITE, type PreviewStore} from './state';
 import type {ViewLink} from './ViewLink';
@@ -90,6 +90,7 @@ export class Refresher {
   }
 
   private async sendFiles(site: Site, feed: SiteFeed) {
+    catchUpDrafts();
     feed.expect(this.store.getState().address.path);
     const changes = await feed.changes(site);
     const count = changes.changed.length + changes.removed.length;

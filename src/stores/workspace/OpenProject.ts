@@ -9,6 +9,7 @@ import {
   findDraft,
   flushEditors,
   holdDraft,
+  onDraftKey,
   onDraftText,
   rewriteDrafts,
   type Draft,
@@ -31,7 +32,7 @@ export class OpenProject {
   readonly site: ProjectSite;
 
   private readonly holds = new Map<string, Promise<DraftHold>>();
-  private readonly stopListening: () => void;
+  private readonly subscriptions: (() => void)[];
 
   constructor(
     readonly id: string,
@@ -39,9 +40,10 @@ export class OpenProject {
   ) {
     this.tree = createStore(() => tree);
     this.site = new ProjectSite(id, tree.files);
-    this.stopListening = onDraftText((fileId, cause) =>
-      this.site.noteText(fileId, cause === 'typed' ? 'typing' : 'other'),
-    );
+    this.subscriptions = [
+      onDraftText((fileId, cause) => this.site.noteText(fileId, cause)),
+      onDraftKey(fileId => this.site.noteText(fileId, 'typed')),
+    ];
   }
 
   file(id: string | null) {
@@ -108,7 +110,7 @@ export class OpenProject {
   }
 
   async close() {
-    this.stopListening();
+    this.subscriptions.forEach(end => end());
     await flushEditors();
     await releaseAll(this.holds.values());
   }

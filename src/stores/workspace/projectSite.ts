@@ -1,7 +1,7 @@
 import {BOOTSTRAP_FILES} from '../../content/bootstrap';
 import type {FileInfo} from '../../domain/project/files';
 import type {Site, SiteChange, SiteFile} from '../../domain/site';
-import {findDraft} from '../drafts';
+import {findDraft, type TextCause} from '../drafts';
 import {repository} from '../repository';
 
 /** What was last typed, saved or not. */
@@ -65,11 +65,14 @@ export class ProjectSite implements Site {
   }
 
   /** Does nothing for a draft that is not one of this project's. */
-  noteText(fileId: string, change: SiteChange) {
+  noteText(fileId: string, cause: TextCause) {
     const entry = this.byId.get(fileId);
     if (entry) {
       entry.stamp = freshStamp(entry.file);
-      this.announce(change);
+      this.listing = undefined;
+      if (cause !== 'caughtUp') {
+        this.announce(cause === 'typed' ? 'typing' : 'other');
+      }
     }
   }
 

@@ -2,6 +2,7 @@ import {useEffect, useState} from 'react';
 import type {Site, SiteChange} from '../../domain/site';
 import {Cancelled, startSlices, type Slices} from '../../domain/slices';
 import {describeError} from '../../domain/text/wording';
+import {catchUpDrafts} from '../drafts';
 
 type Query<Value> = (slices: Slices) => Promise<Value>;
 
@@ -28,6 +29,7 @@ export function useSiteQuery<Value>(
       const slices = startSlices();
       const timer = setTimeout(async () => {
         try {
+          catchUpDrafts();
           const value = await query(slices);
           await slices.breathe();
           setAnswer({query, value});

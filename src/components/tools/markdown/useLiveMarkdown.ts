@@ -1,6 +1,11 @@
 import {useCallback, useEffect, useState} from 'react';
 import {MarkdownSession} from '../../../stores/documents/MarkdownSession';
-import {flushEditors, onDraftText, type Draft} from '../../../stores/drafts';
+import {
+  flushEditors,
+  onDraftKey,
+  onDraftText,
+  type Draft,
+} from '../../../stores/drafts';
 import type {PanesShown} from '../../../stores/panes';
 import {useSettings} from '../../../stores/settings';
 
@@ -28,12 +33,19 @@ export function useLiveMarkdown(draft: Draft, view: PanesShown) {
       return;
     }
     let timer: ReturnType<typeof setTimeout> | undefined;
-    const stop = onDraftText(() => {
+    function refreshSoon() {
       clearTimeout(timer);
-      timer = setTimeout(() => session.show(draft.text), REFRESH_DELAY_MS);
-    });
+      timer = setTimeout(() => {
+        draft.catchUp();
+        session.show(draft.text);
+      }, REFRESH_DELAY_MS);
+    }
+    const subscriptions = [
+      onDraftText((_, cause) => cause !== 'caughtUp' && refreshSoon()),
+      onDraftKey(refreshSoon),
+    ];
     return () => {
-      stop();
+      subscriptions.forEach(end => end());
       clearTimeout(timer);
     };
   }, [session, draft, visible, live]);
