@@ -19,7 +19,7 @@ function shortName(path: string) {
     : letters.join('');
 }
 
-function FileState({workspace}: {workspace: Workspace}) {
+function FileCaption({workspace}: {workspace: Workspace}) {
   const path = useWorkspaceState(workspace, state => state.current?.file.name);
   const failed = useSaveFailed();
   return (
@@ -50,7 +50,7 @@ export const TitleBar = memo(function ({
   return (
     <TopBar
       title={title}
-      detail={<FileState workspace={workspace} />}
+      detail={<FileCaption workspace={workspace} />}
       onBack={onBack}
     >
       <IconButton label="Run" glyph={Play} onPress={onRun} />
